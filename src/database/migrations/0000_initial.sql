@@ -1,0 +1,70 @@
+CREATE TABLE `demo_sessions` (
+	`start_date` text PRIMARY KEY NOT NULL,
+	`is_demo` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `accounts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`type` text NOT NULL,
+	`currency` text NOT NULL,
+	`opening_balance` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `categories` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text,
+	`kind` text NOT NULL,
+	`icon` text NOT NULL,
+	`color_index` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `transactions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`account_id` text NOT NULL,
+	`date` text NOT NULL,
+	`amount` integer NOT NULL,
+	`type` text NOT NULL,
+	`category_id` text,
+	`to_account_id` text,
+	`to_amount` integer,
+	`note` text NOT NULL,
+	`search_text` text NOT NULL,
+	`payment_id` text,
+	`recurring_id` text,
+	`import_id` text,
+	`import_hash` text,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL,
+	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`to_account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`payment_id`) REFERENCES `payments`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `transactions_by_date` ON `transactions` (`date`);--> statement-breakpoint
+CREATE INDEX `transactions_by_account` ON `transactions` (`account_id`,`date`,`amount`);--> statement-breakpoint
+CREATE INDEX `transactions_by_payment` ON `transactions` (`payment_id`);--> statement-breakpoint
+CREATE TABLE `payments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`target_type` text NOT NULL,
+	`target_id` text NOT NULL,
+	`date` text NOT NULL,
+	`amount` integer NOT NULL,
+	`kind` text NOT NULL,
+	`cycle_key` text,
+	`is_automatic` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `payments_by_target` ON `payments` (`target_id`,`date`);--> statement-breakpoint
+CREATE TABLE `manual_rates` (
+	`currency` text NOT NULL,
+	`quote_currency` text NOT NULL,
+	`rate` real NOT NULL,
+	`date` text NOT NULL,
+	PRIMARY KEY(`currency`, `quote_currency`)
+);

@@ -1,0 +1,1 @@
+export const account = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

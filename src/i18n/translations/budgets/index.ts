@@ -1,0 +1,1 @@
+export const budgets = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

@@ -1,0 +1,1 @@
+export const calendar = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

@@ -1,0 +1,1 @@
+export const cards = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

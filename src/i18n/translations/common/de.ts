@@ -1,0 +1,111 @@
+import type { Translation } from '@/i18n/translation';
+import type { en } from './en';
+
+export const de: Translation<typeof en> = {
+  appName: 'Duemap',
+  tabs: {
+    home: 'Start',
+    debts: 'Schulden',
+    ledger: 'Konten',
+    deals: 'Deals',
+    more: 'Mehr',
+  },
+  actions: {
+    add: 'Neu',
+    back: 'Zurück',
+    cancel: 'Abbrechen',
+    clear: 'Leeren',
+    close: 'Schließen',
+    delete: 'Löschen',
+    done: 'Fertig',
+    edit: 'Bearbeiten',
+    retry: 'Erneut versuchen',
+    save: 'Speichern',
+    undo: 'Rückgängig',
+    previousMonth: 'Voriger Monat',
+    nextMonth: 'Nächster Monat',
+    previousYear: 'Voriges Jahr',
+    nextYear: 'Nächstes Jahr',
+    hideAmounts: 'Beträge ausblenden',
+    showAmounts: 'Beträge anzeigen',
+  },
+  fields: {
+    name: 'Name',
+    amount: 'Betrag',
+    currency: 'Währung',
+    date: 'Datum',
+    optional: 'Optional',
+    none: 'Keine Angabe',
+    choose: 'Auswählen',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben sind nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+  status: {
+    unpaid: 'Offen',
+    min_paid: 'Minimum gezahlt',
+    paid: 'Bezahlt',
+    overdue: 'Überfällig',
+    carried: 'Übertragen',
+  },
+  relative: {
+    today: 'Heute',
+    tomorrow: 'Morgen',
+    yesterday: 'Gestern',
+    inDays_one: 'In {{count}} Tag',
+    inDays_other: 'In {{count}} Tagen',
+    daysAgo_one: 'Vor {{count}} Tag',
+    daysAgo_other: 'Vor {{count}} Tagen',
+  },
+  currencies: {
+    USD: 'US-Dollar',
+    EUR: 'Euro',
+    GBP: 'Britisches Pfund',
+    TRY: 'Türkische Lira',
+    AED: 'VAE-Dirham',
+  },
+  regions: {
+    US: 'Vereinigte Staaten',
+    GB: 'Vereinigtes Königreich',
+    DE: 'Deutschland',
+    FR: 'Frankreich',
+    ES: 'Spanien',
+    TR: 'Türkei',
+    AE: 'Vereinigte Arabische Emirate',
+  },
+  missingRate: {
+    message: 'Summen ohne {{currencies}}: Es fehlt der Wechselkurs.',
+    action: 'Kurs eingeben',
+  },
+  demo: {
+    badge: 'Beispiel',
+    itemNotice: 'Dies ist ein Beispiel. „Demo löschen“ entfernt es samt allem, was du hinzufügst.',
+    banner: 'Du siehst Beispieldaten.',
+    clear: 'Demo löschen',
+    cleared: 'Beispieldaten entfernt',
+  },
+  readOnly: {
+    badge: 'Nur lesen',
+    message:
+      'Dieser Eintrag liegt über dem Limit deines Tarifs. Du kannst ihn bezahlen oder löschen, aber nicht bearbeiten.',
+    action: 'Tarife ansehen',
+  },
+  notFound: {
+    title: 'Dieser Eintrag existiert nicht mehr',
+    message: 'Er wurde vielleicht gelöscht.',
+  },
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    message: 'Alles Gespeicherte ist sicher.',
+    action: 'Zurück zum Start',
+  },
+  errors: {
+    unexpected: 'Das hat nicht geklappt, nichts wurde geändert. Bitte versuche es erneut.',
+    diskFull:
+      'Der Speicher ist voll, nichts wurde gespeichert. Schaffe Platz und versuche es erneut.',
+    limitReached: 'Du hast das Limit deines Tarifs erreicht.',
+  },
+};

@@ -1,0 +1,113 @@
+import type { Translation } from '@/i18n/translation';
+import type { en } from './en';
+
+export const fr: Translation<typeof en> = {
+  appName: 'Duemap',
+  tabs: {
+    home: 'Accueil',
+    debts: 'Dettes',
+    ledger: 'Comptes',
+    deals: 'Promos',
+    more: 'Plus',
+  },
+  actions: {
+    add: 'Ajouter',
+    back: 'Retour',
+    cancel: 'Annuler',
+    clear: 'Effacer',
+    close: 'Fermer',
+    delete: 'Supprimer',
+    done: 'Terminé',
+    edit: 'Modifier',
+    retry: 'Réessayer',
+    save: 'Enregistrer',
+    undo: 'Annuler',
+    previousMonth: 'Mois précédent',
+    nextMonth: 'Mois suivant',
+    previousYear: 'Année précédente',
+    nextYear: 'Année suivante',
+    hideAmounts: 'Masquer les montants',
+    showAmounts: 'Afficher les montants',
+  },
+  fields: {
+    name: 'Nom',
+    amount: 'Montant',
+    currency: 'Devise',
+    date: 'Date',
+    optional: 'Facultatif',
+    none: 'Aucun',
+    choose: 'Choisir',
+  },
+  discard: {
+    title: 'Abandonner les modifications ?',
+    message: 'Votre saisie n’est pas enregistrée.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer la saisie',
+  },
+  status: {
+    unpaid: 'À payer',
+    min_paid: 'Minimum payé',
+    paid: 'Payé',
+    overdue: 'En retard',
+    carried: 'Reporté',
+  },
+  relative: {
+    today: 'Aujourd’hui',
+    tomorrow: 'Demain',
+    yesterday: 'Hier',
+    inDays_one: 'Dans {{count}} jour',
+    inDays_other: 'Dans {{count}} jours',
+    daysAgo_one: 'Il y a {{count}} jour',
+    daysAgo_other: 'Il y a {{count}} jours',
+    inDays_many: 'Dans {{count}} jours',
+    daysAgo_many: 'Il y a {{count}} jours',
+  },
+  currencies: {
+    USD: 'Dollar américain',
+    EUR: 'Euro',
+    GBP: 'Livre sterling',
+    TRY: 'Livre turque',
+    AED: 'Dirham des Émirats',
+  },
+  regions: {
+    US: 'États-Unis',
+    GB: 'Royaume-Uni',
+    DE: 'Allemagne',
+    FR: 'France',
+    ES: 'Espagne',
+    TR: 'Turquie',
+    AE: 'Émirats arabes unis',
+  },
+  missingRate: {
+    message: 'Les totaux excluent {{currencies}} : taux de change manquant.',
+    action: 'Saisir le taux',
+  },
+  demo: {
+    badge: 'Exemple',
+    itemNotice:
+      'Ceci est un exemple. Effacer la démo le supprime, avec tout ce que vous y ajoutez.',
+    banner: 'Vous voyez des données d’exemple.',
+    clear: 'Effacer la démo',
+    cleared: 'Données d’exemple supprimées',
+  },
+  readOnly: {
+    badge: 'Lecture seule',
+    message:
+      'Cet élément dépasse la limite de votre formule. Vous pouvez le payer ou le supprimer, mais pas le modifier.',
+    action: 'Voir les formules',
+  },
+  notFound: {
+    title: 'Cet élément n’existe plus',
+    message: 'Il a peut-être été supprimé.',
+  },
+  crash: {
+    title: 'Un problème est survenu',
+    message: 'Tout ce que vous avez enregistré est intact.',
+    action: 'Retour à l’accueil',
+  },
+  errors: {
+    unexpected: 'L’opération a échoué et rien n’a été modifié. Veuillez réessayer.',
+    diskFull: 'Le stockage est plein, rien n’a été enregistré. Libérez de l’espace et réessayez.',
+    limitReached: 'Vous avez atteint la limite de votre formule.',
+  },
+};

@@ -1,0 +1,8 @@
+import { ar } from './ar';
+import { de } from './de';
+import { en } from './en';
+import { es } from './es';
+import { fr } from './fr';
+import { tr } from './tr';
+
+export const common = { en, tr, de, fr, es, ar };

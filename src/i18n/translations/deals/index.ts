@@ -1,0 +1,1 @@
+export const deals = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

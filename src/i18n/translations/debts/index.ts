@@ -1,0 +1,1 @@
+export const debts = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

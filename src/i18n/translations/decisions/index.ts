@@ -1,0 +1,1 @@
+export const decisions = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

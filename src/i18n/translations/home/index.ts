@@ -1,0 +1,1 @@
+export const home = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

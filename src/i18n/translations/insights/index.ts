@@ -1,0 +1,1 @@
+export const insights = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

@@ -1,0 +1,1 @@
+export const ledger = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

@@ -1,0 +1,1 @@
+export const onboarding = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

@@ -1,0 +1,1 @@
+export const payoff = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

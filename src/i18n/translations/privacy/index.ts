@@ -1,0 +1,1 @@
+export const privacy = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

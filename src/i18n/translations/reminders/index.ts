@@ -1,0 +1,1 @@
+export const reminders = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

@@ -1,0 +1,1 @@
+export const rewards = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

@@ -1,0 +1,1 @@
+export const statementImport = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

@@ -1,0 +1,1 @@
+export const subscriptions = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

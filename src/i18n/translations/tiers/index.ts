@@ -1,0 +1,1 @@
+export const tiers = { en: {}, tr: {}, de: {}, fr: {}, es: {}, ar: {} };

@@ -1,0 +1,28 @@
+import type { DeviceLocale } from '@/domain/settings';
+import type { DatabaseFile } from './databaseFile';
+import type { DeviceLock } from './deviceLock';
+import type { FilePicker, FileSharer, MediaStore } from './files';
+import type { PushService } from './push';
+import type {
+  ActivityMonitor,
+  Clock,
+  CryptoService,
+  KeyValueStore,
+  LayoutDirectionService,
+} from './system';
+
+/** Everything outside the app's own code. Only an entry point chooses the implementations. */
+export interface AppServices {
+  activity: ActivityMonitor;
+  clock: Clock;
+  crypto: CryptoService;
+  databaseFile: DatabaseFile;
+  deviceLocales: readonly DeviceLocale[];
+  deviceLock: DeviceLock;
+  filePicker: FilePicker;
+  fileSharer: FileSharer;
+  keyValueStore: KeyValueStore;
+  layoutDirection: LayoutDirectionService;
+  mediaStore: MediaStore;
+  push: PushService;
+}

@@ -1,0 +1,3 @@
+import type { Stores } from '@/stores/createStores';
+
+export async function postRecurringTransactions(_stores: Stores): Promise<void> {}

@@ -1,0 +1,6 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { CoreStores } from '@/stores/createStores';
+
+export async function createPayoffStore(_core: CoreStores): Promise<StoreApi<object>> {
+  return createStore(() => ({}));
+}

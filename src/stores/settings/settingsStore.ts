@@ -1,0 +1,36 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createDefaultSettings, settingsSchema, type Settings } from '@/domain/settings';
+import type { AppServices } from '@/services/services';
+
+export const SETTINGS_KEY = 'settings';
+
+export interface SettingsStore extends StoreApi<Settings> {
+  /** Saves `changes`, then publishes them. */
+  update(changes: Partial<Settings>): Promise<void>;
+}
+
+/** Rejects when the stored settings are unreadable, so that they are never replaced silently. */
+export async function createSettingsStore(services: AppServices): Promise<SettingsStore> {
+  const json = await services.keyValueStore.getItem(SETTINGS_KEY);
+  const store = createStore<Settings>(() =>
+    json === null
+      ? createDefaultSettings(services.deviceLocales)
+      : settingsSchema.parse(JSON.parse(json)),
+  );
+  let lastUpdate: Promise<unknown> = Promise.resolve();
+
+  async function saveAndPublish(changes: Partial<Settings>): Promise<void> {
+    const settings = { ...store.getState(), ...changes };
+    await services.keyValueStore.setItem(SETTINGS_KEY, JSON.stringify(settings));
+    store.setState(settings);
+  }
+
+  return {
+    ...store,
+    update(changes) {
+      const update = lastUpdate.then(() => saveAndPublish(changes));
+      lastUpdate = update.catch(() => undefined);
+      return update;
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { describeError } from '@/i18n/describeError';
+import type { CoreStores } from '@/stores/createStores';
+
+export interface Toast {
+  message: string;
+  tone?: 'success' | 'error' | 'info';
+  undo?: () => Promise<unknown>;
+}
+
+export function createToastStore(): StoreApi<{ toast: Toast | null }> {
+  return createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+}
+
+/** Replaces the visible toast. */
+export function showToast({ toasts }: CoreStores, toast: Toast): void {
+  toasts.setState({ toast });
+}
+
+export function showErrorToast(stores: CoreStores, error: unknown): void {
+  showToast(stores, { message: describeError(stores.i18n, error), tone: 'error' });
+}
