@@ -80,6 +80,11 @@ export function getWeekday(date: IsoDate): number {
   return (((toEpochDay(date) + EPOCH_WEEKDAY) % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
 
+/** Returns the latest date on or before `date` whose weekday is `firstWeekday`. */
+export function getWeekStart(date: IsoDate, firstWeekday: number): IsoDate {
+  return addDays(date, -((getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK));
+}
+
 function toMonthIndex(yearMonth: YearMonth): number {
   return getYear(yearMonth) * MONTHS_PER_YEAR + getMonth(yearMonth) - 1;
 }

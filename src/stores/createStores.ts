@@ -11,6 +11,7 @@ import { createDealsStore } from './deals/dealsStore';
 import { createDemoStore } from './demo/demoStore';
 import { createLedgerStore } from './ledger/ledgerStore';
 import { createLoansStore } from './loans/loansStore';
+import { createLockStore } from './lock/lockStore';
 import { createPayoffStore } from './payoff/payoffStore';
 import { createRatesStore, type RatesStore } from './rates/ratesStore';
 import { createRemindersStore } from './reminders/remindersStore';
@@ -40,6 +41,7 @@ export interface Stores extends CoreStores {
   demo: Created<typeof createDemoStore>;
   ledger: Created<typeof createLedgerStore>;
   loans: Created<typeof createLoansStore>;
+  lock: Created<typeof createLockStore>;
   payoff: Created<typeof createPayoffStore>;
   reminders: Created<typeof createRemindersStore>;
   rewards: Created<typeof createRewardsStore>;
@@ -77,6 +79,7 @@ export async function createStores(services: AppServices): Promise<Stores> {
       demo: await createDemoStore(core.database),
       ledger: await createLedgerStore(core),
       loans: await createLoansStore(core),
+      lock: createLockStore(core),
       payoff: await createPayoffStore(core),
       reminders: await createRemindersStore(core),
       rewards: await createRewardsStore(core),

@@ -20,3 +20,7 @@ export function showToast({ toasts }: CoreStores, toast: Toast): void {
 export function showErrorToast(stores: CoreStores, error: unknown): void {
   showToast(stores, { message: describeError(stores.i18n, error), tone: 'error' });
 }
+
+export function dismissToast({ toasts }: CoreStores): void {
+  toasts.setState({ toast: null });
+}

@@ -1,0 +1,100 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING, type ColorName } from '@/constants/theme';
+import { Icon, IconTile } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface RowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-label' | 'disabled'
+> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  icon?: LucideIcon;
+  iconColor?: ColorName;
+  /** Secondary text at the end, such as a setting's current choice. */
+  value?: string;
+  /** Passive content at the end, such as an amount or a badge. */
+  trailing?: ReactNode;
+  /** A separate control after the row, such as a pay button or a switch. */
+  control?: ReactNode;
+  showsChevron?: boolean;
+  onPress?: () => void;
+}
+
+export function Row({
+  title,
+  titleColor,
+  subtitle,
+  subtitleColor = 'textSecondary',
+  icon,
+  iconColor,
+  value,
+  trailing,
+  control,
+  showsChevron = false,
+  onPress,
+  ...touchableProps
+}: RowProps): ReactElement {
+  const mainStyle = [styles.main, Boolean(control) && styles.mainBeforeControl];
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} color={iconColor} />}
+      <View style={styles.labels}>
+        <Text weight="medium" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="subtitle" color={subtitleColor}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value !== undefined && (
+        <Text color="textSecondary" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {showsChevron && <Icon icon={ChevronRight} color="textSecondary" size={16} isDirectional />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable {...touchableProps} onPress={() => onPress()} style={mainStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={mainStyle}>
+          {content}
+        </View>
+      )}
+      {control ? <View style={styles.control}>{control}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+  },
+  mainBeforeControl: { paddingEnd: SPACING.xs },
+  labels: { flex: 1, gap: 1 },
+  value: { maxWidth: '50%' },
+  trailing: { maxWidth: '55%', alignItems: 'flex-end', gap: 2 },
+  control: { paddingEnd: 10 },
+});

@@ -1,0 +1,3 @@
+export type CalendarRoutes = {
+  Calendar: { date?: string } | undefined;
+};

@@ -1,0 +1,4 @@
+export type CardRoutes = {
+  CardDetail: { cardId: string };
+  CardForm: { cardId?: string } | undefined;
+};

@@ -1,0 +1,6 @@
+export type DealsTabParams = { segment?: 'products' | 'offers' | 'saved' } | undefined;
+
+export type DealRoutes = {
+  ProductDetail: { productId: string };
+  OfferDetail: { offerId: string };
+};

@@ -1,0 +1,7 @@
+import type { Currency, MinorUnits } from '@duemap/contracts';
+
+export type DecisionRoutes = {
+  WhichCard: { amount?: MinorUnits; currency?: Currency } | undefined;
+  Simulator: undefined;
+  PayoffPlan: undefined;
+};

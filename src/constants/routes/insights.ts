@@ -1,0 +1,4 @@
+export type InsightRoutes = {
+  Import: { accountId?: string } | undefined;
+  Insights: undefined;
+};

@@ -1,0 +1,7 @@
+import type { LimitedResource } from '@duemap/contracts';
+
+export type ReminderRoutes = {
+  Reminders: undefined;
+  Account: undefined;
+  Plans: { reachedLimit?: LimitedResource } | undefined;
+};
