@@ -1,0 +1,120 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import House from 'lucide-react-native/icons/house';
+import Tag from 'lucide-react-native/icons/tag';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useContext, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { OfflineBanner } from '@/components/deals/OfflineBanner';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { getTint, RADII, SPACING, SPRINGS, withOpacity } from '@/constants/theme';
+import { createStyleHook, useTheme } from '@/hooks/useTheme';
+import { playSelectionHaptic } from '@/services/haptics';
+
+/** In the order of the navigator's screens. */
+const TABS = [
+  { name: 'Home', labelKey: 'tabs.home', icon: House },
+  { name: 'Debts', labelKey: 'tabs.debts', icon: CreditCard },
+  { name: 'Ledger', labelKey: 'tabs.ledger', icon: Wallet },
+  { name: 'Deals', labelKey: 'tabs.deals', icon: Tag },
+  { name: 'More', labelKey: 'tabs.more', icon: Ellipsis },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { scheme, isRightToLeft } = useTheme();
+  const { t } = useTranslation();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const [trackWidth, setTrackWidth] = useState(0);
+  const indicatorOffset = (state.index * trackWidth * (isRightToLeft ? -1 : 1)) / TABS.length;
+  const indicatorStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withSpring(indicatorOffset, SPRINGS.tabIndicator) }],
+  }));
+
+  function selectTab(name: string): void {
+    playSelectionHaptic();
+    navigation.navigate(name);
+  }
+
+  return (
+    <View
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.dock, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+    >
+      <OfflineBanner />
+      <View style={styles.capsule}>
+        <BlurView intensity={40} tint={scheme} style={StyleSheet.absoluteFill} />
+        <View style={styles.veil} />
+        <View
+          role="tablist"
+          onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
+          style={styles.track}
+        >
+          <Animated.View aria-hidden style={[styles.indicator, indicatorStyle]} />
+          {TABS.map(({ name, labelKey, icon }, index) => {
+            const isSelected = index === state.index;
+            const color = isSelected ? 'accent' : 'textSecondary';
+            return (
+              <Touchable
+                key={name}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => selectTab(name)}
+                style={styles.tab}
+              >
+                <Icon icon={icon} color={color} size={21} />
+                <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+                  {t(labelKey)}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((theme) => ({
+  dock: {
+    position: 'absolute',
+    start: SPACING.md,
+    end: SPACING.md,
+    bottom: 0,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  capsule: {
+    padding: 5,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    boxShadow: `0 10px 28px ${theme.colors.shadow}`,
+    overflow: 'hidden',
+  },
+  veil: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: withOpacity(theme.colors.surface, 0.94),
+  },
+  track: { flexDirection: 'row' },
+  indicator: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: 0,
+    width: `${100 / TABS.length}%`,
+    borderRadius: RADII.pill,
+    backgroundColor: getTint(theme, 'accent'),
+  },
+  tab: { flex: 1, height: 52, alignItems: 'center', justifyContent: 'center', gap: 2 },
+}));

@@ -1,0 +1,34 @@
+import {
+  getActionFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { LINK_PATHS, LINK_PREFIX } from '@/constants/links';
+import type { RootRoutes } from '@/constants/routes';
+import { FEATURE_SCREENS } from './screens';
+
+/** A route with no path of its own is linked by its name. */
+const DEFAULT_PATHS = Object.fromEntries(Object.keys(FEATURE_SCREENS).map((name) => [name, name]));
+
+export const LINKING = {
+  prefixes: [LINK_PREFIX],
+  config: {
+    // Keeps the tabs under a linked screen, so that Back has somewhere to go.
+    initialRouteName: 'Tabs',
+    screens: {
+      ...DEFAULT_PATHS,
+      ...LINK_PATHS,
+      Tabs: {
+        screens: { Home: '', Debts: 'debts', Ledger: 'ledger', Deals: 'deals', More: 'more' },
+      },
+    },
+  },
+} satisfies LinkingOptions<RootRoutes>;
+
+/** Returns the action that opens `url` on top of the current screen, so that no form is lost. */
+export function getLinkAction(url: string): NavigationAction | undefined {
+  const config = { screens: LINKING.config.screens };
+  const state = getStateFromPath<RootRoutes>(url.replace(LINK_PREFIX, ''), config);
+  return state && getActionFromState(state, config);
+}
