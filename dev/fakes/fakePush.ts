@@ -73,7 +73,10 @@ export class FakePushService implements PushService {
   }
 
   /** A tap before the app subscribes counts as the tap that launched it. */
-  tap({ url, dueItemId }: NotificationBody, action: NotificationResponse['action'] = 'open'): void {
+  tap(
+    { url, dueItemId }: Pick<NotificationBody, 'url' | 'dueItemId'>,
+    action: NotificationResponse['action'] = 'open',
+  ): void {
     const response = { action, url, dueItemId };
     if (this.listener) this.listener(response);
     else this.launchResponse = response;

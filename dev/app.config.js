@@ -1,0 +1,10 @@
+const { expo } = require('../app.json');
+
+// The production identity, with asset paths that resolve from this directory.
+const productionConfig = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../assets/'));
+
+module.exports = {
+  ...productionConfig,
+  platforms: ['ios', 'android', 'web'],
+  web: { bundler: 'metro', output: 'single', favicon: productionConfig.icon },
+};

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { App } from '@/App';
+import { createPreviewServices, directionStore } from './createPreviewServices';
+
+const PHONE_MAX_WIDTH = 430;
+
+const services = createPreviewServices();
+window.duemap = services;
+
+export function PreviewApp(): ReactElement {
+  const { isRightToLeft } = useStore(directionStore);
+  // react-native-web mirrors start and end by this attribute, which React Native's types lack.
+  const directionProps = { dir: isRightToLeft ? 'rtl' : 'ltr' };
+  return (
+    <View style={styles.page}>
+      <View {...directionProps} style={styles.phone}>
+        <App services={services} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, flexDirection: 'row', justifyContent: 'center', backgroundColor: '#232323' },
+  phone: { flex: 1, maxWidth: PHONE_MAX_WIDTH, overflow: 'hidden' },
+});

@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { createStore } from 'zustand/vanilla';
+import { FakeActivityMonitor } from '@dev/fakes/fakeActivity';
+import { FakeDeviceLock } from '@dev/fakes/fakeDeviceLock';
+import { FakePushService } from '@dev/fakes/fakePush';
+import { FaultyDatabaseFile } from '@dev/fakes/faultyDatabaseFile';
+import { MemoryMediaStore } from '@test/fakes/memoryMediaStore';
+import { deviceActivity, deviceCrypto } from '@/services/device/system';
+import type { AppServices } from '@/services/services';
+import { PreviewClock } from './previewClock';
+import { previewDatabaseFile } from './previewDatabaseFile';
+import { createPreviewFilePicker, createPreviewFileSharer } from './previewFileDialogs';
+
+export interface PreviewServices extends AppServices {
+  activity: FakeActivityMonitor;
+  clock: PreviewClock;
+  databaseFile: FaultyDatabaseFile;
+  deviceLock: FakeDeviceLock;
+  mediaStore: MemoryMediaStore;
+  push: FakePushService;
+}
+
+export const directionStore = createStore(() => ({ isRightToLeft: false }));
+
+export function createPreviewServices(): PreviewServices {
+  const mediaStore = new MemoryMediaStore();
+  const activity = new FakeActivityMonitor();
+  deviceActivity.onForeground(() => activity.emitForeground());
+  deviceActivity.onReconnect(() => activity.emitReconnect());
+
+  return {
+    activity,
+    clock: new PreviewClock(),
+    crypto: deviceCrypto,
+    databaseFile: new FaultyDatabaseFile(previewDatabaseFile),
+    deviceLocales: getLocales(),
+    deviceLock: new FakeDeviceLock(),
+    filePicker: createPreviewFilePicker(mediaStore),
+    fileSharer: createPreviewFileSharer(mediaStore),
+    keyValueStore: AsyncStorage,
+    layoutDirection: { apply: async (isRightToLeft) => directionStore.setState({ isRightToLeft }) },
+    mediaStore,
+    push: new FakePushService(),
+  };
+}

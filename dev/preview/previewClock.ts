@@ -1,0 +1,20 @@
+import type { Clock } from '@/services/system';
+import { CLOCK_OFFSET_KEY } from './previewGlobals';
+
+/** The real clock plus an offset that survives a reload. */
+export class PreviewClock implements Clock {
+  private offsetMs = Number(localStorage.getItem(CLOCK_OFFSET_KEY));
+
+  now(): Date {
+    return new Date(Date.now() + this.offsetMs);
+  }
+
+  advance(durationMs: number): void {
+    this.offsetMs += durationMs;
+    localStorage.setItem(CLOCK_OFFSET_KEY, String(this.offsetMs));
+  }
+
+  reset(): void {
+    this.advance(-this.offsetMs);
+  }
+}

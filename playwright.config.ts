@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './e2e/support/findChromium';
+
+const PREVIEW_PORT = 8090;
+
+/** Set PREVIEW_URL to test against a preview that is already running, such as `npm run dev`. */
+const runningPreviewUrl = process.env.PREVIEW_URL;
+
+export default defineConfig({
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  workers: 2,
+  use: {
+    baseURL: runningPreviewUrl ?? `http://127.0.0.1:${PREVIEW_PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', fullyParallel: true },
+  ],
+  webServer: runningPreviewUrl
+    ? undefined
+    : {
+        command: `tsx e2e/support/servePreview.ts ${PREVIEW_PORT}`,
+        port: PREVIEW_PORT,
+        timeout: 420_000,
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
+      },
+});
