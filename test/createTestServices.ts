@@ -1,7 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { FakeActivityMonitor } from '@dev/fakes/fakeActivity';
+import { FakeBillingService } from '@dev/fakes/fakeBilling';
 import { FakeDeviceLock } from '@dev/fakes/fakeDeviceLock';
 import { FakePushService } from '@dev/fakes/fakePush';
+import { FakeServerClient } from '@dev/fakes/fakeServer';
 import { FaultyDatabaseFile } from '@dev/fakes/faultyDatabaseFile';
 import type { IsoDate } from '@/domain/dates';
 import type { Settings } from '@/domain/settings';
@@ -35,6 +37,8 @@ export function createTestServices({
   settings,
   databasePath,
 }: TestOptions = {}) {
+  const clock = new FakeClock(today);
+  const server = new FakeServerClient(clock);
   const mediaStore = new MemoryMediaStore();
   const keyValueStore = new MemoryKeyValueStore();
   if (settings !== null) {
@@ -42,7 +46,8 @@ export function createTestServices({
   }
   return {
     activity: new FakeActivityMonitor(),
-    clock: new FakeClock(today),
+    billing: new FakeBillingService(server),
+    clock,
     crypto: {
       createId: () => randomUUID(),
       hashText: async (text) => createHash('sha256').update(text).digest('hex'),
@@ -56,6 +61,7 @@ export function createTestServices({
     layoutDirection: { apply: async () => {} },
     mediaStore,
     push: new FakePushService(),
+    server,
   } satisfies AppServices;
 }
 

@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { createStore } from 'zustand/vanilla';
 import { FakeActivityMonitor } from '@dev/fakes/fakeActivity';
+import { FakeBillingService } from '@dev/fakes/fakeBilling';
 import { FakeDeviceLock } from '@dev/fakes/fakeDeviceLock';
 import { FakePushService } from '@dev/fakes/fakePush';
+import { FakeServerClient } from '@dev/fakes/fakeServer';
 import { FaultyDatabaseFile } from '@dev/fakes/faultyDatabaseFile';
 import { MemoryMediaStore } from '@test/fakes/memoryMediaStore';
 import { deviceActivity, deviceCrypto } from '@/services/device/system';
@@ -14,6 +16,7 @@ import { createPreviewFilePicker, createPreviewFileSharer } from './previewFileD
 
 export interface PreviewServices extends AppServices {
   activity: FakeActivityMonitor;
+  billing: FakeBillingService;
   clock: PreviewClock;
   databaseFile: FaultyDatabaseFile;
   deviceLock: FakeDeviceLock;
@@ -24,6 +27,8 @@ export interface PreviewServices extends AppServices {
 export const directionStore = createStore(() => ({ isRightToLeft: false }));
 
 export function createPreviewServices(): PreviewServices {
+  const clock = new PreviewClock();
+  const server = new FakeServerClient(clock);
   const mediaStore = new MemoryMediaStore();
   const activity = new FakeActivityMonitor();
   deviceActivity.onForeground(() => activity.emitForeground());
@@ -31,7 +36,8 @@ export function createPreviewServices(): PreviewServices {
 
   return {
     activity,
-    clock: new PreviewClock(),
+    billing: new FakeBillingService(server),
+    clock,
     crypto: deviceCrypto,
     databaseFile: new FaultyDatabaseFile(previewDatabaseFile),
     deviceLocales: getLocales(),
@@ -42,5 +48,6 @@ export function createPreviewServices(): PreviewServices {
     layoutDirection: { apply: async (isRightToLeft) => directionStore.setState({ isRightToLeft }) },
     mediaStore,
     push: new FakePushService(),
+    server,
   };
 }

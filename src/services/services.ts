@@ -1,8 +1,10 @@
 import type { DeviceLocale } from '@/domain/settings';
+import type { BillingService } from './billing';
 import type { DatabaseFile } from './databaseFile';
 import type { DeviceLock } from './deviceLock';
 import type { FilePicker, FileSharer, MediaStore } from './files';
 import type { PushService } from './push';
+import type { ServerClient } from './server';
 import type {
   ActivityMonitor,
   Clock,
@@ -14,6 +16,7 @@ import type {
 /** Everything outside the app's own code. Only an entry point chooses the implementations. */
 export interface AppServices {
   activity: ActivityMonitor;
+  billing: BillingService;
   clock: Clock;
   crypto: CryptoService;
   databaseFile: DatabaseFile;
@@ -25,4 +28,5 @@ export interface AppServices {
   layoutDirection: LayoutDirectionService;
   mediaStore: MediaStore;
   push: PushService;
+  server: ServerClient;
 }

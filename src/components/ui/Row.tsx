@@ -45,7 +45,7 @@ export function Row({
   const content = (
     <>
       {icon && <IconTile icon={icon} color={iconColor} />}
-      <View style={styles.labels}>
+      <View style={value === undefined ? styles.labels : styles.labelsBeforeValue}>
         <Text weight="medium" color={titleColor} numberOfLines={2}>
           {title}
         </Text>
@@ -56,9 +56,11 @@ export function Row({
         ) : null}
       </View>
       {value !== undefined && (
-        <Text color="textSecondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
+        <View style={styles.value}>
+          <Text color="textSecondary" numberOfLines={1} style={styles.valueText}>
+            {value}
+          </Text>
+        </View>
       )}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {showsChevron && <Icon icon={ChevronRight} color="textSecondary" size={16} isDirectional />}
@@ -94,7 +96,9 @@ const styles = StyleSheet.create({
   },
   mainBeforeControl: { paddingEnd: SPACING.xs },
   labels: { flex: 1, gap: 1 },
-  value: { maxWidth: '50%' },
+  labelsBeforeValue: { flexShrink: 1, gap: 1 },
+  value: { flex: 1, minWidth: '22%', alignItems: 'flex-end' },
+  valueText: { maxWidth: '100%' },
   trailing: { maxWidth: '55%', alignItems: 'flex-end', gap: 2 },
   control: { paddingEnd: 10 },
 });
