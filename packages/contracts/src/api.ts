@@ -21,7 +21,6 @@ export const apiErrorSchema = z.object({ error: z.string(), message: z.string() 
 /** The Firestore collections that the app reads or writes directly. */
 export const CLIENT_PATHS = {
   priceAlerts: (userId: string) => `users/${userId}/priceAlerts`,
-  alertStates: (userId: string) => `users/${userId}/alertStates`,
   pushTokens: (userId: string) => `users/${userId}/pushTokens`,
   entitlement: (userId: string) => `entitlements/${userId}`,
 };

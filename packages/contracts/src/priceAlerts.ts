@@ -26,7 +26,7 @@ export const pushRegistrationSchema = z.object({
 });
 export type PushRegistration = z.infer<typeof pushRegistrationSchema>;
 
-/** The latest push that the server sent for a product. */
+/** The latest push that the server sent for an alert. A new target clears it. */
 export const alertDeliverySchema = z.object({
   productId: feedIdSchema,
   targetPrice: priceSchema,

@@ -68,9 +68,9 @@ export function createPriceAlertClient(getConnection: () => ServerConnection): P
       ),
     listAlertDeliveries: () =>
       runRequest(async () => {
-        const { docs } = await getDocs(await getOwnCollection(CLIENT_PATHS.alertStates));
+        const { docs } = await getDocs(await getOwnCollection(CLIENT_PATHS.priceAlerts));
         return docs.flatMap(
-          (state) => alertDeliverySchema.safeParse(state.get('delivery')).data ?? [],
+          (alert) => alertDeliverySchema.safeParse(alert.get('delivery')).data ?? [],
         );
       }),
   };

@@ -1,0 +1,4 @@
+import path from 'node:path';
+import { bundleFunctions } from './bundleFunctions';
+
+void bundleFunctions(path.join(__dirname, 'src/index.ts'), path.join(__dirname, 'lib'));
