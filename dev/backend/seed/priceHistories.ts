@@ -49,7 +49,11 @@ const HISTORY_SHAPES: readonly ((random: () => number) => PriceStep[])[] = [
   // Higher than usual.
   (random) => [...createDrift(random, 25), [5 + Math.floor(random() * 15), 1.08]],
   // A slow decline.
-  (random) => [400, 320, 230, 150, 75, 9].map((daysAgo, index) => [daysAgo, 1 - index * (0.04 + random() * 0.008)]),
+  (random) =>
+    [400, 320, 230, 150, 75, 9].map((daysAgo, index) => [
+      daysAgo,
+      1 - index * (0.04 + random() * 0.008),
+    ]),
   // Never moved.
   () => [[HISTORY_DAYS, 1]],
   (random) => createWindowLow(random, 130),

@@ -29,7 +29,10 @@ export function createVersion(content: object): string {
   return createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 20);
 }
 
-export function createFeedDocument(content: object, version = createVersion(content)): FeedDocument {
+export function createFeedDocument(
+  content: object,
+  version = createVersion(content),
+): FeedDocument {
   return { version, gzippedJson: gzipSync(JSON.stringify({ version, ...content })) };
 }
 

@@ -17,7 +17,9 @@ function trimHistory(history: History, asOfDate: IsoDate): History {
 
 function mergeHistory(stored: History, product: FeedProduct, asOfDate: IsoDate): History {
   const storedKeys = new Set(stored.map(({ date, price }) => `${date} ${price}`));
-  const newPoints = product.history.filter(({ date, price }) => !storedKeys.has(`${date} ${price}`));
+  const newPoints = product.history.filter(
+    ({ date, price }) => !storedKeys.has(`${date} ${price}`),
+  );
   const history = [...stored, ...newPoints].sort((left, right) =>
     left.date.localeCompare(right.date),
   );
