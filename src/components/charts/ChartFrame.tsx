@@ -1,0 +1,100 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Line } from 'react-native-svg';
+import { Text } from '@/components/ui/Text';
+import { RADII, SPACING } from '@/constants/theme';
+import { createStyleHook, useTheme } from '@/hooks/useTheme';
+import type { AmountTick } from './amountScale';
+import { AmountAxis } from './ChartAxes';
+import { ChartLegend, type SeriesStyle } from './ChartLegend';
+import { ChartTooltip, type Tooltip } from './ChartTooltip';
+import { useScrubbing } from './useScrubbing';
+
+export const DEFAULT_CHART_HEIGHT = 150;
+
+interface ChartFrameProps {
+  summary: string;
+  height: number;
+  amountTicks: readonly AmountTick[];
+  xAxis: ReactNode;
+  /** Named in a legend when there are several. */
+  series: readonly SeriesStyle[];
+  /** Views over the plot, positioned with `start`. */
+  annotation?: ReactNode;
+  findX: (ratio: number) => number;
+  getTooltip: (x: number) => Tooltip;
+  /** Draws SVG marks from left to right. The frame mirrors them in a right-to-left layout. */
+  renderMarks: (width: number, selectedX: number | null) => ReactNode;
+}
+
+/** The grid, axes, legend and scrubbing that every chart of amounts over time shares. */
+export function ChartFrame({
+  summary,
+  height,
+  amountTicks,
+  xAxis,
+  series,
+  annotation,
+  findX,
+  getTooltip,
+  renderMarks,
+}: ChartFrameProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const { gesture, selectedX } = useScrubbing(width, findX);
+
+  return (
+    <View accessible role="img" aria-label={summary} style={styles.chart}>
+      <View style={styles.row}>
+        <View style={styles.plotColumn}>
+          <GestureDetector gesture={gesture} touchAction="pan-y">
+            <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={{ height }}>
+              <View style={[StyleSheet.absoluteFill, styles.marks]}>
+                <Svg width={width} height={height}>
+                  {amountTicks.map(({ y }) => (
+                    <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />
+                  ))}
+                  {width > 0 && renderMarks(width, selectedX)}
+                </Svg>
+              </View>
+              {annotation}
+              {selectedX !== null && <ChartTooltip {...getTooltip(selectedX)} />}
+            </View>
+          </GestureDetector>
+          {xAxis}
+        </View>
+        <AmountAxis ticks={amountTicks} />
+      </View>
+      {series.length > 1 && <ChartLegend series={series} />}
+    </View>
+  );
+}
+
+export function EmptyChart({ message }: { message: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.empty}>
+      <Text variant="subtitle" color="textSecondary" isCentered>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, isRightToLeft }) => ({
+  chart: { gap: SPACING.sm, paddingTop: SPACING.xs },
+  row: { flexDirection: 'row' },
+  plotColumn: { flex: 1 },
+  marks: { pointerEvents: 'none', transform: [{ scaleX: isRightToLeft ? -1 : 1 }] },
+  empty: {
+    minHeight: 112,
+    justifyContent: 'center',
+    padding: SPACING.lg,
+    borderRadius: RADII.tile,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+  },
+}));
