@@ -18,6 +18,7 @@ export class FakePushService implements PushService {
   promptAnswer: PushPermission = 'granted';
   readonly scheduled = new Map<string, ScheduledNotification>();
   delivered: DeliveredNotification[] = [];
+  settingsOpenCount = 0;
   private listener: ((response: NotificationResponse) => void) | null = null;
   private launchResponse: NotificationResponse | null = null;
 
@@ -30,6 +31,10 @@ export class FakePushService implements PushService {
   async requestPermission(): Promise<PushPermission> {
     if (this.permission === 'undetermined') this.permission = this.promptAnswer;
     return this.permission;
+  }
+
+  async openSettings(): Promise<void> {
+    this.settingsOpenCount += 1;
   }
 
   async scheduleLocal(id: string, when: Date | null, body: NotificationBody): Promise<void> {

@@ -40,6 +40,8 @@ export interface PushService {
   configure(labels: NotificationLabels): Promise<void>;
   getPermission(): Promise<PushPermission>;
   requestPermission(): Promise<PushPermission>;
+  /** Opens the app's page in the system's settings. */
+  openSettings(): Promise<void>;
   /** Replaces any pending notification with the same `id`. A `when` of `null` delivers at once. */
   scheduleLocal(id: string, when: Date | null, body: NotificationBody): Promise<void>;
   cancel(id: string): Promise<void>;

@@ -1,5 +1,42 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/Icon';
+import { Sheet } from '@/components/ui/Sheet';
+import { HStack, VStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/hooks/useAction';
+import { useStores } from '@/hooks/useStores';
+import {
+  dismissPermissionPrompt,
+  showSystemPermissionPrompt,
+} from '@/stores/reminders/notificationPermission';
 
+/** Gives the reason for notifications before the system asks, which iOS does only once. */
 export function PermissionPrompt(): ReactElement | null {
-  return null;
+  const { t } = useTranslation('reminders');
+  const stores = useStores();
+  const { run, isRunning } = useAction();
+  const reason = useStore(stores.reminders.permission, (state) => state.promptReason);
+  if (reason === null) return null;
+
+  const dismissPrompt = (): void => dismissPermissionPrompt(stores);
+  return (
+    <Sheet title={t('permission.title')} onClose={dismissPrompt}>
+      <HStack gap="lg">
+        <IconTile icon={BellRing} size={56} />
+        <VStack isFlexible>
+          <Text>{t(`permission.reasons.${reason}`)}</Text>
+        </VStack>
+      </HStack>
+      <Button
+        label={t('permission.allow')}
+        isBusy={isRunning}
+        onPress={() => void run(() => showSystemPermissionPrompt(stores))}
+      />
+      <Button label={t('permission.notNow')} variant="secondary" onPress={dismissPrompt} />
+    </Sheet>
+  );
 }

@@ -68,3 +68,14 @@ CREATE TABLE `manual_rates` (
 	`date` text NOT NULL,
 	PRIMARY KEY(`currency`, `quote_currency`)
 );
+--> statement-breakpoint
+CREATE TABLE `reminders` (
+	`target_id` text PRIMARY KEY NOT NULL,
+	`target_type` text NOT NULL,
+	`enabled` integer NOT NULL,
+	`offset_days` text NOT NULL,
+	`repeat_every_days` integer,
+	`channels` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL
+);

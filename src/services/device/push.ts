@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { z } from 'zod';
 import type { NotificationResponse, PushPermission, PushService } from '@/services/push';
 
@@ -66,6 +66,7 @@ export const devicePush: PushService = {
     const { granted } = await Notifications.requestPermissionsAsync();
     return granted ? 'granted' : 'denied';
   },
+  openSettings: () => Linking.openSettings(),
   async scheduleLocal(id, when, { title, text, ...data }) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,

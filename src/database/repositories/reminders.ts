@@ -1,0 +1,24 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Sql } from '@/database/database';
+import { reminders } from '@/database/schema';
+import type { Reminder } from '@/domain/reminders/reminder';
+
+export function listReminders(db: Sql): Promise<Reminder[]> {
+  return db
+    .select()
+    .from(reminders)
+    .orderBy(sql`rowid`);
+}
+
+export async function upsertReminder(db: Sql, reminder: Reminder): Promise<void> {
+  await db
+    .insert(reminders)
+    .values(reminder)
+    .onConflictDoUpdate({ target: reminders.targetId, set: reminder });
+}
+
+/** Returns the deleted reminder, which an undo can pass to `upsertReminder`. */
+export async function deleteReminder(db: Sql, targetId: string): Promise<Reminder | undefined> {
+  const [reminder] = await db.delete(reminders).where(eq(reminders.targetId, targetId)).returning();
+  return reminder;
+}

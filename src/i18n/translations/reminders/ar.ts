@@ -1,0 +1,72 @@
+import type { Translation } from '@/i18n/translation';
+import type { en } from './en';
+
+export const ar: Translation<typeof en> = {
+  title: 'التذكيرات',
+  off: 'متوقفة',
+  onTheDay: 'في اليوم نفسه',
+  days_one: 'يوم',
+  days_two: 'يومان',
+  days_few: '{{count}} أيام',
+  days_many: '{{count}} يومًا',
+  days_zero: '{{count}} يوم',
+  days_other: '{{count}} يوم',
+  daysBefore_one: 'قبل يوم',
+  daysBefore_two: 'قبل يومين',
+  daysBefore_few: 'قبل {{count}} أيام',
+  daysBefore_many: 'قبل {{count}} يومًا',
+  daysBefore_zero: 'قبل {{count}} يوم',
+  daysBefore_other: 'قبل {{count}} يوم',
+  everyDays_one: 'يتكرر يوميًا',
+  everyDays_two: 'يتكرر كل يومين',
+  everyDays_few: 'يتكرر كل {{count}} أيام',
+  everyDays_many: 'يتكرر كل {{count}} يومًا',
+  everyDays_zero: 'يتكرر كل {{count}} يوم',
+  everyDays_other: 'يتكرر كل {{count}} يوم',
+  channels: {
+    push: 'إشعار',
+    email: 'بريد إلكتروني',
+  },
+  errors: {
+    offsetRequired: 'اختر يومًا واحدًا على الأقل',
+    channelRequired: 'اختر الإشعار أو البريد أو كليهما',
+    repeat: 'أدخل من 1 إلى 90 يومًا أو اتركه فارغًا',
+  },
+  form: {
+    enabled: 'ذكّرني',
+    hints: {
+      card: 'عند {{time}} حتى سداد الكشف',
+      loan: 'عند {{time}} قبل كل دفعة',
+      plan: 'عند {{time}} قبل كل قسط ونهاية الخطة',
+      subscription: 'عند {{time}} قبل كل خصم أو نهاية التجربة',
+      reward: 'عند {{time}} قبل انتهاء صلاحية النقاط',
+    },
+    demoHint: 'العينات لا ترسل تذكيرات',
+    offsets: 'قبل الموعد بـ',
+    repeat: 'التكرار كل (أيام)',
+    noRepeat: 'أبدًا',
+    repeatHint: 'يبدأ من أول تذكير حتى السداد أو الانتهاء.',
+    channels: 'طريقة الإرسال',
+    signInHint: 'تبدأ الرسائل بعد تسجيل الدخول من «المزيد».',
+    limitReached: 'استُخدمت كل تذكيرات خطتك. أوقف أحدها أو قم بالترقية.',
+    readOnly: 'يتجاوز هذا التذكير حد خطتك. ستصلك إشعاراته دون بريد، ويمكن إيقافه فقط.',
+  },
+  permission: {
+    title: 'هل تسمح بالإشعارات؟',
+    reasons: {
+      reminders:
+        'ينبّهك Duemap قبل موعد الدفع حتى والتطبيق مغلق. لن تصلك إلا التذكيرات التي تفعّلها.',
+      prices: 'ينبّهك Duemap عند انخفاض سعر منتج تتابعه أو بلوغه سعرك المستهدف.',
+      budgets: 'ينبّهك Duemap عندما توشك ميزانية على النفاد وعند نفادها.',
+    },
+    allow: 'متابعة',
+    notNow: 'ليس الآن',
+    deniedTitle: 'الإشعارات متوقفة',
+    denied: {
+      reminders: 'تذكيراتك محفوظة لكنها لن تظهر على هذا الهاتف.',
+      prices: 'تنبيهات الأسعار محفوظة لكنها لن تظهر على هذا الهاتف.',
+      budgets: 'ميزانياتك محفوظة لكن تنبيهاتها لن تظهر على هذا الهاتف.',
+    },
+    openSettings: 'الإعدادات',
+  },
+};

@@ -1,0 +1,63 @@
+import type { Translation } from '@/i18n/translation';
+import type { en } from './en';
+
+export const de: Translation<typeof en> = {
+  title: 'Erinnerungen',
+  off: 'Aus',
+  onTheDay: 'Am Tag selbst',
+  days_one: '{{count}} Tag',
+  days_other: '{{count}} Tage',
+  daysBefore_one: '{{count}} Tag vorher',
+  daysBefore_other: '{{count}} Tage vorher',
+  everyDays_one: 'Täglich wiederholt',
+  everyDays_other: 'Alle {{count}} Tage wiederholt',
+  channels: {
+    push: 'Mitteilung',
+    email: 'E-Mail',
+  },
+  errors: {
+    offsetRequired: 'Wähle mindestens einen Tag',
+    channelRequired: 'Wähle Mitteilung, E-Mail oder beides',
+    repeat: 'Gib 1 bis 90 Tage ein oder lass das Feld leer',
+  },
+  form: {
+    enabled: 'Erinnere mich',
+    hints: {
+      card: 'Um {{time}}, bis die Abrechnung bezahlt ist',
+      loan: 'Um {{time}}, vor jeder Rate',
+      plan: 'Um {{time}}, vor jeder Rate und dem Planende',
+      subscription: 'Um {{time}}, vor jeder Abbuchung und dem Testende',
+      reward: 'Um {{time}}, bevor die Punkte verfallen',
+    },
+    demoHint: 'Beispiele senden keine Erinnerungen',
+    offsets: 'Wie lange vorher',
+    repeat: 'Wiederholen (Tage)',
+    noRepeat: 'Nie',
+    repeatHint: 'Ab der ersten Erinnerung, bis bezahlt oder vorbei.',
+    channels: 'Senden als',
+    signInHint: 'E-Mails kommen, sobald du dich unter „Mehr“ anmeldest.',
+    limitReached:
+      'Alle Erinnerungen deines Tarifs sind belegt. Schalte eine aus oder wechsle den Tarif.',
+    readOnly:
+      'Diese Erinnerung liegt über deinem Tariflimit. Sie meldet sich weiter, sendet aber keine E-Mail und lässt sich nur ausschalten.',
+  },
+  permission: {
+    title: 'Mitteilungen erlauben?',
+    reasons: {
+      reminders:
+        'Duemap meldet sich vor einer Fälligkeit, auch wenn die App geschlossen ist. Du bekommst nur Erinnerungen, die du einschaltest.',
+      prices:
+        'Duemap meldet sich, wenn ein gemerktes Produkt billiger wird oder deinen Zielpreis erreicht.',
+      budgets: 'Duemap meldet sich, wenn ein Budget fast und wenn es ganz aufgebraucht ist.',
+    },
+    allow: 'Weiter',
+    notNow: 'Jetzt nicht',
+    deniedTitle: 'Mitteilungen sind aus',
+    denied: {
+      reminders: 'Deine Erinnerungen sind gespeichert, werden aber nicht angezeigt.',
+      prices: 'Deine Preisalarme sind gespeichert, werden aber nicht angezeigt.',
+      budgets: 'Deine Budgets sind gespeichert, ihre Warnungen werden aber nicht angezeigt.',
+    },
+    openSettings: 'Einstellungen',
+  },
+};

@@ -1,0 +1,64 @@
+import type { Translation } from '@/i18n/translation';
+import type { en } from './en';
+
+export const es: Translation<typeof en> = {
+  title: 'Recordatorios',
+  off: 'Desactivados',
+  onTheDay: 'El mismo día',
+  days_one: '{{count}} día',
+  days_other: '{{count}} días',
+  daysBefore_one: '{{count}} día antes',
+  daysBefore_other: '{{count}} días antes',
+  everyDays_one: 'Se repite a diario',
+  everyDays_other: 'Se repite cada {{count}} días',
+  channels: {
+    push: 'Notificación',
+    email: 'Correo',
+  },
+  errors: {
+    offsetRequired: 'Elige al menos un día',
+    channelRequired: 'Elige notificación, correo o ambos',
+    repeat: 'Escribe de 1 a 90 días o déjalo vacío',
+  },
+  form: {
+    enabled: 'Recordármelo',
+    hints: {
+      card: 'A las {{time}}, hasta pagar el extracto',
+      loan: 'A las {{time}}, antes de cada cuota',
+      plan: 'A las {{time}}, antes de cada cuota y del fin del plan',
+      subscription: 'A las {{time}}, antes de cada cobro o del fin de la prueba',
+      reward: 'A las {{time}}, antes de que caduquen los puntos',
+    },
+    demoHint: 'Los ejemplos no envían recordatorios',
+    offsets: 'Con cuánta antelación',
+    repeat: 'Repetir cada (días)',
+    noRepeat: 'Nunca',
+    repeatHint: 'Desde el primer aviso, hasta que se pague o termine.',
+    channels: 'Enviar por',
+    signInHint: 'Los correos empiezan al iniciar sesión en Más.',
+    limitReached: 'Ya usas todos los recordatorios de tu plan. Desactiva uno o mejóralo.',
+    readOnly:
+      'Este recordatorio supera el límite de tu plan. Sigue avisando, pero sin correo, y solo se puede desactivar.',
+  },
+  permission: {
+    title: '¿Permitir notificaciones?',
+    reasons: {
+      reminders:
+        'Duemap te avisa antes de un vencimiento, incluso con la app cerrada. Solo recibes los recordatorios que actives.',
+      prices: 'Duemap te avisa cuando un producto que sigues baja o llega a tu precio objetivo.',
+      budgets: 'Duemap te avisa cuando un presupuesto está por agotarse y cuando se agota.',
+    },
+    allow: 'Continuar',
+    notNow: 'Ahora no',
+    deniedTitle: 'Notificaciones desactivadas',
+    denied: {
+      reminders: 'Tus recordatorios están guardados, pero no se mostrarán.',
+      prices: 'Tus alertas de precio están guardadas, pero no se mostrarán.',
+      budgets: 'Tus presupuestos están guardados, pero sus avisos no se mostrarán.',
+    },
+    openSettings: 'Ajustes',
+  },
+  days_many: '{{count}} días',
+  daysBefore_many: '{{count}} días antes',
+  everyDays_many: 'Se repite cada {{count}} días',
+};

@@ -1,0 +1,65 @@
+import type { Translation } from '@/i18n/translation';
+import type { en } from './en';
+
+export const fr: Translation<typeof en> = {
+  title: 'Rappels',
+  off: 'Désactivés',
+  onTheDay: 'Le jour même',
+  days_one: '{{count}} jour',
+  days_other: '{{count}} jours',
+  daysBefore_one: '{{count}} jour avant',
+  daysBefore_other: '{{count}} jours avant',
+  everyDays_one: 'Répété chaque jour',
+  everyDays_other: 'Répété tous les {{count}} jours',
+  channels: {
+    push: 'Notification',
+    email: 'E-mail',
+  },
+  errors: {
+    offsetRequired: 'Choisissez au moins un jour',
+    channelRequired: 'Choisissez notification, e-mail ou les deux',
+    repeat: 'Saisissez de 1 à 90 jours, ou laissez vide',
+  },
+  form: {
+    enabled: 'Me le rappeler',
+    hints: {
+      card: 'À {{time}}, jusqu’au paiement du relevé',
+      loan: 'À {{time}}, avant chaque échéance',
+      plan: 'À {{time}}, avant chaque échéance et la fin du plan',
+      subscription: 'À {{time}}, avant chaque prélèvement ou la fin d’un essai',
+      reward: 'À {{time}}, avant l’expiration des points',
+    },
+    demoHint: 'Les exemples n’envoient aucun rappel',
+    offsets: 'Combien de temps avant',
+    repeat: 'Répéter (jours)',
+    noRepeat: 'Jamais',
+    repeatHint: 'Dès le premier rappel, jusqu’au paiement ou à la fin.',
+    channels: 'Envoyer par',
+    signInHint: 'Les e-mails commencent après votre connexion dans Plus.',
+    limitReached:
+      'Tous les rappels de votre offre sont utilisés. Désactivez-en un ou changez d’offre.',
+    readOnly:
+      'Ce rappel dépasse la limite de votre offre. Il vous notifie encore, sans e-mail, et ne peut qu’être désactivé.',
+  },
+  permission: {
+    title: 'Autoriser les notifications ?',
+    reasons: {
+      reminders:
+        'Duemap vous prévient avant une échéance, même app fermée. Vous ne recevez que les rappels que vous activez.',
+      prices: 'Duemap vous prévient quand un produit suivi baisse ou atteint votre prix cible.',
+      budgets: 'Duemap vous prévient quand un budget est presque épuisé, puis quand il l’est.',
+    },
+    allow: 'Continuer',
+    notNow: 'Plus tard',
+    deniedTitle: 'Notifications désactivées',
+    denied: {
+      reminders: 'Vos rappels sont enregistrés, mais ne s’afficheront pas.',
+      prices: 'Vos alertes de prix sont enregistrées, mais ne s’afficheront pas.',
+      budgets: 'Vos budgets sont enregistrés, mais leurs alertes ne s’afficheront pas.',
+    },
+    openSettings: 'Réglages',
+  },
+  days_many: '{{count}} jours',
+  daysBefore_many: '{{count}} jours avant',
+  everyDays_many: 'Répété tous les {{count}} jours',
+};

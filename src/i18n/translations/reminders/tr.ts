@@ -1,0 +1,62 @@
+import type { Translation } from '@/i18n/translation';
+import type { en } from './en';
+
+export const tr: Translation<typeof en> = {
+  title: 'Hatırlatıcılar',
+  off: 'Kapalı',
+  onTheDay: 'Aynı gün',
+  days_one: '{{count}} gün',
+  days_other: '{{count}} gün',
+  daysBefore_one: '{{count}} gün önce',
+  daysBefore_other: '{{count}} gün önce',
+  everyDays_one: 'Her gün tekrarlanır',
+  everyDays_other: '{{count}} günde bir tekrarlanır',
+  channels: {
+    push: 'Bildirim',
+    email: 'E-posta',
+  },
+  errors: {
+    offsetRequired: 'En az bir gün seçin',
+    channelRequired: 'Bildirim, e-posta veya ikisini seçin',
+    repeat: '1–90 gün girin veya boş bırakın',
+  },
+  form: {
+    enabled: 'Bana hatırlat',
+    hints: {
+      card: 'Ekstre ödenene kadar, saat {{time}}',
+      loan: 'Her ödemeden önce, saat {{time}}',
+      plan: 'Her taksitten ve plan bitmeden önce, saat {{time}}',
+      subscription: 'Her ödemeden ve deneme bitmeden önce, saat {{time}}',
+      reward: 'Puanların süresi dolmadan önce, saat {{time}}',
+    },
+    demoHint: 'Örnekler hatırlatıcı göndermez',
+    offsets: 'Ne kadar önce',
+    repeat: 'Tekrar aralığı (gün)',
+    noRepeat: 'Yok',
+    repeatHint: 'İlk hatırlatmadan başlar, ödenene veya bitene kadar sürer.',
+    channels: 'Gönderim şekli',
+    signInHint: 'E-postalar, Daha Fazla’dan giriş yaptığınızda başlar.',
+    limitReached: 'Planınızdaki tüm hatırlatıcılar kullanımda. Birini kapatın veya yükseltin.',
+    readOnly:
+      'Bu hatırlatıcı plan sınırınızın dışında. Bildirim gelir ancak e-posta gönderilmez ve yalnızca kapatılabilir.',
+  },
+  permission: {
+    title: 'Bildirimlere izin verilsin mi?',
+    reasons: {
+      reminders:
+        'Duemap, uygulama kapalıyken bile ödeme gününden önce haber verir. Yalnızca açtığınız hatırlatıcıları alırsınız.',
+      prices:
+        'Duemap, takip ettiğiniz ürünün fiyatı düştüğünde veya hedefinize ulaştığında haber verir.',
+      budgets: 'Duemap, bir bütçe dolmak üzereyken ve dolduğunda haber verir.',
+    },
+    allow: 'Devam',
+    notNow: 'Şimdi değil',
+    deniedTitle: 'Bildirimler kapalı',
+    denied: {
+      reminders: 'Hatırlatıcılarınız kayıtlı ancak bu telefonda gösterilmez.',
+      prices: 'Fiyat alarmlarınız kayıtlı ancak bu telefonda gösterilmez.',
+      budgets: 'Bütçeleriniz kayıtlı ancak uyarıları bu telefonda gösterilmez.',
+    },
+    openSettings: 'Ayarlar',
+  },
+};

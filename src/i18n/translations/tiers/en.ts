@@ -1,0 +1,7 @@
+export const en = {
+  names: {
+    free: 'Free',
+    pro: 'Pro',
+    max: 'Max',
+  },
+};
