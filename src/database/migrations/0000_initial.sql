@@ -1,3 +1,68 @@
+CREATE TABLE `logged_prices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`product_id` text NOT NULL,
+	`date` text NOT NULL,
+	`price` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL,
+	FOREIGN KEY (`product_id`) REFERENCES `own_products`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `logged_prices_by_product` ON `logged_prices` (`product_id`);--> statement-breakpoint
+CREATE TABLE `own_products` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`merchant` text,
+	`category` text NOT NULL,
+	`currency` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL,
+	`url` text
+);
+--> statement-breakpoint
+CREATE TABLE `price_drops` (
+	`id` text PRIMARY KEY NOT NULL,
+	`product_id` text NOT NULL,
+	`title` text NOT NULL,
+	`currency` text NOT NULL,
+	`kind` text NOT NULL,
+	`price` integer NOT NULL,
+	`compared_price` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `product_watches` (
+	`product_id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`merchant` text,
+	`category` text NOT NULL,
+	`currency` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL,
+	`last_price` integer NOT NULL,
+	`last_seen_date` text NOT NULL,
+	`is_favorite` integer NOT NULL,
+	`target_price` integer,
+	`is_armed` integer NOT NULL,
+	`reference_price` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `stored_offers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`region` text NOT NULL,
+	`merchant` text NOT NULL,
+	`title` text NOT NULL,
+	`kind` text NOT NULL,
+	`cashback_pct` real,
+	`expiry_date` text,
+	`description` text,
+	`spending_category` text,
+	`url` text,
+	`is_saved` integer NOT NULL,
+	`is_demo` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `demo_sessions` (
 	`start_date` text PRIMARY KEY NOT NULL,
 	`is_demo` integer NOT NULL
