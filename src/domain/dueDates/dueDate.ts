@@ -3,6 +3,9 @@ import { addDays, getClampedDate, getWeekday, type IsoDate, type YearMonth } fro
 import type { DueDate } from '../schedule';
 import { findHoliday } from './holidays';
 
+/** No run of weekends and holidays in the table is longer. */
+export const MAX_SHIFT_DAYS = 10;
+
 const SUNDAY = 0;
 const SATURDAY = 6;
 
@@ -11,7 +14,7 @@ export function isWeekend(date: IsoDate): boolean {
   return weekday === SATURDAY || weekday === SUNDAY;
 }
 
-function isBusinessDay(date: IsoDate, region: Region): boolean {
+export function isBusinessDay(date: IsoDate, region: Region): boolean {
   return !isWeekend(date) && findHoliday(date, region) === null;
 }
 

@@ -6,10 +6,16 @@ import holidayTable from './holidays.generated.json';
 // A JSON import widens each id to `string`; the generator writes only `HolidayId` values.
 const HOLIDAYS = holidayTable as Record<Region, Record<IsoDate, HolidayId>>;
 
-export function findHoliday(date: IsoDate, region: Region): HolidayId | null {
-  return HOLIDAYS[region][date] ?? null;
+export interface Holiday {
+  id: HolidayId;
+  date: IsoDate;
 }
 
-export function isProvisionalHoliday(holidayId: HolidayId, date: IsoDate, today: IsoDate): boolean {
-  return date > today && LUNAR_HOLIDAY_IDS.some((lunarId) => lunarId === holidayId);
+export function findHoliday(date: IsoDate, region: Region): Holiday | null {
+  const id = HOLIDAYS[region][date];
+  return id ? { id, date } : null;
+}
+
+export function isProvisionalHoliday({ id, date }: Holiday, today: IsoDate): boolean {
+  return date > today && LUNAR_HOLIDAY_IDS.some((lunarId) => lunarId === id);
 }
