@@ -1,0 +1,103 @@
+import type { Region } from '@duemap/contracts';
+import type { IsoDate } from '@/domain/dates';
+import { shiftDueDate } from '@/domain/dueDates/dueDate';
+import { sumBy, type MinorUnits } from '@/domain/money';
+import type { DueDate } from '@/domain/schedule';
+import { getMonthlyPayment } from './amortization';
+import { findInstallment, findOpenInstallment, getEndIndex } from './installments';
+import type { Installment, TrackedLoan } from './trackLoan';
+
+export interface DayContext {
+  today: IsoDate;
+  region: Region;
+}
+
+export interface DatedInstallment extends Installment, DueDate {}
+
+/** `unused`: a line with nothing drawn. A line never finishes, since it can be drawn on again. */
+export type LoanStatus = 'current' | 'overdue' | 'finished' | 'unused';
+
+export interface LoanSummary extends TrackedLoan {
+  status: LoanStatus;
+  overdueInstallments: DatedInstallment[];
+  overdueAmount: MinorUnits;
+  /** The earliest unpaid installment, overdue or not. */
+  nextInstallment: DatedInstallment | null;
+  /** The number of payments from first to last. `null` for a line and a debt that does not end. */
+  paymentCount: number | null;
+  /** The date of the last payment, made or projected. `null` for a debt that does not end. */
+  endDate: IsoDate | null;
+  monthlyPayment: MinorUnits;
+}
+
+export function isLoanFinished({ loan, balance }: TrackedLoan): boolean {
+  return balance === 0 && loan.kind !== 'line';
+}
+
+export function addDueDate(
+  { loan }: TrackedLoan,
+  installment: Installment,
+  region: Region,
+): DatedInstallment {
+  const { date } = shiftDueDate(installment.nominalDate, region, loan.shiftsToBusinessDay);
+  return { ...installment, date };
+}
+
+/** Lists the unpaid installments in order, through the first one that is not overdue. */
+export function listPayableInstallments(
+  tracked: TrackedLoan,
+  { today, region }: DayContext,
+): DatedInstallment[] {
+  const installments: DatedInstallment[] = [];
+  let installment = findOpenInstallment(tracked);
+  while (installment) {
+    const dated = addDueDate(tracked, installment, region);
+    installments.push(dated);
+    installment = dated.date < today ? findOpenInstallment(tracked, dated.index) : null;
+  }
+  return installments;
+}
+
+function getEndDate(tracked: TrackedLoan, endIndex: number, region: Region): IsoDate | null {
+  if (tracked.balance === 0) return tracked.payments.at(-1)?.date ?? null;
+  const lastInstallment = endIndex === Infinity ? null : findInstallment(tracked, endIndex - 1);
+  return lastInstallment && addDueDate(tracked, lastInstallment, region).date;
+}
+
+function getStatus(tracked: TrackedLoan, isOverdue: boolean): LoanStatus {
+  if (tracked.balance === 0) return isLoanFinished(tracked) ? 'finished' : 'unused';
+  return isOverdue ? 'overdue' : 'current';
+}
+
+export function summarizeLoan(tracked: TrackedLoan, context: DayContext): LoanSummary {
+  const { loan } = tracked;
+  const payableInstallments = listPayableInstallments(tracked, context);
+  const overdueInstallments = payableInstallments.filter(({ date }) => date < context.today);
+  const endIndex = getEndIndex(tracked);
+  const hasPaymentCount = loan.kind !== 'line' && endIndex !== Infinity;
+  return {
+    ...tracked,
+    status: getStatus(tracked, overdueInstallments.length > 0),
+    overdueInstallments,
+    overdueAmount: sumBy(overdueInstallments, ({ remainingAmount }) => remainingAmount),
+    nextInstallment: payableInstallments[0] ?? null,
+    paymentCount: hasPaymentCount ? loan.priorPaymentCount + endIndex : null,
+    endDate: getEndDate(tracked, endIndex, context.region),
+    monthlyPayment: tracked.balance === 0 ? 0 : getMonthlyPayment(tracked.terms),
+  };
+}
+
+export interface LoansState {
+  loans: readonly TrackedLoan[];
+}
+
+const summaryCache = new WeakMap<LoansState, DayContext & { summaries: LoanSummary[] }>();
+
+/** Returns the same array until `state`, the day or the region changes. */
+export function summarizeLoans(state: LoansState, { today, region }: DayContext): LoanSummary[] {
+  const cached = summaryCache.get(state);
+  if (cached?.today === today && cached.region === region) return cached.summaries;
+  const summaries = state.loans.map((tracked) => summarizeLoan(tracked, { today, region }));
+  summaryCache.set(state, { today, region, summaries });
+  return summaries;
+}
