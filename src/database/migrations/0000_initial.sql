@@ -112,6 +112,46 @@ CREATE TABLE `transactions` (
 CREATE INDEX `transactions_by_date` ON `transactions` (`date`);--> statement-breakpoint
 CREATE INDEX `transactions_by_account` ON `transactions` (`account_id`,`date`,`amount`);--> statement-breakpoint
 CREATE INDEX `transactions_by_payment` ON `transactions` (`payment_id`);--> statement-breakpoint
+CREATE TABLE `loan_adjustments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`loan_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`date` text NOT NULL,
+	`amount` integer NOT NULL,
+	`installment_index` integer NOT NULL,
+	`is_demo` integer NOT NULL,
+	FOREIGN KEY (`loan_id`) REFERENCES `loans`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `loan_terms` (
+	`loan_id` text NOT NULL,
+	`first_index` integer NOT NULL,
+	`first_due_date` text NOT NULL,
+	`anchor_day` integer NOT NULL,
+	`frequency` text NOT NULL,
+	`annual_rate_percent` real,
+	`payment_amount` integer NOT NULL,
+	`is_demo` integer NOT NULL,
+	PRIMARY KEY(`loan_id`, `first_index`),
+	FOREIGN KEY (`loan_id`) REFERENCES `loans`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `loans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`name` text NOT NULL,
+	`currency` text NOT NULL,
+	`principal` integer NOT NULL,
+	`opening_balance` integer NOT NULL,
+	`prior_payment_count` integer NOT NULL,
+	`shifts_to_business_day` integer NOT NULL,
+	`autopay_start_date` text,
+	`payment_account_id` text,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL,
+	FOREIGN KEY (`payment_account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
 CREATE TABLE `payments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`target_type` text NOT NULL,
@@ -126,6 +166,13 @@ CREATE TABLE `payments` (
 );
 --> statement-breakpoint
 CREATE INDEX `payments_by_target` ON `payments` (`target_id`,`date`);--> statement-breakpoint
+CREATE TABLE `payoff_choices` (
+	`method` text PRIMARY KEY NOT NULL,
+	`extra_payment` integer NOT NULL,
+	`currency` text NOT NULL,
+	`is_demo` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `manual_rates` (
 	`currency` text NOT NULL,
 	`quote_currency` text NOT NULL,
@@ -143,4 +190,43 @@ CREATE TABLE `reminders` (
 	`channels` text NOT NULL,
 	`created_at` integer NOT NULL,
 	`is_demo` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `rewards` (
+	`id` text PRIMARY KEY NOT NULL,
+	`program` text NOT NULL,
+	`points` integer NOT NULL,
+	`expiry_date` text,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `subscription_charges` (
+	`subscription_id` text NOT NULL,
+	`nominal_date` text NOT NULL,
+	`date` text NOT NULL,
+	`amount` integer NOT NULL,
+	`currency` text NOT NULL,
+	`billed_to_card_id` text,
+	`is_demo` integer NOT NULL,
+	PRIMARY KEY(`subscription_id`, `nominal_date`),
+	FOREIGN KEY (`subscription_id`) REFERENCES `subscriptions`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`billed_to_card_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE TABLE `subscriptions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`amount` integer NOT NULL,
+	`currency` text NOT NULL,
+	`billed_to_card_id` text,
+	`cycle` text NOT NULL,
+	`start_date` text NOT NULL,
+	`anchor_day` integer NOT NULL,
+	`has_trial` integer NOT NULL,
+	`is_paused` integer NOT NULL,
+	`shifts_to_business_day` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL,
+	FOREIGN KEY (`billed_to_card_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE set null
 );
