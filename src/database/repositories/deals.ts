@@ -34,7 +34,10 @@ export function selectStoredOffers(db: Sql): Promise<StoredOffer[]> {
 }
 
 export async function upsertOwnProduct(db: Sql, product: OwnProduct): Promise<void> {
-  await db.insert(ownProducts).values(product).onConflictDoUpdate({ target: ownProducts.id, set: product });
+  await db
+    .insert(ownProducts)
+    .values(product)
+    .onConflictDoUpdate({ target: ownProducts.id, set: product });
 }
 
 /** Also deletes the product's prices, watch and alerts. */
@@ -45,7 +48,10 @@ export async function deleteOwnProductRows(db: Sql, productId: string): Promise<
 }
 
 export async function upsertLoggedPrice(db: Sql, price: LoggedPrice): Promise<void> {
-  await db.insert(loggedPrices).values(price).onConflictDoUpdate({ target: loggedPrices.id, set: price });
+  await db
+    .insert(loggedPrices)
+    .values(price)
+    .onConflictDoUpdate({ target: loggedPrices.id, set: price });
 }
 
 export async function deleteLoggedPriceRow(db: Sql, id: string): Promise<void> {

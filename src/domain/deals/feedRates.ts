@@ -9,7 +9,9 @@ export function listFeedQuotes({ base, rates, asOfDate }: RateFeed): RateQuote[]
       const units = unitsPerBase[currency];
       const quoteUnits = unitsPerBase[quoteCurrency];
       if (units === undefined || quoteUnits === undefined) return [];
-      return [{ currency, quoteCurrency, rate: quoteUnits / units, date: asOfDate, source: 'feed' }];
+      return [
+        { currency, quoteCurrency, rate: quoteUnits / units, date: asOfDate, source: 'feed' },
+      ];
     }),
   );
 }

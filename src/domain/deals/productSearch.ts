@@ -35,7 +35,10 @@ interface SortContext {
 }
 
 /** Lower ranks come first. `null` puts the product among the remaining ones. */
-const RANK_FUNCTIONS: Record<ProductSort, (product: Product, context: SortContext) => number | null> = {
+const RANK_FUNCTIONS: Record<
+  ProductSort,
+  (product: Product, context: SortContext) => number | null
+> = {
   discount: (product, { rates }) => (product.currency === rates.homeCurrency ? 0 : null),
   price: ({ price, currency }, { rates }) =>
     convertAmount({ amount: price, currency }, rates.homeCurrency, rates),
@@ -65,7 +68,9 @@ export function sortProducts(
     if (rank === null) remaining.push(product);
     else entries.push({ product, rank });
   }
-  entries.sort((left, right) => left.rank - right.rank || compareByDiscount(left.product, right.product));
+  entries.sort(
+    (left, right) => left.rank - right.rank || compareByDiscount(left.product, right.product),
+  );
   return {
     ranked: entries.map((entry) => entry.product),
     remaining: remaining.sort(compareByDiscount),

@@ -50,7 +50,16 @@ export interface WatchEvaluation {
 function createSnapshot(product: Product): ProductSnapshot {
   const { id, title, merchant, category, currency, isDemo, price, timeline } = product;
   const lastSeenDate = fromEpochDay(timeline.currentStep.endDay);
-  return { productId: id, title, merchant, category, currency, isDemo, lastPrice: price, lastSeenDate };
+  return {
+    productId: id,
+    title,
+    merchant,
+    category,
+    currency,
+    isDemo,
+    lastPrice: price,
+    lastSeenDate,
+  };
 }
 
 /** A new target starts armed, unless it is already met: the screen says that on the spot. */
@@ -93,7 +102,17 @@ export function createSnapshotProduct(watch: ProductWatch, isDelisted: boolean):
   const currentStep = { price: watch.lastPrice, startDay: day, endDay: day };
   const source = isDelisted ? 'delisted' : 'snapshot';
   return createProduct(
-    { id: productId, title, merchant, category, currency, isDemo, source, url: null, imageUrl: null },
+    {
+      id: productId,
+      title,
+      merchant,
+      category,
+      currency,
+      isDemo,
+      source,
+      url: null,
+      imageUrl: null,
+    },
     { steps: [currentStep], currentStep, trackedDayCount: 1 },
   );
 }
