@@ -1,3 +1,15 @@
+import { processElapsedCycles } from '@/domain/cards/elapsedCycles';
 import type { Stores } from '@/stores/createStores';
+import { getDateContext } from './cardsStore';
+import { writeCardRecord } from './writeCardRecord';
 
-export async function processCardCycles(_stores: Stores): Promise<void> {}
+export function processCardCycles(stores: Stores): Promise<void> {
+  return stores.database.write(async (db) => {
+    const context = getDateContext(stores);
+    const rates = stores.rates.getState();
+    for (const previous of stores.cards.getState().records) {
+      const next = processElapsedCycles(previous, context);
+      if (next !== previous) await writeCardRecord(db, { previous, next, rates });
+    }
+  });
+}

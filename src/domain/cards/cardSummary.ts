@@ -1,0 +1,85 @@
+import { getUtilization, type MinorUnits } from '../money';
+import type { PaymentOutcome } from '../payments';
+import type { DueDate, DueStatus } from '../schedule';
+import type { CardRecord, CardsState, DateContext } from './card';
+import { getCardBalance } from './cardBalance';
+import { listCardCycles, type CardCycle } from './cardCycles';
+import { getCycleDates, type CycleDates } from './cycleDates';
+
+export type CardStatus = Exclude<DueStatus, 'carried'>;
+
+export interface CardSummary extends CardRecord {
+  /** Negative when the card is in credit. */
+  balance: MinorUnits;
+  /** Negative when the card is over its limit. */
+  availableCredit: MinorUnits;
+  utilization: number;
+  status: CardStatus;
+  /** Oldest first. */
+  cycles: readonly CardCycle[];
+  /** The cycle that a payment made today is for. */
+  currentCycle: CardCycle;
+  /** The cycle that makes the card overdue. */
+  overdueCycle: CardCycle | null;
+  /** The first cycle that has not closed. Today's purchases belong to it. */
+  openCycle: CycleDates;
+  /** The first due date from today on that is not yet paid. */
+  nextDueDate: DueDate;
+}
+
+function findCurrentCycle(cycles: readonly CardCycle[]): CardCycle {
+  const cycle = cycles.find(({ remainingAmount }) => remainingAmount > 0) ?? cycles.at(-1);
+  if (!cycle) throw new Error('cycles must not be empty');
+  return cycle;
+}
+
+function findOverdueCycle(cycles: readonly CardCycle[], currentCycle: CardCycle): CardCycle | null {
+  if (currentCycle.status === 'overdue') return currentCycle;
+  return cycles.filter((cycle) => cycle.missedMinimum > 0).at(-1) ?? null;
+}
+
+export function summarizeCard(record: CardRecord, context: DateContext): CardSummary {
+  const { card } = record;
+  const balance = getCardBalance(record, context.today);
+  const cycles = listCardCycles(record, context);
+  const currentCycle = findCurrentCycle(cycles);
+  const overdueCycle = findOverdueCycle(cycles, currentCycle);
+  const openCycle = getCycleDates(card, card.openCycleKey, context.region);
+  const upcomingCycle = cycles.find(
+    ({ status, dueDate }) => status !== 'paid' && dueDate.date >= context.today,
+  );
+  return {
+    ...record,
+    balance,
+    availableCredit: card.creditLimit - balance,
+    utilization: getUtilization(balance, card.creditLimit),
+    status: overdueCycle || currentCycle.status === 'carried' ? 'overdue' : currentCycle.status,
+    cycles,
+    currentCycle,
+    overdueCycle,
+    openCycle,
+    nextDueDate: (upcomingCycle ?? openCycle).dueDate,
+  };
+}
+
+const summaryCache = new WeakMap<CardsState, DateContext & { summaries: CardSummary[] }>();
+
+/** Returns the same array until `state`, the date or the region changes. */
+export function summarizeCards(state: CardsState, { today, region }: DateContext): CardSummary[] {
+  const cached = summaryCache.get(state);
+  if (cached?.today === today && cached.region === region) return cached.summaries;
+  const summaries = state.records.map((record) => summarizeCard(record, { today, region }));
+  summaryCache.set(state, { today, region, summaries });
+  return summaries;
+}
+
+/** Returns an outcome for each statement that asked for money and is past due or already met. */
+export function listCardPaymentOutcomes(state: CardsState, context: DateContext): PaymentOutcome[] {
+  return summarizeCards(state, context)
+    .flatMap((summary) => summary.cycles)
+    .filter(({ statement }) => statement !== null && statement.balance > statement.creditedAmount)
+    .filter((cycle) =>
+      cycle.dueDate.date < context.today ? true : cycle.paidAmount > 0 && cycle.isMinimumOnTime,
+    )
+    .map((cycle) => ({ dueDate: cycle.dueDate.date, isOnTime: cycle.isMinimumOnTime }));
+}

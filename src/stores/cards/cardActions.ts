@@ -1,0 +1,75 @@
+import { deleteCardRows } from '@/database/repositories/cards';
+import type { CardTerms, CashBackRate } from '@/domain/cards/card';
+import {
+  changeCardBalance,
+  changeCardTerms,
+  confirmStatement,
+  createCardRecord,
+  editCard,
+  type StatementFigures,
+} from '@/domain/cards/cardEdits';
+import type { YearMonth } from '@/domain/dates';
+import type { MinorUnits } from '@/domain/money';
+import type { Stores } from '@/stores/createStores';
+import { assertItemWritable } from '@/stores/tiers/tierGuards';
+import { findCardRecord, getDateContext } from './cardsStore';
+import { updateCardRecord, writeCardRecord, type Undo } from './writeCardRecord';
+
+export interface CardInput extends CardTerms {
+  id: string;
+  balance: MinorUnits;
+  cashBackRates: readonly CashBackRate[];
+}
+
+function assertCardWritable(stores: Stores, cardId: string): void {
+  const cards = stores.cards.getState().records.map((record) => record.card);
+  assertItemWritable(stores, 'cards', cards, cardId);
+}
+
+/** Adds the card with `input.id`, or updates it. */
+export function saveCard(stores: Stores, input: CardInput): Promise<void> {
+  const { id, balance, cashBackRates, ...terms } = input;
+  return stores.database.write(async (db) => {
+    assertCardWritable(stores, id);
+    const context = getDateContext(stores);
+    const createdAt = stores.services.clock.now().getTime();
+    const previous = findCardRecord(stores, id);
+    const record = previous
+      ? editCard(previous, terms, balance, context)
+      : createCardRecord({ ...terms, id, createdAt, isDemo: false }, balance, context);
+    const next = { ...record, cashBackRates };
+    await writeCardRecord(db, { previous, next, rates: stores.rates.getState() });
+  });
+}
+
+export function deleteCard(stores: Stores, cardId: string): Promise<void> {
+  return stores.database.write((db) => deleteCardRows(db, cardId));
+}
+
+export function changeCardDueDay(
+  stores: Stores,
+  { cardId, dueDay }: { cardId: string; dueDay: number },
+): Promise<Undo> {
+  return updateCardRecord(stores, cardId, (record, context) => {
+    assertCardWritable(stores, cardId);
+    return changeCardTerms(record, { dueDay }, context);
+  });
+}
+
+export function updateCardBalance(
+  stores: Stores,
+  { cardId, balance }: { cardId: string; balance: MinorUnits },
+): Promise<Undo> {
+  return updateCardRecord(stores, cardId, (record, context) => {
+    assertCardWritable(stores, cardId);
+    return changeCardBalance(record, balance, context);
+  });
+}
+
+/** A read-only card accepts this too, since paying it correctly depends on the right figures. */
+export function confirmCardStatement(
+  stores: Stores,
+  { cardId, cycleKey, ...figures }: StatementFigures & { cardId: string; cycleKey: YearMonth },
+): Promise<Undo> {
+  return updateCardRecord(stores, cardId, (record) => confirmStatement(record, cycleKey, figures));
+}

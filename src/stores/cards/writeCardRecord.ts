@@ -1,0 +1,102 @@
+import type { Sql } from '@/database/database';
+import { replaceCashBackRates, replaceStatements, upsertCard } from '@/database/repositories/cards';
+import {
+  deletePayment,
+  findPaymentRecord,
+  savePayment,
+  type PaymentRecord,
+} from '@/database/repositories/payments';
+import type { CardRecord, DateContext } from '@/domain/cards/card';
+import type { ExchangeRates } from '@/domain/exchangeRates';
+import type { Payment } from '@/domain/payments';
+import type { Stores } from '@/stores/createStores';
+import { resolvePaymentSource } from '@/stores/payments/paymentSource';
+import { getCardRecord, getDateContext } from './cardsStore';
+
+export type Undo = () => Promise<void>;
+
+/** Overrides for the ledger transfer that mirrors a payment. */
+export interface TransferOptions {
+  /** Defaults to the card's payment account. `null` debits no account. */
+  sourceAccountId?: string | null;
+  /** The debit in the source account's currency. Defaults to the payment at the latest rate. */
+  sourceAmount?: number;
+  /** Defaults to the card's name. */
+  note?: string;
+}
+
+interface RecordChange {
+  previous: CardRecord | undefined;
+  next: CardRecord;
+  rates: ExchangeRates;
+  transfer?: TransferOptions;
+}
+
+async function createPaymentRecord(
+  db: Sql,
+  payment: Payment,
+  { next: { card }, rates, transfer = {} }: RecordChange,
+): Promise<PaymentRecord> {
+  const { sourceAccountId = card.paymentAccountId, sourceAmount, note = card.name } = transfer;
+  if (sourceAccountId !== null && sourceAmount !== undefined) {
+    return { payment, note, source: { accountId: sourceAccountId, amount: sourceAmount } };
+  }
+  const money = { amount: payment.amount, currency: card.currency };
+  return { payment, note, source: await resolvePaymentSource(db, sourceAccountId, money, rates) };
+}
+
+async function writeCardRows(
+  db: Sql,
+  previous: CardRecord | undefined,
+  next: CardRecord,
+): Promise<void> {
+  if (next.card !== previous?.card) await upsertCard(db, next.card);
+  if (next.statements !== previous?.statements) await replaceStatements(db, next);
+  if (next.cashBackRates !== previous?.cashBackRates) await replaceCashBackRates(db, next);
+}
+
+/** Stores the parts of `change.next` that differ by identity. Returns the writes that revert them. */
+export async function writeCardRecord(
+  db: Sql,
+  change: RecordChange,
+): Promise<(db: Sql) => Promise<void>> {
+  const { previous, next } = change;
+  const previousPayments = previous?.payments ?? [];
+  const addedPayments = next.payments.filter((payment) => !previousPayments.includes(payment));
+  const removedPayments = previousPayments.filter((payment) => !next.payments.includes(payment));
+  const removedRecords = await Promise.all(
+    removedPayments.map(({ id }) => findPaymentRecord(db, id)),
+  );
+
+  await writeCardRows(db, previous, next);
+  for (const { id } of removedPayments) await deletePayment(db, id);
+  for (const payment of addedPayments) {
+    await savePayment(db, await createPaymentRecord(db, payment, change));
+  }
+
+  return async (undoDb) => {
+    if (previous) await writeCardRows(undoDb, next, previous);
+    for (const { id } of addedPayments) await deletePayment(undoDb, id);
+    for (const record of removedRecords) if (record) await savePayment(undoDb, record);
+  };
+}
+
+/** Applies a domain function to the last committed state of a card, in one transaction. */
+export async function updateCardRecord(
+  stores: Stores,
+  cardId: string,
+  update: (record: CardRecord, context: DateContext) => CardRecord,
+  transfer?: TransferOptions,
+): Promise<Undo> {
+  const revert = await stores.database.write((db) => {
+    const previous = getCardRecord(stores, cardId);
+    const next = update(previous, getDateContext(stores));
+    return writeCardRecord(db, { previous, next, rates: stores.rates.getState(), transfer });
+  });
+  return () =>
+    stores.database.write((db) => {
+      // Throws when the card was deleted in the meantime, which an undo must not reverse.
+      getCardRecord(stores, cardId);
+      return revert(db);
+    });
+}
