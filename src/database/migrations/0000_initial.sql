@@ -1,3 +1,53 @@
+CREATE TABLE `card_cash_back_rates` (
+	`card_id` text NOT NULL,
+	`category_id` text NOT NULL,
+	`percent` real NOT NULL,
+	`is_demo` integer NOT NULL,
+	PRIMARY KEY(`card_id`, `category_id`),
+	FOREIGN KEY (`card_id`) REFERENCES `cards`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `card_statements` (
+	`card_id` text NOT NULL,
+	`cycle_key` text NOT NULL,
+	`closing_date` text NOT NULL,
+	`nominal_due_date` text NOT NULL,
+	`balance` integer NOT NULL,
+	`minimum` integer NOT NULL,
+	`credited_amount` integer NOT NULL,
+	`is_confirmed` integer NOT NULL,
+	`is_demo` integer NOT NULL,
+	PRIMARY KEY(`card_id`, `cycle_key`),
+	FOREIGN KEY (`card_id`) REFERENCES `cards`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `cards` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`last4` text,
+	`currency` text NOT NULL,
+	`credit_limit` integer NOT NULL,
+	`minimum_due` integer NOT NULL,
+	`statement_day` integer NOT NULL,
+	`due_day` integer NOT NULL,
+	`apr_percent` real,
+	`shifts_to_business_day` integer NOT NULL,
+	`autopay` text NOT NULL,
+	`payment_account_id` text,
+	`color_index` integer NOT NULL,
+	`base_balance` integer NOT NULL,
+	`balance_date` text NOT NULL,
+	`open_cycle_key` text NOT NULL,
+	`autopay_from_date` text NOT NULL,
+	`overdue_marked_cycle_key` text,
+	`overdue_cleared_cycle_key` text,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`payment_account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
 CREATE TABLE `logged_prices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`product_id` text NOT NULL,
