@@ -1,0 +1,47 @@
+import { eq, isNotNull } from 'drizzle-orm';
+import type { Sql } from '@/database/database';
+import { recurringRules, transactions } from '@/database/schema';
+import type { IsoDate } from '@/domain/dates';
+import {
+  getOccurrenceAfter,
+  listElapsedDates,
+  type RecurringRule,
+} from '@/domain/ledger/recurring';
+import type { PostedOccurrence } from '@/domain/ledger/recurringSchedule';
+import { createTransactionRecord } from './transactions';
+
+export function listRecurringRules(db: Sql): Promise<RecurringRule[]> {
+  return db.select().from(recurringRules).orderBy(recurringRules.nextDate, recurringRules.note);
+}
+
+export function listPostedOccurrences(db: Sql): Promise<PostedOccurrence[]> {
+  const { recurringId, date, amount } = transactions;
+  return db.select({ recurringId, date, amount }).from(transactions).where(isNotNull(recurringId));
+}
+
+/** Posts the occurrences of a stored `rule` up to `today`, and moves its next date past them. */
+export async function postOccurrences(
+  db: Sql,
+  rule: RecurringRule,
+  today: IsoDate,
+  createdAt: number,
+): Promise<void> {
+  const dates = listElapsedDates(rule, today);
+  const lastDate = dates.at(-1);
+  if (lastDate === undefined) return;
+
+  const { accountId, type, amount, categoryId, toAccountId, toAmount, note, isDemo } = rule;
+  const template = { accountId, type, amount, categoryId, toAccountId, toAmount, note, isDemo };
+  for (const date of dates) {
+    // The id names the occurrence, so an edit that moves the next date back cannot post it again.
+    const id = `${rule.id}:${date}`;
+    await db
+      .insert(transactions)
+      .values(createTransactionRecord({ ...template, id, date, createdAt, recurringId: rule.id }))
+      .onConflictDoNothing();
+  }
+  await db
+    .update(recurringRules)
+    .set({ nextDate: getOccurrenceAfter(rule, lastDate) })
+    .where(eq(recurringRules.id, rule.id));
+}

@@ -1,0 +1,92 @@
+import { isDateInRange, type IsoDate } from '@/domain/dates';
+import type { MinorUnits } from '@/domain/money';
+import type { DueItem, Milestone, Schedule, ScheduleQuery } from '@/domain/schedule';
+import type { Account } from './accounts';
+import { listPendingDates, type RecurringRule } from './recurring';
+import { getEntryKind } from './transactions';
+
+/** A transaction that a rule posted, with any later edits. */
+export interface PostedOccurrence {
+  recurringId: string | null;
+  date: IsoDate;
+  amount: MinorUnits;
+}
+
+export interface RecurringState {
+  accounts: readonly Account[];
+  recurringRules: readonly RecurringRule[];
+  postedOccurrences: readonly PostedOccurrence[];
+}
+
+interface Occurrence {
+  rule: RecurringRule;
+  account: Account;
+  date: IsoDate;
+  /** Positive. */
+  amount: MinorUnits;
+  isPosted: boolean;
+}
+
+function listOccurrences(state: RecurringState, { range }: ScheduleQuery): Occurrence[] {
+  const postedInRange = state.postedOccurrences.filter(({ date }) => isDateInRange(date, range));
+  return state.recurringRules.flatMap((rule) => {
+    const account = state.accounts.find(({ id }) => id === rule.accountId);
+    if (!account) return [];
+    const posted = postedInRange
+      .filter(({ recurringId }) => recurringId === rule.id)
+      .map(({ date, amount }) => ({ date, amount: Math.abs(amount), isPosted: true }));
+    const pending = listPendingDates(rule, range).map((date) => ({
+      date,
+      amount: Math.abs(rule.amount),
+      isPosted: false,
+    }));
+    return [...posted, ...pending].map((occurrence) => ({ ...occurrence, rule, account }));
+  });
+}
+
+function createBill({ rule, account, date, amount, isPosted }: Occurrence): DueItem {
+  const remainingAmount = isPosted ? 0 : amount;
+  return {
+    id: `bill:${rule.id}:${date}`,
+    kind: 'bill',
+    targetId: rule.id,
+    name: rule.note,
+    isDemo: rule.isDemo,
+    cycleKey: date,
+    nominalDate: date,
+    date,
+    currency: account.currency,
+    status: isPosted ? 'paid' : 'unpaid',
+    scheduledAmount: amount,
+    paidAmount: amount - remainingAmount,
+    remainingAmount,
+    remainingMinimum: remainingAmount,
+    isEstimate: false,
+    isAutopay: true,
+    isPayable: false,
+    billedToCardId: account.type === 'card' ? account.id : null,
+    installment: null,
+  };
+}
+
+function createPayday({ rule, account, date, amount }: Occurrence): Milestone {
+  return {
+    id: `payday:${rule.id}:${date}`,
+    kind: 'payday',
+    targetId: rule.id,
+    name: rule.note,
+    isDemo: rule.isDemo,
+    date,
+    amount,
+    currency: account.currency,
+  };
+}
+
+/** Reports recurring expenses as bills and recurring income as paydays. Transfers are left out. */
+export function getRecurringSchedule(state: RecurringState, query: ScheduleQuery): Schedule {
+  const occurrences = listOccurrences(state, query);
+  return {
+    dueItems: occurrences.filter(({ rule }) => getEntryKind(rule) === 'expense').map(createBill),
+    milestones: occurrences.filter(({ rule }) => rule.type === 'income').map(createPayday),
+  };
+}

@@ -1,0 +1,20 @@
+import { sumInHomeCurrency, type HomeTotal } from '@/domain/exchangeRates';
+import { isCashAccount, type Account } from '@/domain/ledger/accounts';
+import { UserError } from '@/domain/userError';
+import type { Stores } from '@/stores/createStores';
+
+/** Adds the cash, checking and savings accounts in the home currency. `null` when there is none. */
+export function getCashBalance({ ledger, rates }: Stores): HomeTotal | null {
+  const cashAccounts = ledger.getState().assetAccounts.filter(isCashAccount);
+  if (cashAccounts.length === 0) return null;
+  return sumInHomeCurrency(
+    cashAccounts.map(({ balance, currency }) => ({ amount: balance, currency })),
+    rates.getState(),
+  );
+}
+
+export function requireAccount({ ledger }: Stores, accountId: string): Account {
+  const account = ledger.getState().accounts.find(({ id }) => id === accountId);
+  if (!account) throw new UserError('common:notFound.title');
+  return account;
+}

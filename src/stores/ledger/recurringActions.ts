@@ -1,0 +1,57 @@
+import { eq } from 'drizzle-orm';
+import { postOccurrences } from '@/database/repositories/recurringRules';
+import { recurringRules } from '@/database/schema';
+import { getDayOfMonth } from '@/domain/dates';
+import type { RecurringRule, RecurringTiming } from '@/domain/ledger/recurring';
+import { createTemplate, type EntryInput } from '@/domain/ledger/transactions';
+import type { Stores } from '@/stores/createStores';
+import { requireAccount } from './ledgerSelectors';
+
+export interface RecurringInput extends EntryInput, Omit<RecurringTiming, 'monthlyDay'> {
+  id: string;
+}
+
+function findRule({ ledger }: Stores, ruleId: string): RecurringRule | undefined {
+  return ledger.getState().recurringRules.find(({ id }) => id === ruleId);
+}
+
+/** Saves a rule and posts its occurrences up to today. Posted transactions do not change. */
+export function saveRecurringRule(stores: Stores, input: RecurringInput): Promise<void> {
+  const { id, intervalUnit, intervalCount, nextDate, endDate } = input;
+  return stores.database.write(async (db) => {
+    const nowMs = stores.services.clock.now().getTime();
+    const existing = findRule(stores, id);
+    const keepsMonthlyDay = existing?.nextDate === nextDate && existing.intervalUnit === 'month';
+    const rule: RecurringRule = {
+      ...createTemplate(input),
+      id,
+      intervalUnit,
+      intervalCount,
+      monthlyDay: keepsMonthlyDay ? existing.monthlyDay : getDayOfMonth(nextDate),
+      nextDate,
+      endDate,
+      createdAt: existing?.createdAt ?? nowMs,
+      isDemo: requireAccount(stores, input.accountId).isDemo,
+    };
+    await db
+      .insert(recurringRules)
+      .values(rule)
+      .onConflictDoUpdate({ target: recurringRules.id, set: rule });
+    await postOccurrences(db, rule, stores.today.getState().today, nowMs);
+  });
+}
+
+/** Stops a rule and keeps what it posted. Returns the undo function. */
+export async function deleteRecurringRule(
+  stores: Stores,
+  ruleId: string,
+): Promise<() => Promise<void>> {
+  const rule = await stores.database.write(async (db) => {
+    await db.delete(recurringRules).where(eq(recurringRules.id, ruleId));
+    return findRule(stores, ruleId);
+  });
+  return () =>
+    stores.database.write(async (db) => {
+      if (rule) await db.insert(recurringRules).values(rule).onConflictDoNothing();
+    });
+}
