@@ -1,3 +1,14 @@
+CREATE TABLE `budgets` (
+	`category_id` text PRIMARY KEY NOT NULL,
+	`monthly_limit` integer NOT NULL,
+	`currency` text NOT NULL,
+	`alert_at_pct` integer NOT NULL,
+	`alerted_level` text NOT NULL,
+	`alerted_month` text,
+	`is_demo` integer NOT NULL,
+	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `card_cash_back_rates` (
 	`card_id` text NOT NULL,
 	`category_id` text NOT NULL,
@@ -136,6 +147,25 @@ CREATE TABLE `categories` (
 	`color_index` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `goal_contributions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`goal_id` text NOT NULL,
+	`date` text NOT NULL,
+	`amount` integer NOT NULL,
+	`is_demo` integer NOT NULL,
+	FOREIGN KEY (`goal_id`) REFERENCES `savings_goals`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `savings_goals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`currency` text NOT NULL,
+	`target` integer NOT NULL,
+	`due_date` text,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `transactions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`account_id` text NOT NULL,
@@ -159,9 +189,12 @@ CREATE TABLE `transactions` (
 	FOREIGN KEY (`payment_id`) REFERENCES `payments`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
-CREATE INDEX `transactions_by_date` ON `transactions` (`date`);--> statement-breakpoint
+CREATE INDEX `transactions_by_date` ON `transactions` (`date`,`created_at`);--> statement-breakpoint
 CREATE INDEX `transactions_by_account` ON `transactions` (`account_id`,`date`,`amount`);--> statement-breakpoint
-CREATE INDEX `transactions_by_payment` ON `transactions` (`payment_id`);--> statement-breakpoint
+CREATE INDEX `transactions_by_category` ON `transactions` (`category_id`,`account_id`,`type`,`date`,`amount`);--> statement-breakpoint
+CREATE INDEX `transactions_by_destination` ON `transactions` (`to_account_id`,`to_amount`) WHERE to_account_id is not null;--> statement-breakpoint
+CREATE INDEX `transactions_by_payment` ON `transactions` (`payment_id`) WHERE payment_id is not null;--> statement-breakpoint
+CREATE INDEX `transactions_by_rule` ON `transactions` (`recurring_id`) WHERE recurring_id is not null;--> statement-breakpoint
 CREATE TABLE `loan_adjustments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`loan_id` text NOT NULL,
@@ -229,6 +262,27 @@ CREATE TABLE `manual_rates` (
 	`rate` real NOT NULL,
 	`date` text NOT NULL,
 	PRIMARY KEY(`currency`, `quote_currency`)
+);
+--> statement-breakpoint
+CREATE TABLE `recurring_rules` (
+	`id` text PRIMARY KEY NOT NULL,
+	`note` text NOT NULL,
+	`type` text NOT NULL,
+	`account_id` text NOT NULL,
+	`amount` integer NOT NULL,
+	`category_id` text,
+	`to_account_id` text,
+	`to_amount` integer,
+	`interval_unit` text NOT NULL,
+	`interval_count` integer NOT NULL,
+	`monthly_day` integer NOT NULL,
+	`next_date` text NOT NULL,
+	`end_date` text,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL,
+	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`to_account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `reminders` (
