@@ -1,0 +1,58 @@
+import { DAYS_PER_WEEK, type DateRange } from '../dates';
+import { sumBy, type Currency, type MinorUnits } from '../money';
+import type { CalendarDay } from './calendarDays';
+
+export interface PeriodTotals {
+  /** `outstandingTotal` plus `paidTotal`. */
+  dueTotal: MinorUnits;
+  outstandingTotal: MinorUnits;
+  paidTotal: MinorUnits;
+  missingCurrencies: Currency[];
+}
+
+export interface WeekTotal extends DateRange {
+  total: MinorUnits;
+}
+
+/** Adds the rounded day totals, so that a period always equals the sum of the days on screen. */
+export function sumDays(days: readonly CalendarDay[]): PeriodTotals {
+  const outstandingTotal = sumBy(days, (day) => day.outstandingTotal);
+  const paidTotal = sumBy(days, (day) => day.paidTotal);
+  return {
+    dueTotal: outstandingTotal + paidTotal,
+    outstandingTotal,
+    paidTotal,
+    missingCurrencies: [...new Set(days.flatMap((day) => day.missingCurrencies))],
+  };
+}
+
+/** Returns the earliest entry with the largest positive value, or `null`. */
+function findLargest<Entry>(
+  entries: readonly Entry[],
+  getValue: (entry: Entry) => number,
+): Entry | null {
+  const largestValue = Math.max(0, ...entries.map(getValue));
+  return entries.find((entry) => largestValue > 0 && getValue(entry) === largestValue) ?? null;
+}
+
+export function findBusiestDay(days: readonly CalendarDay[]): CalendarDay | null {
+  return findLargest(days, (day) => day.outstandingTotal);
+}
+
+/** Returns the outstanding total of the seven days that start on each of the consecutive `days`. */
+export function listWeekTotals(days: readonly CalendarDay[]): WeekTotal[] {
+  return days.map((firstDay, index) => {
+    const weekDays = days.slice(index, index + DAYS_PER_WEEK);
+    return {
+      startDate: firstDay.date,
+      endDate: (weekDays.at(-1) ?? firstDay).date,
+      total: sumBy(weekDays, (day) => day.outstandingTotal),
+    };
+  });
+}
+
+/** A week is any seven days that start with a payment: a Saturday and a Monday hurt together. */
+export function findBusiestWeek(days: readonly CalendarDay[]): WeekTotal | null {
+  const weeks = listWeekTotals(days).filter((_, index) => days[index]?.outstandingTotal !== 0);
+  return findLargest(weeks, (week) => week.total);
+}
