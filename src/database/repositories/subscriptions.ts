@@ -10,7 +10,10 @@ import type {
 } from '@/domain/subscriptions/subscription';
 
 export async function loadSubscriptions(db: Sql): Promise<SubscriptionsState> {
-  const charges = await db.select().from(subscriptionCharges).orderBy(asc(subscriptionCharges.date));
+  const charges = await db
+    .select()
+    .from(subscriptionCharges)
+    .orderBy(asc(subscriptionCharges.date));
   return {
     subscriptions: await db
       .select()

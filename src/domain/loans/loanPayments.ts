@@ -2,7 +2,7 @@ import type { IsoDate } from '@/domain/dates';
 import type { MinorUnits } from '@/domain/money';
 import type { Payment } from '@/domain/payments';
 import { findInstallment, findOpenInstallment, getProjectedIndex } from './installments';
-import type { Installment, TrackedLoan } from './trackLoan';
+import { trackLoan, type Installment, type TrackedLoan } from './trackLoan';
 
 export interface LoanPaymentDraft {
   amount: MinorUnits;
@@ -38,8 +38,17 @@ export function allocatePayment(
 ): Pick<Payment, 'kind' | 'cycleKey'> {
   const installment = findCoveredInstallment(tracked, draft);
   if (!installment) {
-    return { kind: 'extra', cycleKey: String(getProjectedIndex(tracked, draft.date)) };
+    const cycleKey = draft.cycleKey ?? String(getProjectedIndex(tracked, draft.date));
+    return { kind: 'extra', cycleKey };
   }
   const kind = draft.amount === installment.remainingAmount ? 'full' : 'other';
   return { kind, cycleKey: String(installment.index) };
+}
+
+/** Returns the loan as it would be without the payment, which is how an edit of it is judged. */
+export function omitPayment(tracked: TrackedLoan, paymentId: string): TrackedLoan {
+  const payments = tracked.payments.filter(({ id }) => id !== paymentId);
+  return payments.length === tracked.payments.length
+    ? tracked
+    : trackLoan({ ...tracked, payments });
 }

@@ -1,5 +1,5 @@
 import type { Region } from '@duemap/contracts';
-import type { IsoDate } from '@/domain/dates';
+import { addDays, type IsoDate } from '@/domain/dates';
 import { shiftDueDate } from '@/domain/dueDates/dueDate';
 import { sumBy, type MinorUnits } from '@/domain/money';
 import type { DueDate } from '@/domain/schedule';
@@ -44,7 +44,7 @@ export function addDueDate(
 }
 
 /** Lists the unpaid installments in order, through the first one that is not overdue. */
-export function listPayableInstallments(
+function listPayableInstallments(
   tracked: TrackedLoan,
   { today, region }: DayContext,
 ): DatedInstallment[] {
@@ -56,6 +56,18 @@ export function listPayableInstallments(
     installment = dated.date < today ? findOpenInstallment(tracked, dated.index) : null;
   }
   return installments;
+}
+
+/** Lists the unpaid installments that autopay covers and that are due by today. */
+export function listAutopayInstallments(
+  tracked: TrackedLoan,
+  { today, region }: DayContext,
+): DatedInstallment[] {
+  const { autopayStartDate } = tracked.loan;
+  if (autopayStartDate === null) return [];
+  return listPayableInstallments(tracked, { today: addDays(today, 1), region }).filter(
+    ({ date }) => date >= autopayStartDate && date <= today,
+  );
 }
 
 function getEndDate(tracked: TrackedLoan, endIndex: number, region: Region): IsoDate | null {

@@ -2,7 +2,11 @@ import type { Region } from '@duemap/contracts';
 import { addDays, isDateInRange, type DateRange, type IsoDate } from '@/domain/dates';
 import { shiftDueDate } from '@/domain/dueDates/dueDate';
 import { getNominalRange } from '@/domain/dueDates/nominalRange';
-import { getNextOccurrenceIndex, getOccurrenceDate, listOccurrenceDates } from '@/domain/recurrence';
+import {
+  getNextOccurrenceIndex,
+  getOccurrenceDate,
+  listOccurrenceDates,
+} from '@/domain/recurrence';
 import type { DueDate, DueItem, Schedule, ScheduleQuery } from '@/domain/schedule';
 import {
   getSubscriptionRecurrence,

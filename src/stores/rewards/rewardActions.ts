@@ -20,7 +20,13 @@ export function saveReward(
     if (!reminder) return;
     // Points that never expire have nothing to remind of, and must not use up the tier's limit.
     if (input.expiryDate === null) await deleteReminder(db, input.id);
-    else await saveReminder(db, stores, { targetType: 'reward', targetId: input.id, isDemo }, reminder);
+    else
+      await saveReminder(
+        db,
+        stores,
+        { targetType: 'reward', targetId: input.id, isDemo },
+        reminder,
+      );
   });
 }
 

@@ -1,0 +1,109 @@
+import type { Sql } from '@/database/database';
+import { deletePayment, findPaymentRecord, savePayment } from '@/database/repositories/payments';
+import type { IsoDate } from '@/domain/dates';
+import { findInstallment } from '@/domain/loans/installments';
+import type { Loan } from '@/domain/loans/loan';
+import { allocatePayment, getPayoffAmount, omitPayment } from '@/domain/loans/loanPayments';
+import type { MinorUnits } from '@/domain/money';
+import type { Payment } from '@/domain/payments';
+import { UserError } from '@/domain/userError';
+import type { Stores } from '@/stores/createStores';
+import { resolvePaymentSource } from '@/stores/payments/paymentSource';
+import { getLoanSummary } from './loansStore';
+
+type Undo = () => Promise<void>;
+
+interface PaymentWrite extends Omit<Payment, 'targetType' | 'targetId' | 'createdAt' | 'isDemo'> {
+  createdAt?: number;
+  /** The default is the loan's payment account. `null` debits no account. */
+  sourceAccountId?: string | null;
+}
+
+/** Stores a payment and its ledger transfer inside the caller's transaction. */
+export async function writeLoanPayment(
+  db: Sql,
+  stores: Stores,
+  loan: Loan,
+  { sourceAccountId = loan.paymentAccountId, createdAt, ...details }: PaymentWrite,
+): Promise<void> {
+  const payment: Payment = {
+    ...details,
+    targetType: 'loan',
+    targetId: loan.id,
+    createdAt: createdAt ?? stores.services.clock.now().getTime(),
+    isDemo: loan.isDemo,
+  };
+  const money = { amount: payment.amount, currency: loan.currency };
+  const source = await resolvePaymentSource(db, sourceAccountId, money, stores.rates.getState());
+  await savePayment(db, { payment, source, note: loan.name });
+}
+
+/** Runs `work` in a transaction, and returns the undo that restores the payment as it was. */
+async function changePayment(
+  { database }: Stores,
+  paymentId: string,
+  work: (db: Sql, saved: Payment | undefined) => Promise<void>,
+): Promise<Undo> {
+  const previous = await database.write(async (db) => {
+    const record = await findPaymentRecord(db, paymentId);
+    await work(db, record?.payment);
+    return record;
+  });
+  return () =>
+    database.write((db) => (previous ? savePayment(db, previous) : deletePayment(db, paymentId)));
+}
+
+export interface LoanPaymentInput extends Pick<PaymentWrite, 'sourceAccountId'> {
+  /** The id of an existing payment replaces that payment. */
+  id?: string;
+  loanId: string;
+  amount: MinorUnits;
+  /** The default is today. */
+  date?: IsoDate;
+  isExtra?: boolean;
+  /** The installment that the payment covers. The default is the earliest unpaid one. */
+  cycleKey?: string;
+}
+
+export function logLoanPayment(stores: Stores, input: LoanPaymentInput): Promise<Undo> {
+  const { today } = stores.today.getState();
+  const { loanId, amount, date = today, isExtra = false, sourceAccountId } = input;
+  const id = input.id ?? stores.services.crypto.createId();
+  return changePayment(stores, id, async (db, saved) => {
+    const tracked = omitPayment(getLoanSummary(stores, loanId), id);
+    const cycleKey = isExtra ? null : input.cycleKey;
+    const draft = { amount, date, isExtra, cycleKey: saved?.cycleKey ?? cycleKey };
+    if (amount <= 0) throw new UserError('validation:amountPositive');
+    if (date > today) throw new UserError('loans:errors.futureDate');
+    if (amount > getPayoffAmount(tracked, draft)) throw new UserError('loans:errors.aboveBalance');
+    await writeLoanPayment(db, stores, tracked.loan, {
+      ...allocatePayment(tracked, draft),
+      id,
+      amount,
+      date,
+      sourceAccountId,
+      isAutomatic: saved?.isAutomatic ?? false,
+      createdAt: saved?.createdAt,
+    });
+  });
+}
+
+/** Logs what the installment lacks. Does nothing when it lacks nothing. */
+export function payLoanInstallment(
+  stores: Stores,
+  { loanId, cycleKey }: { loanId: string; cycleKey: string },
+): Promise<Undo> {
+  const id = stores.services.crypto.createId();
+  return changePayment(stores, id, async (db) => {
+    const summary = getLoanSummary(stores, loanId);
+    const amount = findInstallment(summary, Number(cycleKey))?.remainingAmount ?? 0;
+    if (amount === 0) return;
+    const { today: date } = stores.today.getState();
+    const payment = { id, amount, date, kind: 'full', cycleKey, isAutomatic: false } as const;
+    await writeLoanPayment(db, stores, summary.loan, payment);
+  });
+}
+
+export function deleteLoanPayment(stores: Stores, paymentId: string): Promise<Undo> {
+  return changePayment(stores, paymentId, (db) => deletePayment(db, paymentId));
+}
