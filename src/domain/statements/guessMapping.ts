@@ -1,0 +1,59 @@
+import type { Region } from '@duemap/contracts';
+import { REGION_PROFILES } from '@/domain/regions';
+import { findDecimalSeparator } from './amountCells';
+import { guessDateOrder } from './dateCells';
+import { isBalanceHeader } from './headerTerms';
+import { listValues, type ColumnIndexes, type Statement, type StatementMapping } from './statement';
+
+/** Enough amounts to outvote a few mistyped ones. */
+const SEPARATOR_SAMPLE_SIZE = 200;
+
+type Notation = Pick<StatementMapping, 'dateOrder' | 'decimalSeparator'>;
+
+export interface NotationGuess extends Notation {
+  /** The file does not settle the setting, and the other choice would change its values. */
+  isDateOrderAssumed: boolean;
+  isDecimalSeparatorAssumed: boolean;
+}
+
+function listSeparatedAmounts(statement: Statement, indexes: (number | undefined)[]): string[] {
+  return indexes.flatMap((index) =>
+    listValues(statement.rows, index)
+      .filter((cell) => /[.,]\d|[.,][٠-٩]/.test(cell))
+      // Cents are decisive, and a long column of whole thousands must not crowd them out.
+      .sort((left, right) => Number(/\d{3}\D*$/.test(left)) - Number(/\d{3}\D*$/.test(right)))
+      .slice(0, SEPARATOR_SAMPLE_SIZE),
+  );
+}
+
+/** Decides each setting for its whole column, and takes `fallback` where the file cannot tell. */
+export function guessNotation(
+  statement: Statement,
+  columns: ColumnIndexes,
+  fallback: Notation,
+): NotationGuess {
+  const dateGuess = guessDateOrder(listValues(statement.rows, columns.date), fallback.dateOrder);
+  const amounts = listSeparatedAmounts(statement, [columns.amount, columns.debit, columns.credit]);
+  const balances = listSeparatedAmounts(statement, [statement.headers.findIndex(isBalanceHeader)]);
+  const separator =
+    findDecimalSeparator(amounts) ??
+    findDecimalSeparator(balances) ??
+    (statement.format === 'ofx' ? '.' : null);
+  return {
+    dateOrder: dateGuess.dateOrder,
+    decimalSeparator: separator ?? fallback.decimalSeparator,
+    isDateOrderAssumed: dateGuess.isAmbiguous,
+    isDecimalSeparatorAssumed: separator === null && amounts.length > 0,
+  };
+}
+
+/** The mapping that reads amounts with the signs that the file gives them. */
+export function guessMapping(statement: Statement, region: Region): StatementMapping {
+  const { columns } = statement;
+  const { dateOrder, decimalSeparator } = guessNotation(
+    statement,
+    columns,
+    REGION_PROFILES[region],
+  );
+  return { columns, dateOrder, decimalSeparator, invertsSigns: false };
+}
