@@ -8,7 +8,7 @@ import manifest from './package.json';
  * the registry, where the workspace packages do not exist, so the bundle includes them.
  */
 export async function bundleFunctions(entryFile: string, outputDirectory: string): Promise<void> {
-  const { name, dependencies } = manifest;
+  const { dependencies } = manifest;
   await build({
     entryPoints: [entryFile],
     outfile: path.join(outputDirectory, 'index.js'),
@@ -19,6 +19,6 @@ export async function bundleFunctions(entryFile: string, outputDirectory: string
   });
   await writeFile(
     path.join(outputDirectory, 'package.json'),
-    JSON.stringify({ name, main: 'index.js', engines: { node: '22' }, dependencies }, null, 2),
+    JSON.stringify({ main: 'index.js', engines: { node: '22' }, dependencies }, null, 2),
   );
 }

@@ -1,4 +1,4 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { copyFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -10,25 +10,12 @@ const READY_MESSAGE = 'All emulators ready';
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
 const RUN_DIRECTORY = path.join(__dirname, 'dist', String(PORTS.controls));
 
-const PREREQUISITES = [
-  { command: 'java', args: ['-version'], name: 'Java 17 or later' },
-  { command: 'firebase', args: ['--version'], name: 'the Firebase CLI 14 (firebase-tools)' },
-];
-
 const CLI_ENVIRONMENT = {
   ...NO_METADATA_SERVER,
   NO_UPDATE_NOTIFIER: '1',
   // In seconds. A busy computer exceeds the default of 10.
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
 };
-
-function checkPrerequisites(): void {
-  for (const { command, args, name } of PREREQUISITES) {
-    if (spawnSync(command, args, { env: { ...process.env, ...CLI_ENVIRONMENT } }).status !== 0) {
-      throw new Error(`The emulators need ${name}, but \`${command} ${args.join(' ')}\` failed.`);
-    }
-  }
-}
 
 /** firebase.json takes no variables and no path outside its directory, so it is generated. */
 async function writeRunDirectory(host: string): Promise<void> {
@@ -61,7 +48,6 @@ export async function startEmulators(hosts: {
   listenHost: string;
   connectHost: string;
 }): Promise<{ stop(): Promise<void> }> {
-  checkPrerequisites();
   await writeRunDirectory(hosts.listenHost);
   const child = spawn(
     'firebase',
@@ -74,6 +60,10 @@ export async function startEmulators(hosts: {
       detached: true,
     },
   );
+  // A missing Java is reported by the CLI itself.
+  await once(child, 'spawn').catch((cause: unknown) => {
+    throw new Error('The emulators need the Firebase CLI 14 (`firebase`) on PATH.', { cause });
+  });
   const exit = once(child, 'exit');
   const interrupt = (): void => void child.kill('SIGINT');
   process.once('exit', interrupt);
