@@ -45,6 +45,8 @@ export interface DueItem extends ScheduleEntry, DueDate {
   remainingAmount: MinorUnits;
   /** What is left of the minimum. Equals `remainingAmount` for an item with no minimum. */
   remainingMinimum: MinorUnits;
+  /** The unmet minimum of a carried statement, which keeps its card overdue. */
+  missedMinimum?: MinorUnits;
   /** True for a statement that is not yet issued. */
   isEstimate: boolean;
   isAutopay: boolean;

@@ -3,7 +3,7 @@ import { listDates, type DateRange, type IsoDate } from '../dates';
 import type { ExchangeRates } from '../exchangeRates';
 import type { Currency, MinorUnits } from '../money';
 import type { DueItem, Schedule } from '../schedule';
-import { getOutstandingAmount, isOutstanding, sumCashItems, type AmountMode } from './dueAmounts';
+import { getOutstandingAmount, isOutstanding, isOverdue, sumCashItems, type AmountMode } from './dueAmounts';
 import { getHeatLevel, type HeatLevel } from './heatLevel';
 
 export type DayStatus = 'free' | 'overdue' | 'estimated' | 'confirmed' | 'carried' | 'paid';
@@ -28,8 +28,8 @@ export interface CalendarOptions {
 
 function getDayStatus(dueItems: readonly DueItem[], amountMode: AmountMode): DayStatus {
   if (dueItems.length === 0) return 'free';
+  if (dueItems.some(isOverdue)) return 'overdue';
   const outstandingItems = dueItems.filter((item) => isOutstanding(item, amountMode));
-  if (outstandingItems.some((item) => item.status === 'overdue')) return 'overdue';
   if (outstandingItems.some((item) => item.isEstimate)) return 'estimated';
   if (outstandingItems.length > 0) return 'confirmed';
   return dueItems.some((item) => item.status === 'carried') ? 'carried' : 'paid';

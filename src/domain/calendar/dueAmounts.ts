@@ -17,18 +17,29 @@ export function getOutstandingAmount(item: DueItem, amountMode: AmountMode): Min
   return amountMode === 'minimum' ? item.remainingMinimum : item.remainingAmount;
 }
 
-/** A charge to a tracked card and a carried remainder both count in a card statement instead. */
-function isCashItem(item: DueItem): boolean {
-  return item.billedToCardId === null && item.status !== 'carried';
+export function isOverdue({ status, missedMinimum = 0 }: DueItem): boolean {
+  return status === 'overdue' || missedMinimum > 0;
 }
 
+/** Returns the figure that stands beside the item: what it asks for, or else what was paid. */
+export function getListedAmount(item: DueItem, amountMode: AmountMode): MinorUnits {
+  if (isOutstanding(item, amountMode)) return getOutstandingAmount(item, amountMode);
+  return isOverdue(item) ? (item.missedMinimum ?? 0) : item.paidAmount;
+}
+
+/** Returns true when the item can be settled for less than its remainder. */
+export function hasSmallerMinimum({ remainingMinimum, remainingAmount }: DueItem): boolean {
+  return remainingMinimum > 0 && remainingMinimum < remainingAmount;
+}
+
+/** Leaves out items that are billed to a tracked card, because its statement includes them. */
 export function sumCashItems(
   items: readonly DueItem[],
   rates: ExchangeRates,
   getAmount: (item: DueItem) => MinorUnits,
 ): HomeTotal {
   const amounts = items
-    .filter(isCashItem)
+    .filter((item) => item.billedToCardId === null)
     .map((item) => ({ amount: getAmount(item), currency: item.currency }));
   return sumInHomeCurrency(amounts, rates);
 }
