@@ -100,7 +100,13 @@ export function DayTile({ marks, weekday }: { marks: DayMarks; weekday?: string 
       </Text>
       <View style={styles.footer}>
         {totalText !== undefined && (
-          <Text {...textProps} variant="micro" weight="semibold" adjustsFontSizeToFit style={styles.total}>
+          <Text
+            {...textProps}
+            variant="micro"
+            weight="semibold"
+            adjustsFontSizeToFit
+            style={styles.total}
+          >
             {totalText}
           </Text>
         )}

@@ -54,7 +54,9 @@ function PayControl({ item, amountMode }: { item: DueItem; amountMode: AmountMod
 
   if (isSettled || !item.isPayable) {
     const isPaid = isSettled && item.status !== 'carried';
-    return <View style={styles.slot}>{isPaid && <Icon icon={CircleCheck} color="positive" />}</View>;
+    return (
+      <View style={styles.slot}>{isPaid && <Icon icon={CircleCheck} color="positive" />}</View>
+    );
   }
   const isMinimum = amountMode === 'minimum' && hasSmallerMinimum(item);
   return (

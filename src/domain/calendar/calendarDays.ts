@@ -1,9 +1,15 @@
-import { groupBy } from '../collections';
-import { listDates, type DateRange, type IsoDate } from '../dates';
-import type { ExchangeRates } from '../exchangeRates';
-import type { Currency, MinorUnits } from '../money';
-import type { DueItem, Schedule } from '../schedule';
-import { getOutstandingAmount, isOutstanding, isOverdue, sumCashItems, type AmountMode } from './dueAmounts';
+import { groupBy } from '@/domain/collections';
+import { listDates, type DateRange, type IsoDate } from '@/domain/dates';
+import type { ExchangeRates } from '@/domain/exchangeRates';
+import type { Currency, MinorUnits } from '@/domain/money';
+import type { DueItem, Schedule } from '@/domain/schedule';
+import {
+  getOutstandingAmount,
+  isOutstanding,
+  isOverdue,
+  sumCashItems,
+  type AmountMode,
+} from './dueAmounts';
 import { getHeatLevel, type HeatLevel } from './heatLevel';
 
 export type DayStatus = 'free' | 'overdue' | 'estimated' | 'confirmed' | 'carried' | 'paid';

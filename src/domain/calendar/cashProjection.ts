@@ -1,8 +1,8 @@
-import { groupBy } from '../collections';
-import { listDates, type DateRange, type IsoDate } from '../dates';
-import { sumInHomeCurrency, type ExchangeRates } from '../exchangeRates';
-import type { MinorUnits } from '../money';
-import type { Milestone, Schedule } from '../schedule';
+import { groupBy } from '@/domain/collections';
+import { listDates, type DateRange, type IsoDate } from '@/domain/dates';
+import { sumInHomeCurrency, type ExchangeRates } from '@/domain/exchangeRates';
+import type { MinorUnits } from '@/domain/money';
+import type { Milestone, Schedule } from '@/domain/schedule';
 import { getOutstandingAmount, sumCashItems, type AmountMode } from './dueAmounts';
 
 export interface CashProjection {

@@ -1,8 +1,8 @@
-import { groupBy } from '../collections';
-import { sumInHomeCurrency, type ExchangeRates, type HomeTotal } from '../exchangeRates';
-import type { MinorUnits } from '../money';
-import type { DueItem } from '../schedule';
-import type { Settings } from '../settings';
+import { groupBy } from '@/domain/collections';
+import { sumInHomeCurrency, type ExchangeRates, type HomeTotal } from '@/domain/exchangeRates';
+import type { MinorUnits } from '@/domain/money';
+import type { DueItem } from '@/domain/schedule';
+import type { Settings } from '@/domain/settings';
 
 export type AmountMode = Settings['calendarAmountMode'];
 

@@ -1,4 +1,4 @@
-import type { MinorUnits } from '../money';
+import type { MinorUnits } from '@/domain/money';
 
 export const HEAT_LEVELS = [0, 1, 2, 3, 4] as const;
 export type HeatLevel = (typeof HEAT_LEVELS)[number];

@@ -1,5 +1,5 @@
-import type { IsoDate } from '../dates';
-import type { DueItem } from '../schedule';
+import type { IsoDate } from '@/domain/dates';
+import type { DueItem } from '@/domain/schedule';
 import { isOutstanding, isOverdue } from './dueAmounts';
 
 /** Returns the next payment of the first `count` targets. `sortedItems` must be in date order. */

@@ -1,5 +1,5 @@
-import { DAYS_PER_WEEK, type DateRange } from '../dates';
-import { sumBy, type Currency, type MinorUnits } from '../money';
+import { DAYS_PER_WEEK, type DateRange } from '@/domain/dates';
+import { sumBy, type Currency, type MinorUnits } from '@/domain/money';
 import type { CalendarDay } from './calendarDays';
 
 export interface PeriodTotals {

@@ -1,4 +1,4 @@
-import type { DueItemKind, MilestoneKind, Schedule } from '../schedule';
+import type { DueItemKind, MilestoneKind, Schedule } from '@/domain/schedule';
 
 const MILESTONE_OWNER_KINDS: Partial<Record<MilestoneKind, DueItemKind>> = {
   statementClosing: 'card',

@@ -1,5 +1,5 @@
 import { REGIONS, type Region } from '@duemap/contracts';
-import { countDaysBetween, listDates } from '../dates';
+import { countDaysBetween, listDates } from '@/domain/dates';
 import { getDueDate, isBusinessDay, isWeekend, MAX_SHIFT_DAYS, shiftDueDate } from './dueDate';
 import { isProvisionalHoliday } from './holidays';
 import { getShiftReason } from './shiftReason';

@@ -1,6 +1,6 @@
 import type { Region } from '@duemap/contracts';
-import { addDays, getClampedDate, getWeekday, type IsoDate, type YearMonth } from '../dates';
-import type { DueDate } from '../schedule';
+import { addDays, getClampedDate, getWeekday, type IsoDate, type YearMonth } from '@/domain/dates';
+import type { DueDate } from '@/domain/schedule';
 import { findHoliday } from './holidays';
 
 /** No run of weekends and holidays in the table is longer. */

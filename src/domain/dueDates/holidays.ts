@@ -1,5 +1,5 @@
 import type { Region } from '@duemap/contracts';
-import type { IsoDate } from '../dates';
+import type { IsoDate } from '@/domain/dates';
 import { LUNAR_HOLIDAY_IDS, type HolidayId } from './holidayIds';
 import holidayTable from './holidays.generated.json';
 

@@ -1,7 +1,5 @@
 import { addDays, type DateRange } from '@/domain/dates';
-
-/** The longest run of non-business days in the holiday table is nine. */
-const MAX_SHIFT_DAYS = 10;
+import { MAX_SHIFT_DAYS } from './dueDate';
 
 /** Widens `range` to every nominal date that can shift into it. */
 export function getNominalRange({ startDate, endDate }: DateRange): DateRange {

@@ -1,6 +1,6 @@
 import type { Region } from '@duemap/contracts';
-import { addDays, listDates } from '../dates';
-import type { DueDate } from '../schedule';
+import { addDays, listDates } from '@/domain/dates';
+import type { DueDate } from '@/domain/schedule';
 import { isWeekend } from './dueDate';
 import { findHoliday, type Holiday } from './holidays';
 
