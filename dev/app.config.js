@@ -1,7 +1,7 @@
 const { expo } = require('../app.json');
 
-// The production identity, with asset paths that resolve from this directory.
-const productionConfig = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../assets/'));
+// The production identity, with paths that resolve from this directory.
+const productionConfig = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../'));
 
 module.exports = {
   ...productionConfig,
