@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { getReactNativePersistence } from 'firebase/auth';
 import { createElement } from 'react';
 import { App } from './src/App';
@@ -22,4 +23,5 @@ const connection =
 
 const services = createDeviceServices(createServerClient(connection));
 
+void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services }));

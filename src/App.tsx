@@ -1,6 +1,6 @@
 import './i18n/pluralRulesPolyfill';
 import { useFonts } from 'expo-font';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -12,25 +12,23 @@ import { FONT_FILES } from './constants/fonts';
 import { StoresContext } from './hooks/useStores';
 import { isRightToLeft } from './i18n/createI18n';
 import { RootNavigator } from './navigation/RootNavigator';
+import { AppLockGuard } from './screens/lock/AppLockGuard';
 import { CrashScreen } from './screens/recovery/CrashScreen';
+import { MigrationGuard } from './screens/recovery/MigrationGuard';
 import type { AppServices } from './services/services';
-import { createStores, type Stores } from './stores/createStores';
-import { startBackgroundWork, updateToCurrentDate } from './stores/startBackgroundWork';
+import type { Stores } from './stores/createStores';
+import { startBackgroundWork } from './stores/startBackgroundWork';
 
-export function App({ services }: { services: AppServices }): ReactElement {
+export function App({ services }: { services: AppServices }): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  const [stores, setStores] = useState<Stores>();
-  useEffect(() => {
-    void createStores(services).then(async (createdStores) => {
-      await updateToCurrentDate(createdStores);
-      setStores(createdStores);
-    });
-  }, [services]);
+  if (!areFontsLoaded && !fontError) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          {(areFontsLoaded || fontError) && stores && <RunningApp stores={stores} />}
+          <MigrationGuard services={services}>
+            {(stores) => <RunningApp stores={stores} />}
+          </MigrationGuard>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
@@ -49,10 +47,12 @@ function RunningApp({ stores }: { stores: Stores }): ReactElement {
   return (
     <StoresContext value={stores}>
       <AppearanceProvider i18n={stores.i18n} language={language} appearance={appearance}>
-        <ErrorBoundary FallbackComponent={CrashScreen}>
-          <RootNavigator />
-          <ToastHost />
-        </ErrorBoundary>
+        <AppLockGuard>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <RootNavigator />
+            <ToastHost />
+          </ErrorBoundary>
+        </AppLockGuard>
       </AppearanceProvider>
     </StoresContext>
   );

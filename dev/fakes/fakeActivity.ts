@@ -1,24 +1,43 @@
 import type { ActivityMonitor } from '@/services/system';
 
+type ActivityEvent = 'foreground' | 'background' | 'reconnect';
+
 export class FakeActivityMonitor implements ActivityMonitor {
-  private readonly foregroundListeners = new Set<() => void>();
-  private readonly reconnectListeners = new Set<() => void>();
+  private readonly subscriptions = new Set<{ event: ActivityEvent; listener: () => void }>();
 
   onForeground(listener: () => void): () => void {
-    this.foregroundListeners.add(listener);
-    return () => this.foregroundListeners.delete(listener);
+    return this.subscribe('foreground', listener);
+  }
+
+  onBackground(listener: () => void): () => void {
+    return this.subscribe('background', listener);
   }
 
   onReconnect(listener: () => void): () => void {
-    this.reconnectListeners.add(listener);
-    return () => this.reconnectListeners.delete(listener);
+    return this.subscribe('reconnect', listener);
   }
 
   emitForeground(): void {
-    for (const listener of this.foregroundListeners) listener();
+    this.emit('foreground');
+  }
+
+  emitBackground(): void {
+    this.emit('background');
   }
 
   emitReconnect(): void {
-    for (const listener of this.reconnectListeners) listener();
+    this.emit('reconnect');
+  }
+
+  private subscribe(event: ActivityEvent, listener: () => void): () => void {
+    const subscription = { event, listener };
+    this.subscriptions.add(subscription);
+    return () => this.subscriptions.delete(subscription);
+  }
+
+  private emit(emittedEvent: ActivityEvent): void {
+    for (const { event, listener } of [...this.subscriptions]) {
+      if (event === emittedEvent) listener();
+    }
   }
 }

@@ -4,30 +4,43 @@ import type { Sql } from './database';
 
 const BATCH_ROW_COUNT = 1000;
 
-/**
- * Inserts any number of complete rows. Each batch travels as one JSON parameter, which is about ten
- * times faster than binding every value through the query builder.
- */
-export async function insertRows<Table extends SQLiteTable>(
-  db: Sql,
-  table: Table,
-  rows: readonly Table['$inferSelect'][],
-  onProgress?: (insertedCount: number) => void,
-): Promise<void> {
-  const columns = Object.entries(getTableColumns<SQLiteTable>(table));
-  const names = sql.raw(columns.map(([, column]) => `"${column.name}"`).join(', '));
-  const values = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
+export type InsertProgressListener = (insertedCount: number) => void;
 
+/**
+ * Inserts rows of driver values, ordered as `columnNames`. Each batch travels as one JSON parameter,
+ * which avoids building and binding a statement with thousands of placeholders.
+ */
+export async function insertValueRows(
+  db: Sql,
+  table: SQLiteTable,
+  columnNames: readonly string[],
+  rows: readonly (readonly unknown[])[],
+  onProgress?: InsertProgressListener,
+): Promise<void> {
+  const names = sql.join(
+    columnNames.map((name) => sql.identifier(name)),
+    sql`, `,
+  );
+  const values = sql.raw(columnNames.map((_, index) => `value ->> ${index}`).join(', '));
   for (let offset = 0; offset < rows.length; offset += BATCH_ROW_COUNT) {
-    const batch: readonly Record<string, unknown>[] = rows.slice(offset, offset + BATCH_ROW_COUNT);
-    const json = JSON.stringify(
-      batch.map((row) =>
-        columns.map(([key, column]) =>
-          row[key] === null ? null : column.mapToDriverValue(row[key]),
-        ),
-      ),
-    );
+    const batch = rows.slice(offset, offset + BATCH_ROW_COUNT);
+    const json = JSON.stringify(batch);
     await db.run(sql`insert into ${table} (${names}) select ${values} from json_each(${json})`);
     onProgress?.(offset + batch.length);
   }
+}
+
+/** Inserts any number of complete rows. */
+export function insertRows<Table extends SQLiteTable>(
+  db: Sql,
+  table: Table,
+  rows: readonly Table['$inferSelect'][],
+  onProgress?: InsertProgressListener,
+): Promise<void> {
+  const columns = Object.entries(getTableColumns<SQLiteTable>(table));
+  const valueRows = rows.map((row: Record<string, unknown>) =>
+    columns.map(([key, column]) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
+  );
+  const columnNames = columns.map(([, column]) => column.name);
+  return insertValueRows(db, table, columnNames, valueRows, onProgress);
 }

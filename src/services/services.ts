@@ -7,17 +7,17 @@ import type { PushService } from './push';
 import type { ServerClient } from './server';
 import type {
   ActivityMonitor,
-  Clock,
   CryptoService,
   KeyValueStore,
   LayoutDirectionService,
+  SystemClock,
 } from './system';
 
 /** Everything outside the app's own code. Only an entry point chooses the implementations. */
 export interface AppServices {
   activity: ActivityMonitor;
   billing: BillingService;
-  clock: Clock;
+  clock: SystemClock;
   crypto: CryptoService;
   databaseFile: DatabaseFile;
   deviceLocales: readonly DeviceLocale[];

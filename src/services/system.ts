@@ -4,6 +4,11 @@ export interface Clock {
   now(): Date;
 }
 
+export interface SystemClock extends Clock {
+  /** A monotonic time in milliseconds, which changing the device's clock does not affect. */
+  getMonotonicMs(): number;
+}
+
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
@@ -26,6 +31,8 @@ export interface LayoutDirectionService {
 export interface ActivityMonitor {
   /** Calls `listener` on return to the foreground. Returns the unsubscribe function. */
   onForeground(listener: () => void): () => void;
+  /** Calls `listener` when the app leaves the screen. Returns the unsubscribe function. */
+  onBackground(listener: () => void): () => void;
   /** Calls `listener` when the network returns. Returns the unsubscribe function. */
   onReconnect(listener: () => void): () => void;
 }

@@ -8,6 +8,7 @@ import { createAccountStore } from './account/accountStore';
 import { createBudgetsStore } from './budgets/budgetsStore';
 import { createCardsStore } from './cards/cardsStore';
 import { createDealsStore } from './deals/dealsStore';
+import { createDeletionStore } from './deletion/accountDeletion';
 import { createDemoStore } from './demo/demoStore';
 import { createLedgerStore } from './ledger/ledgerStore';
 import { createLoansStore } from './loans/loansStore';
@@ -38,6 +39,7 @@ export interface Stores extends CoreStores {
   budgets: Created<typeof createBudgetsStore>;
   cards: Created<typeof createCardsStore>;
   deals: Created<typeof createDealsStore>;
+  deletion: Created<typeof createDeletionStore>;
   demo: Created<typeof createDemoStore>;
   ledger: Created<typeof createLedgerStore>;
   loans: Created<typeof createLoansStore>;
@@ -76,6 +78,7 @@ export async function createStores(services: AppServices): Promise<Stores> {
       budgets: await createBudgetsStore(core),
       cards: await createCardsStore(core),
       deals: await createDealsStore(core),
+      deletion: await createDeletionStore(core),
       demo: await createDemoStore(core.database),
       ledger: await createLedgerStore(core),
       loans: await createLoansStore(core),

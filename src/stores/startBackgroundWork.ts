@@ -2,7 +2,9 @@ import { addDays, toLocalDate, toLocalInstant } from '@/domain/dates';
 import { startAccountSync } from './account/startAccountSync';
 import { startBudgetAlerts } from './budgets/startBudgetAlerts';
 import type { Stores } from './createStores';
+import { startPendingDeletion } from './deletion/accountDeletion';
 import { startFeedSync } from './deals/startFeedSync';
+import { startAppLock } from './lock/startAppLock';
 import { processElapsedDays } from './processElapsedDays';
 import { startReminderSync } from './reminders/startReminderSync';
 import { showErrorToast } from './toasts/toastStore';
@@ -40,6 +42,8 @@ function startDayRollover(stores: Stores): () => void {
 export function startBackgroundWork(stores: Stores): () => void {
   const stopFunctions = [
     startDayRollover(stores),
+    startAppLock(stores),
+    startPendingDeletion(stores),
     startReminderSync(stores),
     startBudgetAlerts(stores),
     startFeedSync(stores),

@@ -5,6 +5,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectRow } from '@/components/ui/SelectRow';
+import { REGION_PROFILES } from '@/domain/regions';
 import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
 import { useSetting } from '@/hooks/useStores';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
@@ -49,7 +50,8 @@ export function HomeCurrencyRow(): ReactElement {
   );
 }
 
-export function RegionRow(): ReactElement {
+/** With `setsCurrency`, choosing a region also chooses its currency. */
+export function RegionRow({ setsCurrency = false }: { setsCurrency?: boolean }): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const updateSettings = useUpdateSettings();
   return (
@@ -59,7 +61,11 @@ export function RegionRow(): ReactElement {
       iconColor="lime"
       options={REGIONS.map((value) => ({ value, label: t(`common:regions.${value}`) }))}
       value={useSetting('region')}
-      onChange={(region) => updateSettings({ region })}
+      onChange={(region) =>
+        updateSettings(
+          setsCurrency ? { region, homeCurrency: REGION_PROFILES[region].currency } : { region },
+        )
+      }
     />
   );
 }

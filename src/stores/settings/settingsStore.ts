@@ -10,13 +10,15 @@ export interface SettingsStore extends StoreApi<Settings> {
 }
 
 /** Rejects when the stored settings are unreadable, so that they are never replaced silently. */
-export async function createSettingsStore(services: AppServices): Promise<SettingsStore> {
+export async function loadSettings(services: AppServices): Promise<Settings> {
   const json = await services.keyValueStore.getItem(SETTINGS_KEY);
-  const store = createStore<Settings>(() =>
-    json === null
-      ? createDefaultSettings(services.deviceLocales)
-      : settingsSchema.parse(JSON.parse(json)),
-  );
+  if (json === null) return createDefaultSettings(services.deviceLocales);
+  return settingsSchema.parse(JSON.parse(json));
+}
+
+export async function createSettingsStore(services: AppServices): Promise<SettingsStore> {
+  const initialSettings = await loadSettings(services);
+  const store = createStore(() => initialSettings);
   let lastUpdate: Promise<unknown> = Promise.resolve();
 
   async function saveAndPublish(changes: Partial<Settings>): Promise<void> {

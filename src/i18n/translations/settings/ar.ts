@@ -3,7 +3,6 @@ import type { en } from './en';
 
 export const ar: Translation<typeof en> = {
   sections: {
-    plan: 'الباقة والتذكيرات',
     privacy: 'الخصوصية',
     preferences: 'التفضيلات',
     data: 'بياناتك',
@@ -40,5 +39,11 @@ export const ar: Translation<typeof en> = {
     field: '1 {{currency}} يساوي',
     invalid: 'أدخل سعرًا أكبر من صفر، مثل 1.08',
     remove: 'حذف السعر الذي أدخلته',
+  },
+  about: {
+    title: 'حول Duemap',
+    version: 'الإصدار {{version}}',
+    licenses: 'التراخيص',
+    holidayCredit: 'تواريخ العطلات مقتبسة بتصرف من مشروع date-holidays.',
   },
 };

@@ -3,7 +3,6 @@ import type { en } from './en';
 
 export const de: Translation<typeof en> = {
   sections: {
-    plan: 'Tarif und Erinnerungen',
     privacy: 'Privatsphäre',
     preferences: 'Einstellungen',
     data: 'Deine Daten',
@@ -40,5 +39,11 @@ export const de: Translation<typeof en> = {
     field: '1 {{currency}} entspricht',
     invalid: 'Kurs über null eingeben, z. B. 1,08',
     remove: 'Meinen Kurs entfernen',
+  },
+  about: {
+    title: 'Über Duemap',
+    version: 'Version {{version}}',
+    licenses: 'Lizenzen',
+    holidayCredit: 'Die Feiertage stammen angepasst aus dem Projekt date-holidays.',
   },
 };

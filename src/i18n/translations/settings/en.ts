@@ -1,6 +1,5 @@
 export const en = {
   sections: {
-    plan: 'Plan and reminders',
     privacy: 'Privacy',
     preferences: 'Preferences',
     data: 'Your data',
@@ -37,5 +36,11 @@ export const en = {
     field: '1 {{currency}} equals',
     invalid: 'Enter a rate above zero, such as 1.08',
     remove: 'Remove my rate',
+  },
+  about: {
+    title: 'About Duemap',
+    version: 'Version {{version}}',
+    licenses: 'Licenses',
+    holidayCredit: 'Holiday dates are adapted from the date-holidays project.',
   },
 };

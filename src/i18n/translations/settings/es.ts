@@ -3,7 +3,6 @@ import type { en } from './en';
 
 export const es: Translation<typeof en> = {
   sections: {
-    plan: 'Plan y recordatorios',
     privacy: 'Privacidad',
     preferences: 'Preferencias',
     data: 'Tus datos',
@@ -40,5 +39,11 @@ export const es: Translation<typeof en> = {
     field: '1 {{currency}} equivale a',
     invalid: 'Escribe un tipo mayor que cero, por ejemplo 1,08',
     remove: 'Quitar mi tipo',
+  },
+  about: {
+    title: 'Acerca de Duemap',
+    version: 'Versión {{version}}',
+    licenses: 'Licencias',
+    holidayCredit: 'Los festivos se han adaptado del proyecto date-holidays.',
   },
 };

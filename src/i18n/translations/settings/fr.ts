@@ -3,7 +3,6 @@ import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
   sections: {
-    plan: 'Formule et rappels',
     privacy: 'Confidentialité',
     preferences: 'Préférences',
     data: 'Vos données',
@@ -40,5 +39,11 @@ export const fr: Translation<typeof en> = {
     field: '1 {{currency}} vaut',
     invalid: 'Saisissez un taux supérieur à zéro, par exemple 1,08',
     remove: 'Supprimer mon taux',
+  },
+  about: {
+    title: 'À propos de Duemap',
+    version: 'Version {{version}}',
+    licenses: 'Licences',
+    holidayCredit: 'Les jours fériés sont adaptés du projet date-holidays.',
   },
 };

@@ -3,7 +3,6 @@ import type { en } from './en';
 
 export const tr: Translation<typeof en> = {
   sections: {
-    plan: 'Paket ve hatırlatıcılar',
     privacy: 'Gizlilik',
     preferences: 'Tercihler',
     data: 'Verileriniz',
@@ -40,5 +39,11 @@ export const tr: Translation<typeof en> = {
     field: '1 {{currency}} karşılığı',
     invalid: 'Sıfırdan büyük bir kur girin, örneğin 1,08',
     remove: 'Girdiğim kuru sil',
+  },
+  about: {
+    title: 'Duemap hakkında',
+    version: 'Sürüm {{version}}',
+    licenses: 'Lisanslar',
+    holidayCredit: 'Tatil tarihleri date-holidays projesinden uyarlanmıştır.',
   },
 };

@@ -1,0 +1,18 @@
+import type { Translation } from '@/i18n/translation';
+import type { en } from './en';
+
+export const tr: Translation<typeof en> = {
+  welcome: {
+    title: 'Ödemelerinizi görün. Hiçbirini kaçırmayın.',
+    message:
+      'Kartlar, krediler ve abonelikler tek takvimde. Banka girişi yok, rakamlarınız bu telefonda kalır.',
+  },
+  setup: {
+    title: 'Size göre ayarlayın',
+    message:
+      'Son ödeme tarihlerini kaydıran tatiller bölgenize göre belirlenir. Hepsini sonra değiştirebilirsiniz.',
+  },
+  sampleCard: 'Günlük kart',
+  next: 'Başla',
+  startEmpty: 'Boş başla',
+};

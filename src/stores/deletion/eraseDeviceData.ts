@@ -1,0 +1,16 @@
+import type { AppServices } from '@/services/services';
+import { PENDING_DELETION_KEY } from './accountDeletion';
+
+/** The Firebase session must outlive the erasure, because it authorizes the account's deletion. */
+const SESSION_KEY_PREFIX = 'firebase:';
+
+/** Removes the closed database, the settings, the caches, the files and the notifications. */
+export async function eraseDeviceData(services: AppServices): Promise<void> {
+  await services.databaseFile.remove();
+  for (const key of await services.keyValueStore.getAllKeys()) {
+    const isKept = key === PENDING_DELETION_KEY || key.startsWith(SESSION_KEY_PREFIX);
+    if (!isKept) await services.keyValueStore.removeItem(key);
+  }
+  await services.mediaStore.clear();
+  await services.push.clear();
+}
