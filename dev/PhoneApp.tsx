@@ -1,9 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { getReactNativePersistence } from 'firebase/auth';
 import type { ReactElement } from 'react';
 import { App } from '@/App';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 import { createServerClient } from '@/services/device/server/createServerClient';
+import { LOOPBACK_HOST } from './backend/addresses';
+import { createEmulatorConnection } from './backend/emulatorConnection';
+import { FakeBillingService } from './fakes/fakeBilling';
 
-const services = createDeviceServices(createServerClient(null));
+// The emulators run on the computer that serves this bundle.
+const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
+const server = createServerClient(
+  createEmulatorConnection({ host, persistence: getReactNativePersistence(AsyncStorage) }),
+);
+const services = { ...createDeviceServices(server), billing: new FakeBillingService(server) };
 
 export function PhoneApp(): ReactElement {
   return <App services={services} />;

@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { App } from '@/App';
 import { createPreviewServices, directionStore } from './createPreviewServices';
+import { DevPanel } from './panel/DevPanel';
 
 const PHONE_MAX_WIDTH = 430;
+const PANEL_MIN_WINDOW_WIDTH = 860;
 
 const services = createPreviewServices();
 window.duemap = services;
 
 export function PreviewApp(): ReactElement {
   const { isRightToLeft } = useStore(directionStore);
+  const { width } = useWindowDimensions();
   // react-native-web mirrors start and end by this attribute, which React Native's types lack.
   const directionProps = { dir: isRightToLeft ? 'rtl' : 'ltr' };
   return (
@@ -18,6 +21,7 @@ export function PreviewApp(): ReactElement {
       <View {...directionProps} style={styles.phone}>
         <App services={services} />
       </View>
+      {width >= PANEL_MIN_WINDOW_WIDTH && <DevPanel services={services} />}
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
+import { browserLocalPersistence } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
+import { createEmulatorConnection } from '@dev/backend/emulatorConnection';
 import { FakeActivityMonitor } from '@dev/fakes/fakeActivity';
 import { FakeBillingService } from '@dev/fakes/fakeBilling';
 import { FakeDeviceLock } from '@dev/fakes/fakeDeviceLock';
@@ -8,7 +10,9 @@ import { FakePushService } from '@dev/fakes/fakePush';
 import { FakeServerClient } from '@dev/fakes/fakeServer';
 import { FaultyDatabaseFile } from '@dev/fakes/faultyDatabaseFile';
 import { MemoryMediaStore } from '@test/fakes/memoryMediaStore';
+import { createServerClient } from '@/services/device/server/createServerClient';
 import { deviceActivity, deviceCrypto } from '@/services/device/system';
+import type { ServerClient } from '@/services/server';
 import type { AppServices } from '@/services/services';
 import { PreviewClock } from './previewClock';
 import { previewDatabaseFile } from './previewDatabaseFile';
@@ -26,12 +30,22 @@ export interface PreviewServices extends AppServices {
 
 export const directionStore = createStore(() => ({ isRightToLeft: false }));
 
+function createPreviewServer(clock: PreviewClock): ServerClient {
+  if (window.fakeServerState)
+    return Object.assign(new FakeServerClient(clock), window.fakeServerState);
+  const host = window.location.hostname;
+  return createServerClient(
+    createEmulatorConnection({ host, persistence: browserLocalPersistence }),
+  );
+}
+
 export function createPreviewServices(): PreviewServices {
   const clock = new PreviewClock();
-  const server = new FakeServerClient(clock);
+  const server = createPreviewServer(clock);
   const mediaStore = new MemoryMediaStore();
   const activity = new FakeActivityMonitor();
   deviceActivity.onForeground(() => activity.emitForeground());
+  deviceActivity.onBackground(() => activity.emitBackground());
   deviceActivity.onReconnect(() => activity.emitReconnect());
 
   return {

@@ -3,8 +3,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { sql } from 'drizzle-orm';
+import { createSeedFeed } from '@dev/backend/seed/createSeedFeed';
 import { CLOCK_OFFSET_KEY } from '@dev/preview/previewGlobals';
-import { TEST_TODAY, type TestOptions } from '@test/createTestServices';
+import { type TestOptions } from '@test/createTestServices';
 import { createTestStores, type TestStores } from '@test/createTestStores';
 import { LINK_PREFIX } from '@/constants/links';
 import { countDaysBetween, MILLISECONDS_PER_DAY, toLocalDate } from '@/domain/dates';
@@ -14,6 +15,8 @@ const PHONE_INSETS = { top: 47, bottom: 24 };
 export interface LaunchOptions extends Pick<TestOptions, 'settings' | 'today'> {
   /** Runs in Node, on the real stores. The browser then starts from the data that it leaves. */
   seed?: (stores: TestStores) => Promise<unknown>;
+  /** By default the server is the fake as `seed` leaves it, which starts with the dev feed. */
+  usesEmulators?: boolean;
 }
 
 async function exportDatabase(stores: TestStores): Promise<string> {
@@ -28,12 +31,15 @@ async function exportDatabase(stores: TestStores): Promise<string> {
 /** Opens the preview on `today`, which defaults to the tests' fixed date. */
 export async function launchApp(
   page: Page,
-  { seed, ...options }: LaunchOptions = {},
+  { seed, usesEmulators = false, ...options }: LaunchOptions = {},
 ): Promise<void> {
   const stores = await createTestStores(options);
+  const { today } = stores.today.getState();
+  const { rates, ...feed } = createSeedFeed(today);
+  stores.services.server.setFeed({ ...feed, ...rates });
   await seed?.(stores);
   const seedDatabases = [await exportDatabase(stores)];
-  const dayOffset = countDaysBetween(toLocalDate(new Date()), options.today ?? TEST_TODAY);
+  const dayOffset = countDaysBetween(toLocalDate(new Date()), today);
   const storedItems = {
     ...Object.fromEntries(stores.services.keyValueStore.items),
     [CLOCK_OFFSET_KEY]: String(dayOffset * MILLISECONDS_PER_DAY),
@@ -45,6 +51,10 @@ export async function launchApp(
     sessionStorage.setItem('isSeeded', 'true');
     for (const [key, value] of Object.entries(items)) localStorage.setItem(key, value);
   }, storedItems);
+  if (!usesEmulators) {
+    const { clock, ...serverState } = stores.services.server;
+    await page.addInitScript(`window.fakeServerState = ${JSON.stringify(serverState)}`);
+  }
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
   await restartApp(page);

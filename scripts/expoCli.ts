@@ -1,0 +1,26 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.join(__dirname, '..');
+export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
+
+/** Starts the Expo CLI. Duemap uses none of Expo's hosted services, so the CLI runs offline. */
+export function spawnExpo(cliArguments: string[], projectDirectory: string): ChildProcess {
+  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
+    cwd: projectDirectory,
+    stdio: 'inherit',
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
+      ...process.env,
+    },
+  });
+}
+
+export async function runExpo(cliArguments: string[], projectDirectory: string): Promise<void> {
+  const [exitCode] = await once(spawnExpo(cliArguments, projectDirectory), 'exit');
+  if (exitCode !== 0)
+    throw new Error(`expo ${cliArguments.join(' ')} exited with code ${exitCode}`);
+}
