@@ -10,7 +10,6 @@ import {
   getCell,
   type ColumnIndexes,
   type ParsedStatement,
-  type RejectedRow,
   type Statement,
   type StatementMapping,
   type TableRow,
@@ -76,8 +75,6 @@ function createRowReader(
     if (status) return { reason: status, value: description };
     const balanceLabel = (date && description ? [description] : row.cells).find(isBalance);
     if (balanceLabel) return { reason: 'balance', value: balanceLabel };
-    const totalLabel = /\d/.test(dateCell) ? undefined : row.cells.find(isTotalLabel);
-    if (!date && totalLabel) return { reason: 'balance', value: totalLabel };
 
     if (dateCell === '') return { reason: 'missingDate', value: description };
     if (!date) return { reason: 'invalidDate', value: dateCell };
@@ -92,9 +89,12 @@ function createRowReader(
   };
 }
 
-/** A lone text between the rows, such as the name of a month. */
-function isSubheading({ cells }: TableRow): boolean {
-  return countMatches(cells, Boolean) === 1 && !/\d[.,/-]\d/.test(cells.join(''));
+/** Whether an undated CSV row is layout: a subheading, units under the header, or a closing total. */
+function isLayoutRow({ lineNumber, cells }: TableRow, validRows: readonly ValidRow[]): boolean {
+  const text = cells.join(' ');
+  if (countMatches(cells, Boolean) === 1) return !/\d[.,/-]\d/.test(text);
+  if (lineNumber < (validRows[0]?.row.lineNumber ?? 0)) return !/[\d٠-٩]/.test(text);
+  return lineNumber > (validRows.at(-1)?.row.lineNumber ?? Infinity) && isTotalLabel(text);
 }
 
 /** Interprets every row under `mapping`. With `account`, only that account's rows are returned. */
@@ -107,14 +107,18 @@ export function parseRows(
   const isSelected = (row: TableRow): boolean =>
     account === undefined || getCell(row, mapping.columns.account) === account;
   const validRows: ValidRow[] = [];
-  const rejectedRows: RejectedRow[] = [];
+  const invalidRows: (Rejection & { row: TableRow })[] = [];
   for (const row of statement.rows) {
     const result = readRow(row);
-    if (!('reason' in result)) validRows.push(result);
-    else if (isSelected(row) && !(statement.format === 'csv' && isSubheading(row))) {
-      rejectedRows.push({ lineNumber: row.lineNumber, ...result });
-    }
+    if ('reason' in result) invalidRows.push({ ...result, row });
+    else validRows.push(result);
   }
+
+  const mayBeLayout = (row: TableRow): boolean =>
+    statement.format === 'csv' && !/\d/.test(getCell(row, mapping.columns.date));
+  const rejectedRows = invalidRows
+    .filter(({ row }) => isSelected(row) && !(mayBeLayout(row) && isLayoutRow(row, validRows)))
+    .map(({ row, reason, value }) => ({ lineNumber: row.lineNumber, reason, value }));
 
   const signAmount = createAmountSigner(validRows.flatMap((row) => row.amountCells));
   const factor = mapping.invertsSigns ? -1 : 1;
