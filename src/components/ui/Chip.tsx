@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { RADII, SPACING, TOUCH_TARGET, type ColorName } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/useTheme';
 import { playSelectionHaptic } from '@/services/haptics';
 import { Icon } from './Icon';
@@ -12,6 +12,8 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: LucideIcon;
+  /** Applies while the chip is not selected. */
+  iconColor?: ColorName;
   /** Leave it out for a chip that only navigates. */
   isSelected?: boolean;
   /** `radio` for one of several choices, `checkbox` for an independent filter. */
@@ -22,6 +24,7 @@ export function Chip({
   label,
   onPress,
   icon,
+  iconColor = 'textSecondary',
   isSelected,
   selectionRole = 'radio',
 }: ChipProps): ReactElement {
@@ -41,8 +44,14 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        {icon && <Icon icon={icon} color={color} size={15} />}
-        <Text variant="subtitle" weight="semibold" color={color} numberOfLines={1}>
+        {icon && <Icon icon={icon} color={isSelected ? color : iconColor} size={15} />}
+        <Text
+          variant="subtitle"
+          weight="semibold"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -67,7 +76,8 @@ export function ChipBar({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  label: { flexShrink: 1 },
+  target: { maxWidth: '100%', minHeight: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
     minHeight: 38,
     minWidth: TOUCH_TARGET,

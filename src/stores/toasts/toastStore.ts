@@ -24,3 +24,13 @@ export function showErrorToast(stores: CoreStores, error: unknown): void {
 export function dismissToast({ toasts }: CoreStores): void {
   toasts.setState({ toast: null });
 }
+
+/** Shows `toast` once no other is visible, so that it does not take away an Undo. */
+export function queueToast(stores: CoreStores, toast: Toast): void {
+  if (!stores.toasts.getState().toast) return showToast(stores, toast);
+  const unsubscribe = stores.toasts.subscribe(() => {
+    if (stores.toasts.getState().toast) return;
+    unsubscribe();
+    showToast(stores, toast);
+  });
+}
