@@ -14,16 +14,6 @@ export const COLORS = {
 
 const FONT_FAMILY = "-apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
 
-export function getTextDirection(language: Language): {
-  dir: 'ltr' | 'rtl';
-  start: 'left' | 'right';
-  end: 'left' | 'right';
-} {
-  return language === 'ar'
-    ? { dir: 'rtl', start: 'right', end: 'left' }
-    : { dir: 'ltr', start: 'left', end: 'right' };
-}
-
 interface Page {
   language: Language;
   heading: string;
@@ -33,7 +23,7 @@ interface Page {
 }
 
 export function renderPage({ language, heading, introduction, content, footer }: Page): string {
-  const { dir, start } = getTextDirection(language);
+  const [dir, textAlign] = language === 'ar' ? ['rtl', 'right'] : ['ltr', 'left'];
   // Some clients drop the attributes of <html> and <body>, so the wrapper repeats them.
   // prettier-ignore
   return html`<!doctype html>
@@ -44,7 +34,7 @@ export function renderPage({ language, heading, introduction, content, footer }:
 <title>${heading}</title>
 </head>
 <body style="margin:0;background:${COLORS.background}">
-<div lang="${language}" dir="${dir}" style="padding:28px 16px;background:${COLORS.background};color:${COLORS.text};font:15px/1.5 ${FONT_FAMILY};text-align:${start}">
+<div lang="${language}" dir="${dir}" style="padding:28px 16px;background:${COLORS.background};color:${COLORS.text};font:15px/1.5 ${FONT_FAMILY};text-align:${textAlign}">
   <div style="max-width:520px;margin:0 auto">
     <p style="margin:0 8px 16px;font-size:20px;font-weight:700;letter-spacing:-0.5px;color:${COLORS.accent}">Duemap</p>
     <div style="padding:24px 20px;border:1px solid ${COLORS.border};border-radius:24px;background:${COLORS.surface}">

@@ -4,7 +4,7 @@ import { formatAmount, formatDate } from '../messages/format';
 import type { ReminderSchedule, StoredRow } from '../reminders/reminderSchedule';
 import type { Mail } from '../services';
 import { html, type Html } from './html';
-import { COLORS, getTextDirection, renderPage } from './layout';
+import { COLORS, renderPage } from './layout';
 
 type ReminderMailInput = Pick<
   ReminderSchedule,
@@ -35,18 +35,18 @@ function describeRow(row: StoredRow, input: ReminderMailInput): ReminderLine {
   };
 }
 
-function renderLine({ title, date, dayOfMonth, amount }: ReminderLine, language: Language): Html {
+function renderLine({ title, date, dayOfMonth, amount }: ReminderLine): Html {
   const border = `border-top:1px solid ${COLORS.border}`;
   // prettier-ignore
   return html`<tr>
-  <td width="44" style="padding:12px 0;${border}">
+  <td width="44" valign="top" style="padding:12px 0;${border}">
     <div aria-hidden="true" style="width:44px;border-radius:12px;background:${COLORS.accentTint};color:${COLORS.accent};font-size:18px;font-weight:700;line-height:44px;text-align:center">${dayOfMonth}</div>
   </td>
   <td style="padding:12px;${border}">
     <div style="font-weight:600;line-height:1.3">${title}</div>
     <div style="font-size:13px;color:${COLORS.textSecondary}">${date}</div>
+    <div style="font-size:17px;font-weight:700">${amount}</div>
   </td>
-  <td style="${border};font-weight:700;white-space:nowrap;text-align:${getTextDirection(language).end}">${amount}</td>
 </tr>`;
 }
 
@@ -66,11 +66,11 @@ export function createReminderMail(input: ReminderMailInput): Mail {
   const textLines = lines.map(({ title, date, amount }) =>
     [title, date, amount].filter(Boolean).join(' · '),
   );
-  const htmlLines = lines.map((line) => renderLine(line, language));
+  const htmlLines = lines.map(renderLine);
   // prettier-ignore
   const content = html`<table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="margin-top:20px;font-size:15px">${htmlLines}</table>`;
   // prettier-ignore
-  const htmlFooter = html`${footer} <a href="${unsubscribeUrl}" style="color:${COLORS.accent}">${unsubscribeLabel}</a>`;
+  const htmlFooter = html`${footer} <a href="${unsubscribeUrl}" style="color:${COLORS.accent};white-space:nowrap">${unsubscribeLabel}</a>`;
   return {
     to: email,
     subject: createSubject(lines),
