@@ -10,7 +10,9 @@ import {
 } from '@/database/schema';
 import type { Card, CardRecord, DailyCharge } from '@/domain/cards/card';
 import { groupBy } from '@/domain/collections';
+import { deleteAccountRows } from './accounts';
 import { deleteTargetPayments, listPayments } from './payments';
+import { deleteReminder } from './reminders';
 
 function listDailyCharges(db: Sql): Promise<(DailyCharge & { cardId: string })[]> {
   const { accountId, amount, date, importId } = transactions;
@@ -85,16 +87,9 @@ export async function hasCardTransactions(db: Sql, cardId: string): Promise<bool
   return rows.length > 0;
 }
 
-/**
- * Deletes a card with its statements, payments and purchases. Transfers to or from other accounts
- * stay on those accounts, so that their balances do not change.
- */
+/** Deletes a card with its statements, payments and purchases. No other account's balance changes. */
 export async function deleteCardRows(db: Sql, cardId: string): Promise<void> {
-  const { accountId, toAccountId, toAmount } = transactions;
-  await db
-    .update(transactions)
-    .set({ accountId: toAccountId, amount: toAmount, toAccountId: null, toAmount: null })
-    .where(and(eq(accountId, cardId), sql`${toAccountId} is not null`));
   await deleteTargetPayments(db, cardId);
-  await db.delete(accounts).where(eq(accounts.id, cardId));
+  await deleteReminder(db, cardId);
+  await deleteAccountRows(db, cardId);
 }

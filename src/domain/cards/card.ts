@@ -67,6 +67,12 @@ export interface CashBackRate {
   percent: number;
 }
 
+export interface CardInput extends CardTerms {
+  id: string;
+  balance: MinorUnits;
+  cashBackRates: readonly CashBackRate[];
+}
+
 /** A card with everything that its balance and status derive from. Lists are oldest first. */
 export interface CardRecord {
   card: Card;

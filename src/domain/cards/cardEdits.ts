@@ -64,7 +64,8 @@ export function editCard(
   balance: MinorUnits,
   context: DateContext,
 ): CardRecord {
-  const isBalanceChanged = balance !== getCardBalance(record, context.today);
+  // The form has no minus sign, so it shows a balance in credit as 0.
+  const isBalanceChanged = balance !== Math.max(0, getCardBalance(record, context.today));
   const areFiguresChanged = isBalanceChanged || terms.minimumDue !== record.card.minimumDue;
   let result = record;
   if (areFiguresChanged && isNewlyEntered(record, context.today)) {

@@ -10,7 +10,7 @@ import {
   removePayments,
   type PaymentDetails,
 } from './cardPayments';
-import { summarizeCard, type CardStatus, type CardSummary } from './cardSummary';
+import { CARD_STATUSES, summarizeCard, type CardStatus, type CardSummary } from './cardSummary';
 
 export type PaymentIdentity = Pick<PaymentDetails, 'id' | 'createdAt'>;
 
@@ -80,4 +80,12 @@ export function applyCardStatus(
         ? { ...base, card: { ...base.card, overdueMarkedCycleKey: cycle.cycleKey } }
         : base;
   }
+}
+
+/** Lists the statuses that the card can take. A card that owes nothing cannot be overdue, for one. */
+export function listReachableStatuses(record: CardRecord, context: DateContext): CardStatus[] {
+  return CARD_STATUSES.filter((status) => {
+    const result = applyCardStatus(record, { id: 'trial', createdAt: 0, status }, context);
+    return summarizeCard(result, context).status === status;
+  });
 }

@@ -1,12 +1,13 @@
 import { getUtilization, type MinorUnits } from '../money';
 import type { PaymentOutcome } from '../payments';
-import type { DueDate, DueStatus } from '../schedule';
+import type { DueDate } from '../schedule';
 import type { CardRecord, CardsState, DateContext } from './card';
 import { getCardBalance } from './cardBalance';
 import { listCardCycles, type CardCycle } from './cardCycles';
 import { getCycleDates, type CycleDates } from './cycleDates';
 
-export type CardStatus = Exclude<DueStatus, 'carried'>;
+export const CARD_STATUSES = ['paid', 'min_paid', 'unpaid', 'overdue'] as const;
+export type CardStatus = (typeof CARD_STATUSES)[number];
 
 export interface CardSummary extends CardRecord {
   /** Negative when the card is in credit. */

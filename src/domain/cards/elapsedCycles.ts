@@ -1,21 +1,15 @@
 import { addDays, addMonths, toLocalInstant } from '../dates';
 import { shiftDueDate } from '../dueDates/dueDate';
+import type { MinorUnits } from '../money';
 import type { Payment } from '../payments';
-import type { CardRecord, DateContext, Statement } from './card';
+import type { Card, CardRecord, DateContext, Statement } from './card';
 import { getCardBalance, sumPayments } from './cardBalance';
 import { listCardCycles } from './cardCycles';
 import { addPayment, createCardPayment } from './cardPayments';
 import { getCycleDates, type CycleDates } from './cycleDates';
 
-function closeCycle(record: CardRecord, cycle: CycleDates): CardRecord {
-  const { card, payments } = record;
-  // Payments after the closing count toward the statement, so its balance must still include them.
-  const laterPayments = payments.filter((payment) => payment.date > cycle.closingDate);
-  const balance = Math.max(
-    0,
-    getCardBalance(record, cycle.closingDate) + sumPayments(laterPayments),
-  );
-  const statement: Statement = {
+export function createStatement(card: Card, cycle: CycleDates, balance: MinorUnits): Statement {
+  return {
     cardId: card.id,
     cycleKey: cycle.cycleKey,
     closingDate: cycle.closingDate,
@@ -26,10 +20,20 @@ function closeCycle(record: CardRecord, cycle: CycleDates): CardRecord {
     isConfirmed: false,
     isDemo: card.isDemo,
   };
+}
+
+function closeCycle(record: CardRecord, cycle: CycleDates): CardRecord {
+  const { card, payments } = record;
+  // Payments after the closing count toward the statement, so its balance must still include them.
+  const laterPayments = payments.filter((payment) => payment.date > cycle.closingDate);
+  const balance = Math.max(
+    0,
+    getCardBalance(record, cycle.closingDate) + sumPayments(laterPayments),
+  );
   return {
     ...record,
     card: { ...card, openCycleKey: addMonths(cycle.cycleKey, 1) },
-    statements: [...record.statements, statement],
+    statements: [...record.statements, createStatement(card, cycle, balance)],
   };
 }
 

@@ -1,5 +1,5 @@
 import { deleteCardRows } from '@/database/repositories/cards';
-import type { CardTerms, CashBackRate } from '@/domain/cards/card';
+import type { Card, CardInput } from '@/domain/cards/card';
 import {
   changeCardBalance,
   changeCardTerms,
@@ -10,15 +10,15 @@ import {
 } from '@/domain/cards/cardEdits';
 import type { YearMonth } from '@/domain/dates';
 import type { MinorUnits } from '@/domain/money';
+import type { ReminderSettings, ReminderTarget } from '@/domain/reminders/reminder';
 import type { Stores } from '@/stores/createStores';
+import { saveReminder } from '@/stores/reminders/reminderActions';
 import { assertItemWritable } from '@/stores/tiers/tierGuards';
 import { findCardRecord, getDateContext } from './cardsStore';
 import { updateCardRecord, writeCardRecord, type Undo } from './writeCardRecord';
 
-export interface CardInput extends CardTerms {
-  id: string;
-  balance: MinorUnits;
-  cashBackRates: readonly CashBackRate[];
+export function getCardReminderTarget({ id, isDemo }: Pick<Card, 'id' | 'isDemo'>): ReminderTarget {
+  return { targetType: 'card', targetId: id, isDemo };
 }
 
 function assertCardWritable(stores: Stores, cardId: string): void {
@@ -27,7 +27,11 @@ function assertCardWritable(stores: Stores, cardId: string): void {
 }
 
 /** Adds the card with `input.id`, or updates it. */
-export function saveCard(stores: Stores, input: CardInput): Promise<void> {
+export function saveCard(
+  stores: Stores,
+  input: CardInput,
+  reminder?: ReminderSettings,
+): Promise<void> {
   const { id, balance, cashBackRates, ...terms } = input;
   return stores.database.write(async (db) => {
     assertCardWritable(stores, id);
@@ -39,6 +43,7 @@ export function saveCard(stores: Stores, input: CardInput): Promise<void> {
       : createCardRecord({ ...terms, id, createdAt, isDemo: false }, balance, context);
     const next = { ...record, cashBackRates };
     await writeCardRecord(db, { previous, next, rates: stores.rates.getState() });
+    if (reminder) await saveReminder(db, stores, getCardReminderTarget(next.card), reminder);
   });
 }
 

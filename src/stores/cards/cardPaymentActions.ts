@@ -10,7 +10,7 @@ import {
 } from '@/domain/cards/cardStatus';
 import type { CardStatus } from '@/domain/cards/cardSummary';
 import type { IsoDate } from '@/domain/dates';
-import type { MinorUnits } from '@/domain/money';
+import { roundAmount, type MinorUnits } from '@/domain/money';
 import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
 import { updateCardRecord, type TransferOptions, type Undo } from './writeCardRecord';
@@ -90,6 +90,12 @@ export async function updateCardPayment(
   const stored = await stores.database.read((db) => findPaymentRecord(db, paymentId));
   if (!stored) throw new UserError('common:notFound.title');
   const { payment, source, note } = stored;
+  const { sourceAccountId = source?.accountId ?? null } = transfer;
+  // The same account keeps the exchange rate at which the payment was made.
+  const sourceAmount =
+    source?.accountId === sourceAccountId
+      ? roundAmount((source.amount * amount) / payment.amount)
+      : undefined;
   const kind = amount === payment.amount ? payment.kind : 'other';
   return updateCardRecord(
     stores,
@@ -98,7 +104,11 @@ export async function updateCardPayment(
       assertValidPayment(amount, date, context.today);
       return addPayment(record, { ...payment, amount, date, kind }, context);
     },
-    { sourceAccountId: source?.accountId ?? null, note: note || undefined, ...transfer },
+    {
+      sourceAccountId,
+      sourceAmount: transfer.sourceAmount ?? sourceAmount,
+      note: transfer.note ?? (note || undefined),
+    },
   );
 }
 

@@ -1,0 +1,54 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import type { CardSummary } from '@/domain/cards/cardSummary';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormat, useToday } from '@/hooks/useStores';
+import { CardFace } from './CardFace';
+import { CardStatusBadge } from './CardStatusBadge';
+
+interface CardTileProps {
+  summary: CardSummary;
+  isReadOnly?: boolean;
+}
+
+/** A card with its status and next date. A tap opens its detail. */
+export function CardTile({ summary, isReadOnly = false }: CardTileProps): ReactElement {
+  const { t } = useTranslation(['cards', 'common']);
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const { card, status, overdueCycle, openCycle, nextDueDate } = summary;
+
+  function getCaption(): string {
+    if (overdueCycle && overdueCycle.dueDate.date < today) {
+      return t('tile.wasDue', { date: format.monthDay(overdueCycle.dueDate.date) });
+    }
+    return status === 'paid'
+      ? t('tile.closes', { date: format.monthDay(openCycle.closingDate) })
+      : t('tile.due', { date: format.monthDay(nextDueDate.date) });
+  }
+
+  const badge = (
+    <>
+      {isReadOnly && (
+        <View accessible role="img" aria-label={t('common:readOnly.badge')}>
+          <Icon icon={Lock} color="textSecondary" size={16} />
+        </View>
+      )}
+      <CardStatusBadge summary={summary} />
+    </>
+  );
+
+  return (
+    <CardFace
+      card={card}
+      balance={summary.balance}
+      badge={badge}
+      caption={getCaption()}
+      onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Footnote, Section } from '@/components/ui/Section';
+
+const FIRST_PAGE_SIZE = 3;
+const PAGE_SIZE = 12;
+
+interface HistorySectionProps<Item> {
+  title: string;
+  emptyMessage: string;
+  /** Oldest first. */
+  items: readonly Item[];
+  /** Returns a row with a `key`. */
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** Lists the newest items, and older ones a page at a time. */
+export function HistorySection<Item>({
+  title,
+  emptyMessage,
+  items,
+  renderItem,
+}: HistorySectionProps<Item>): ReactElement {
+  const { t } = useTranslation('cards');
+  const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
+  return (
+    <Section title={title}>
+      {items.length === 0 ? (
+        <Footnote>{emptyMessage}</Footnote>
+      ) : (
+        <RowGroup>{items.slice(-visibleCount).reverse().map(renderItem)}</RowGroup>
+      )}
+      {items.length > visibleCount && (
+        <Button
+          label={t('payments.showOlder')}
+          variant="plain"
+          isCompact
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Section>
+  );
+}

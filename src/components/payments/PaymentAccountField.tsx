@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { FieldProps } from '@/components/form/FieldFrame';
+import { SelectField } from '@/components/form/SelectField';
+import { convertAmount } from '@/domain/exchangeRates';
+import type { Currency } from '@/domain/money';
+import { useLedger } from '@/hooks/useLedger';
+import { useRates } from '@/hooks/useStores';
+
+interface PaymentAccountFieldProps<Input extends FieldValues, Output> extends Omit<
+  FieldProps<Input, Output, string | null>,
+  'label'
+> {
+  /** The currency of the card or loan. */
+  currency: Currency;
+  /** A sample is paid from sample accounts, and a user's own item from their own. */
+  isDemo: boolean;
+}
+
+/** Chooses the ledger account that payments debit. Accounts with no exchange rate are left out. */
+export function PaymentAccountField<Input extends FieldValues, Output>({
+  currency,
+  isDemo,
+  ...fieldProps
+}: PaymentAccountFieldProps<Input, Output>): ReactElement {
+  const { t } = useTranslation(['cards', 'common']);
+  const rates = useRates();
+  const accountOptions = useLedger()
+    .assetAccounts.filter(
+      (account) =>
+        account.isDemo === isDemo &&
+        convertAmount({ amount: 0, currency }, account.currency, rates) !== null,
+    )
+    .map((account) => ({ value: account.id, label: account.name, subtitle: account.currency }));
+  return (
+    <SelectField
+      {...fieldProps}
+      label={t('payments.account')}
+      options={[{ value: null, label: t('common:fields.none') }, ...accountOptions]}
+    />
+  );
+}

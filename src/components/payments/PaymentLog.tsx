@@ -1,0 +1,46 @@
+import Check from 'lucide-react-native/icons/check';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Amount } from '@/components/ui/Amount';
+import { Row } from '@/components/ui/Row';
+import type { Currency } from '@/domain/money';
+import type { Payment } from '@/domain/payments';
+import { useFormat } from '@/hooks/useStores';
+import { HistorySection } from './HistorySection';
+
+interface PaymentLogProps {
+  /** Oldest first. */
+  payments: readonly Payment[];
+  currency: Currency;
+  onSelect: (payment: Payment) => void;
+}
+
+export function PaymentLog({ payments, currency, onSelect }: PaymentLogProps): ReactElement {
+  const { t } = useTranslation('cards');
+  const format = useFormat();
+
+  function renderPayment(payment: Payment): ReactElement {
+    const date = format.date(payment.date);
+    return (
+      <Row
+        key={payment.id}
+        icon={payment.isAutomatic ? RefreshCw : Check}
+        iconColor="positive"
+        title={t(`payments.kinds.${payment.kind}`)}
+        subtitle={payment.isAutomatic ? t('payments.automatic', { date }) : date}
+        trailing={<Amount amount={payment.amount} currency={currency} />}
+        onPress={() => onSelect(payment)}
+      />
+    );
+  }
+
+  return (
+    <HistorySection
+      title={t('payments.title')}
+      emptyMessage={t('payments.empty')}
+      items={payments}
+      renderItem={renderPayment}
+    />
+  );
+}

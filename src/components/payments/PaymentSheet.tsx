@@ -1,0 +1,142 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { DateField } from '@/components/form/DateField';
+import { FormSheet } from '@/components/form/FormSheet';
+import { AmountField } from '@/components/form/TextField';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { HStack } from '@/components/ui/Stack';
+import type { LiveQuery } from '@/database/database';
+import { findPaymentRecord, type PaymentRecord } from '@/database/repositories/payments';
+import type { IsoDate } from '@/domain/dates';
+import { createPositiveAmountField } from '@/domain/fieldSchemas';
+import type { Currency, MinorUnits } from '@/domain/money';
+import { useAction } from '@/hooks/useAction';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useFormat, useSetting, useStores, useToday } from '@/hooks/useStores';
+import { useZodForm } from '@/hooks/useZodForm';
+import { playSuccessHaptic } from '@/services/haptics';
+import { showToast } from '@/stores/toasts/toastStore';
+import { PaymentAccountField } from './PaymentAccountField';
+
+export interface PaymentValues {
+  amount: MinorUnits;
+  date: IsoDate;
+  sourceAccountId: string | null;
+}
+
+type UndoableAction<Parameters extends unknown[]> = (
+  ...parameters: Parameters
+) => Promise<() => Promise<unknown>>;
+
+interface PaymentSheetProps {
+  title: string;
+  currency: Currency;
+  isDemo: boolean;
+  /** An amount of 0 leaves the field empty. */
+  defaults: PaymentValues;
+  /** Amounts that one tap fills in. */
+  presets?: readonly { label: string; amount: MinorUnits }[];
+  onSave: UndoableAction<[PaymentValues]>;
+  onDelete?: UndoableAction<[]>;
+  onClose: () => void;
+}
+
+/** The form of one payment. It shows the toast with Undo after a save or a delete. */
+export function PaymentSheet(props: PaymentSheetProps): ReactElement {
+  const { title, currency, isDemo, defaults, presets = [], onSave, onDelete, onClose } = props;
+  const { t } = useTranslation(['cards', 'common']);
+  const stores = useStores();
+  const format = useFormat();
+  const today = useToday();
+  const { run } = useAction();
+  const schema = z.object({
+    amount: createPositiveAmountField(useSetting('region')),
+    date: z.string(),
+    sourceAccountId: z.string().nullable(),
+  });
+  const amountText = defaults.amount > 0 ? format.amountInput(defaults.amount) : '';
+  const form = useZodForm(schema, { ...defaults, amount: amountText });
+  const { control } = form;
+
+  async function savePayment(values: PaymentValues): Promise<void> {
+    const undo = await onSave(values);
+    playSuccessHaptic();
+    const amount = format.amount(values.amount, currency);
+    showToast(stores, { message: t('payments.saved', { amount }), undo });
+  }
+
+  async function deletePayment(): Promise<void> {
+    showToast(stores, { message: t('payments.deleted'), undo: await onDelete?.() });
+    onClose();
+  }
+
+  return (
+    <FormSheet title={title} form={form} onSubmit={savePayment} onClose={onClose}>
+      {presets.length > 0 && (
+        <HStack wraps style={{ rowGap: 0 }}>
+          {presets.map(({ label, amount }) => (
+            <Chip
+              key={label}
+              label={`${label} ${format.amount(amount, currency)}`}
+              onPress={() =>
+                form.setValue('amount', format.amountInput(amount), { shouldValidate: true })
+              }
+            />
+          ))}
+        </HStack>
+      )}
+      <RowGroup>
+        <AmountField
+          control={control}
+          name="amount"
+          label={t('common:fields.amount')}
+          currency={currency}
+        />
+        <DateField control={control} name="date" label={t('common:fields.date')} maxDate={today} />
+        <PaymentAccountField
+          control={control}
+          name="sourceAccountId"
+          currency={currency}
+          isDemo={isDemo}
+        />
+      </RowGroup>
+      {onDelete && (
+        <Button
+          label={t('payments.delete')}
+          variant="destructive"
+          onPress={() => void run(deletePayment)}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+interface EditPaymentSheetProps extends Omit<PaymentSheetProps, 'title' | 'defaults' | 'isDemo'> {
+  paymentId: string;
+}
+
+/** Opens a stored payment, with the account that it debited. */
+export function EditPaymentSheet({
+  paymentId,
+  ...sheetProps
+}: EditPaymentSheetProps): ReactElement | null {
+  const { t } = useTranslation('cards');
+  const query = useMemo<LiveQuery<PaymentRecord | null>>(
+    () => ({ tables: [], load: (db) => findPaymentRecord(db, paymentId) }),
+    [paymentId],
+  );
+  const record = useLiveQuery(query);
+  if (!record) return null;
+  const { amount, date, isDemo } = record.payment;
+  return (
+    <PaymentSheet
+      {...sheetProps}
+      title={t('payments.edit')}
+      isDemo={isDemo}
+      defaults={{ amount, date, sourceAccountId: record.source?.accountId ?? null }}
+    />
+  );
+}
