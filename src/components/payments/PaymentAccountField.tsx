@@ -3,13 +3,14 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '@/components/form/FieldFrame';
 import { SelectField } from '@/components/form/SelectField';
+import type { OptionValue } from '@/components/ui/OptionSheet';
 import { convertAmount } from '@/domain/exchangeRates';
 import type { Currency } from '@/domain/money';
 import { useLedger } from '@/hooks/useLedger';
 import { useRates } from '@/hooks/useStores';
 
 interface PaymentAccountFieldProps<Input extends FieldValues, Output> extends Omit<
-  FieldProps<Input, Output, string | null>,
+  FieldProps<Input, Output, OptionValue>,
   'label'
 > {
   /** The currency of the card or loan. */

@@ -41,10 +41,7 @@ function createEstimateItem(card: Card, dates: CycleDates, amount: MinorUnits): 
   };
 }
 
-function createCycleItem(
-  { card, overdueCycle }: CardSummary,
-  cycle: CardCycle,
-): DueItem & { missedMinimum: MinorUnits } {
+function createCycleItem({ card, overdueCycle }: CardSummary, cycle: CardCycle): DueItem {
   const { status, paidAmount, remainingAmount, remainingMinimum, statement } = cycle;
   const missedMinimum = cycle === overdueCycle ? cycle.missedMinimum : 0;
   const isAwaitingConfirmation = status === 'unpaid' && statement?.balance === 0;
