@@ -1,14 +1,26 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { copyFile, writeFile } from 'node:fs/promises';
+import { closeSync, openSync } from 'node:fs';
+import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 import { bundleFunctions } from '../../functions/bundleFunctions';
 import { PORTS, PROJECT_ID } from './addresses';
 import { NO_METADATA_SERVER } from './adminApp';
 
-const READY_MESSAGE = 'All emulators ready';
+const READY_MESSAGE = 'Running script';
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
 const RUN_DIRECTORY = path.join(__dirname, 'dist', String(PORTS.controls));
+const LOG_FILE = path.join(RUN_DIRECTORY, 'emulators.log');
+const POLL_INTERVAL_MS = 200;
+
+const CLI_ARGUMENTS = [
+  'emulators:exec',
+  '--only=auth,firestore,functions',
+  `--project=${PROJECT_ID}`,
+  // This script ends with its input, so the emulators stop even when this process is killed.
+  'node --eval "process.stdin.resume()"',
+];
 
 const CLI_ENVIRONMENT = {
   ...NO_METADATA_SERVER,
@@ -43,51 +55,43 @@ async function writeRunDirectory(host: string): Promise<void> {
   await writeFile(path.join(RUN_DIRECTORY, 'firebase.json'), JSON.stringify(config));
 }
 
-/** Starts Auth, Firestore and Functions with empty data. Their log is in `RUN_DIRECTORY`. */
+/** Resolves to `false` if the CLI exits first or cannot load the functions. */
+async function waitUntilReady(cli: ChildProcess): Promise<boolean> {
+  while (cli.exitCode === null && cli.signalCode === null) {
+    const log = await readFile(LOG_FILE, 'utf8');
+    if (log.includes(READY_MESSAGE)) return !log.includes(LOAD_FAILURE_MESSAGE);
+    await delay(POLL_INTERVAL_MS);
+  }
+  return false;
+}
+
+/** Starts Auth, Firestore and Functions with empty data. */
 export async function startEmulators(hosts: {
   listenHost: string;
   connectHost: string;
 }): Promise<{ stop(): Promise<void> }> {
   await writeRunDirectory(hosts.listenHost);
-  const child = spawn(
-    'firebase',
-    ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID],
-    {
-      cwd: RUN_DIRECTORY,
-      env: { ...process.env, ...CLI_ENVIRONMENT, DEV_BACKEND_HOST: hosts.connectHost },
-      stdio: ['ignore', 'pipe', 'pipe'],
-      // Ctrl+C must reach the CLI once, through `stop`: a second signal makes it orphan Java.
-      detached: true,
-    },
-  );
+  const logDescriptor = openSync(LOG_FILE, 'w');
+  const cli = spawn('firebase', CLI_ARGUMENTS, {
+    cwd: RUN_DIRECTORY,
+    env: { ...process.env, ...CLI_ENVIRONMENT, DEV_BACKEND_HOST: hosts.connectHost },
+    stdio: ['pipe', logDescriptor, logDescriptor],
+    // A signal to this process's group would end the CLI before it has stopped Java.
+    detached: true,
+  });
+  closeSync(logDescriptor);
   // A missing Java is reported by the CLI itself.
-  await once(child, 'spawn').catch((cause: unknown) => {
+  await once(cli, 'spawn').catch((cause: unknown) => {
     throw new Error('The emulators need the Firebase CLI 14 (`firebase`) on PATH.', { cause });
   });
-  const exit = once(child, 'exit');
-  const interrupt = (): void => void child.kill('SIGINT');
-  process.once('exit', interrupt);
+  const exit = once(cli, 'exit');
 
   async function stop(): Promise<void> {
-    process.off('exit', interrupt);
-    interrupt();
+    cli.stdin?.destroy();
     await exit;
   }
 
-  let output = '';
-  await new Promise<void>((resolve) => {
-    function collectOutput(chunk: Buffer): void {
-      if (output.includes(READY_MESSAGE)) return;
-      output += chunk.toString();
-      if (output.includes(READY_MESSAGE)) resolve();
-    }
-    child.stdout.on('data', collectOutput);
-    child.stderr.on('data', collectOutput);
-    child.once('close', resolve);
-  });
-  if (!output.includes(READY_MESSAGE) || output.includes(LOAD_FAILURE_MESSAGE)) {
-    await stop();
-    throw new Error(`The Firebase emulators did not start:\n${output}`);
-  }
-  return { stop };
+  if (await waitUntilReady(cli)) return { stop };
+  await stop();
+  throw new Error(`The Firebase emulators did not start:\n${await readFile(LOG_FILE, 'utf8')}`);
 }

@@ -41,7 +41,7 @@ const HISTORY_SHAPES: readonly ((random: () => number) => PriceStep[])[] = [
   (random) => [...createDrift(random, 8), [Math.floor(random() * 5), 0.62 + random() * 0.18]],
   (random) => createWindowLow(random, 200),
   // The usual price.
-  (random) => [...createDrift(random, 40), [34, 0.9], [25, 1], [12, 0.95]],
+  (random) => [...createDrift(random, 40), [34, 0.9], [12, 0.95]],
   (random) => createWindowLow(random, 78),
   // Raised before the sale.
   (random) => [...createDrift(random, 70), [60, 0.94], [16, 1.25], [3, 0.95]],
