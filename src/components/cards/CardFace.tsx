@@ -26,7 +26,8 @@ export function CardFace({ card, balance, badge, caption, onPress }: CardFacePro
   const { t } = useTranslation('cards');
   const format = useFormat();
   const utilization = getUtilization(balance, card.creditLimit);
-  const availableCredit = card.creditLimit - balance;
+  // A card that is still being typed may have no limit yet.
+  const availableCredit = card.creditLimit > 0 ? card.creditLimit - balance : 0;
   const amount = format.amount(Math.abs(availableCredit), card.currency);
   const isOverLimit = availableCredit < 0;
 
