@@ -1,9 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PaymentSheet } from '@/components/payments/PaymentSheet';
+import { Chip } from '@/components/ui/Chip';
+import { HStack } from '@/components/ui/Stack';
 import { getMissingAmount } from '@/domain/cards/cardPayments';
 import { useCardSummary } from '@/hooks/useCardSummaries';
-import { useStores, useToday } from '@/hooks/useStores';
+import { useFormat, useStores, useToday } from '@/hooks/useStores';
 import { logCardPayment } from '@/stores/cards/cardPaymentActions';
 
 interface CardPaymentSheetProps {
@@ -15,6 +18,7 @@ interface CardPaymentSheetProps {
 export function CardPaymentSheet({ cardId, onClose }: CardPaymentSheetProps): ReactElement | null {
   const { t } = useTranslation('cards');
   const stores = useStores();
+  const format = useFormat();
   const today = useToday();
   const summary = useCardSummary(cardId);
   const [id] = useState(() => stores.services.crypto.createId());
@@ -39,9 +43,21 @@ export function CardPaymentSheet({ cardId, onClose }: CardPaymentSheetProps): Re
       currency={card.currency}
       isDemo={card.isDemo}
       defaults={{ amount: 0, date: today, sourceAccountId: card.paymentAccountId }}
-      presets={presets}
+      renderHeader={(setAmount) => (
+        <HStack wraps style={styles.presets}>
+          {presets.map(({ label, amount }) => (
+            <Chip
+              key={label}
+              label={`${label} ${format.amount(amount, card.currency)}`}
+              onPress={() => setAmount(amount)}
+            />
+          ))}
+        </HStack>
+      )}
       onSave={(values) => logCardPayment(stores, { ...values, id, cardId })}
       onClose={onClose}
     />
   );
 }
+
+const styles = StyleSheet.create({ presets: { rowGap: 0 } });

@@ -1,15 +1,15 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DateField } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { AmountField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { HStack } from '@/components/ui/Stack';
 import type { LiveQuery } from '@/database/database';
 import { findPaymentRecord, type PaymentRecord } from '@/database/repositories/payments';
+import { parseAmountInput } from '@/domain/amountInput';
 import type { IsoDate } from '@/domain/dates';
 import { createPositiveAmountField } from '@/domain/fieldSchemas';
 import type { Currency, MinorUnits } from '@/domain/money';
@@ -37,8 +37,10 @@ interface PaymentSheetProps {
   isDemo: boolean;
   /** An amount of 0 leaves the field empty. */
   defaults: PaymentValues;
-  /** Amounts that one tap fills in. */
-  presets?: readonly { label: string; amount: MinorUnits }[];
+  /** Above the fields, such as amounts that one tap fills in. `null` clears the amount. */
+  renderHeader?: (setAmount: (amount: MinorUnits | null) => void) => ReactNode;
+  /** Under the fields. `amount` is `null` while its text is not valid. */
+  renderPreview?: (draft: { amount: MinorUnits | null; date: IsoDate }) => ReactNode;
   onSave: UndoableAction<[PaymentValues]>;
   onDelete?: UndoableAction<[]>;
   onClose: () => void;
@@ -46,20 +48,26 @@ interface PaymentSheetProps {
 
 /** The form of one payment. It shows the toast with Undo after a save or a delete. */
 export function PaymentSheet(props: PaymentSheetProps): ReactElement {
-  const { title, currency, isDemo, defaults, presets = [], onSave, onDelete, onClose } = props;
+  const { title, currency, isDemo, defaults, onSave, onDelete, onClose } = props;
   const { t } = useTranslation(['cards', 'common']);
   const stores = useStores();
   const format = useFormat();
   const today = useToday();
   const { run } = useAction();
+  const region = useSetting('region');
   const schema = z.object({
-    amount: createPositiveAmountField(useSetting('region')),
+    amount: createPositiveAmountField(region),
     date: z.string(),
     sourceAccountId: z.string().nullable(),
   });
-  const amountText = defaults.amount > 0 ? format.amountInput(defaults.amount) : '';
-  const form = useZodForm(schema, { ...defaults, amount: amountText });
+  const toText = (amount: MinorUnits | null): string => (amount ? format.amountInput(amount) : '');
+  const form = useZodForm(schema, { ...defaults, amount: toText(defaults.amount) });
   const { control } = form;
+  const [amountText, date] = useWatch({ control, name: ['amount', 'date'] });
+
+  function setAmount(amount: MinorUnits | null): void {
+    form.setValue('amount', toText(amount), { shouldValidate: amount !== null });
+  }
 
   async function savePayment(values: PaymentValues): Promise<void> {
     const undo = await onSave(values);
@@ -75,19 +83,7 @@ export function PaymentSheet(props: PaymentSheetProps): ReactElement {
 
   return (
     <FormSheet title={title} form={form} onSubmit={savePayment} onClose={onClose}>
-      {presets.length > 0 && (
-        <HStack wraps style={{ rowGap: 0 }}>
-          {presets.map(({ label, amount }) => (
-            <Chip
-              key={label}
-              label={`${label} ${format.amount(amount, currency)}`}
-              onPress={() =>
-                form.setValue('amount', format.amountInput(amount), { shouldValidate: true })
-              }
-            />
-          ))}
-        </HStack>
-      )}
+      {props.renderHeader?.(setAmount)}
       <RowGroup>
         <AmountField
           control={control}
@@ -103,6 +99,7 @@ export function PaymentSheet(props: PaymentSheetProps): ReactElement {
           isDemo={isDemo}
         />
       </RowGroup>
+      {props.renderPreview?.({ amount: parseAmountInput(amountText, region), date })}
       {onDelete && (
         <Button
           label={t('payments.delete')}

@@ -1,7 +1,7 @@
 import type { Region } from '@duemap/contracts';
-import type { IsoDate, YearMonth } from '../dates';
-import type { Currency, MinorUnits } from '../money';
-import type { Payment } from '../payments';
+import type { IsoDate, YearMonth } from '@/domain/dates';
+import type { Currency, MinorUnits } from '@/domain/money';
+import type { Payment } from '@/domain/payments';
 
 export const AUTOPAY_MODES = ['off', 'minimum', 'full'] as const;
 export type AutopayMode = (typeof AUTOPAY_MODES)[number];

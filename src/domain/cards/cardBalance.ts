@@ -1,6 +1,6 @@
-import type { IsoDate } from '../dates';
-import { sumBy, type MinorUnits } from '../money';
-import type { Payment } from '../payments';
+import type { IsoDate } from '@/domain/dates';
+import { sumBy, type MinorUnits } from '@/domain/money';
+import type { Payment } from '@/domain/payments';
 import type { CardRecord } from './card';
 
 export const TARGET_UTILIZATION = 0.3;

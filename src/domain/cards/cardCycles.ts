@@ -1,7 +1,7 @@
-import { shiftDueDate } from '../dueDates/dueDate';
-import type { MinorUnits } from '../money';
-import type { Payment } from '../payments';
-import type { DueStatus } from '../schedule';
+import { shiftDueDate } from '@/domain/dueDates/dueDate';
+import type { MinorUnits } from '@/domain/money';
+import type { Payment } from '@/domain/payments';
+import type { DueStatus } from '@/domain/schedule';
 import type { Card, CardRecord, DateContext, Statement } from './card';
 import { getCardBalance, sumPayments } from './cardBalance';
 import { getCycleDates, type CycleDates } from './cycleDates';

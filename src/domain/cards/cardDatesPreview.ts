@@ -1,4 +1,4 @@
-import { addMonths } from '../dates';
+import { addMonths } from '@/domain/dates';
 import type { CardRecord, DateContext } from './card';
 import { changeCardTerms } from './cardEdits';
 import { summarizeCard } from './cardSummary';

@@ -1,5 +1,5 @@
-import { toLocalDate, type YearMonth } from '../dates';
-import type { MinorUnits } from '../money';
+import { toLocalDate, type YearMonth } from '@/domain/dates';
+import type { MinorUnits } from '@/domain/money';
 import type { Card, CardRecord, CardTerms, DateContext, Statement } from './card';
 import { enterBalance, getCardBalance } from './cardBalance';
 import { settleIfNothingOwed } from './cardPayments';

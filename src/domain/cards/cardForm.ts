@@ -1,6 +1,6 @@
 import { CURRENCIES, type Region } from '@duemap/contracts';
 import { z } from 'zod';
-import { normalizeDigits } from '../amountInput';
+import { normalizeDigits } from '@/domain/amountInput';
 import {
   allowBlank,
   createAmountField,
@@ -9,10 +9,10 @@ import {
   dayOfMonthField,
   nameField,
   ratePercentField,
-} from '../fieldSchemas';
-import type { Currency, MinorUnits } from '../money';
-import type { ReminderSettings } from '../reminders/reminder';
-import { reminderField, type ReminderFormValues } from '../reminders/reminderForm';
+} from '@/domain/fieldSchemas';
+import type { Currency, MinorUnits } from '@/domain/money';
+import type { ReminderSettings } from '@/domain/reminders/reminder';
+import { reminderField, type ReminderFormValues } from '@/domain/reminders/reminderForm';
 import { AUTOPAY_MODES, type AutopayMode, type CardInput } from './card';
 import type { StatementFigures } from './cardEdits';
 

@@ -1,6 +1,6 @@
-import { compareDates } from '../dates';
-import type { MinorUnits } from '../money';
-import type { Payment, PaymentKind } from '../payments';
+import { compareDates } from '@/domain/dates';
+import type { MinorUnits } from '@/domain/money';
+import type { Payment, PaymentKind } from '@/domain/payments';
 import type { CardRecord, DateContext, PaymentMode } from './card';
 import { getCardBalance } from './cardBalance';
 import { listCardCycles, type CardCycle } from './cardCycles';

@@ -5,9 +5,9 @@ import {
   isDateInRange,
   listMonths,
   type IsoDate,
-} from '../dates';
-import { roundAmount, sumBy, type MinorUnits } from '../money';
-import type { DueItem, Milestone, Schedule, ScheduleQuery } from '../schedule';
+} from '@/domain/dates';
+import { roundAmount, sumBy, type MinorUnits } from '@/domain/money';
+import type { DueItem, Milestone, Schedule, ScheduleQuery } from '@/domain/schedule';
 import type { Card, CardRecord, CardsState } from './card';
 import { getTargetUtilizationPayment } from './cardBalance';
 import type { CardCycle } from './cardCycles';

@@ -1,5 +1,5 @@
 // The transitions of the Paid / Min paid / Unpaid / Overdue control.
-import type { Payment } from '../payments';
+import type { Payment } from '@/domain/payments';
 import type { CardRecord, DateContext, PaymentMode } from './card';
 import type { CardCycle } from './cardCycles';
 import { confirmStatement } from './cardEdits';

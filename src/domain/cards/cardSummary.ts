@@ -1,6 +1,6 @@
-import { getUtilization, type MinorUnits } from '../money';
-import type { PaymentOutcome } from '../payments';
-import type { DueDate } from '../schedule';
+import { getUtilization, type MinorUnits } from '@/domain/money';
+import type { PaymentOutcome } from '@/domain/payments';
+import type { DueDate } from '@/domain/schedule';
 import type { CardRecord, CardsState, DateContext } from './card';
 import { getCardBalance } from './cardBalance';
 import { listCardCycles, type CardCycle } from './cardCycles';

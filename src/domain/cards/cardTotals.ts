@@ -1,6 +1,6 @@
-import { compareDates } from '../dates';
-import { sumInHomeCurrency, type ExchangeRates } from '../exchangeRates';
-import { getUtilization, type Currency, type MinorUnits } from '../money';
+import { compareDates } from '@/domain/dates';
+import { sumInHomeCurrency, type ExchangeRates } from '@/domain/exchangeRates';
+import { getUtilization, type Currency, type MinorUnits } from '@/domain/money';
 import type { CardSummary } from './cardSummary';
 
 export interface CardTotals {

@@ -6,9 +6,9 @@ import {
   getYearMonth,
   type IsoDate,
   type YearMonth,
-} from '../dates';
-import { shiftDueDate } from '../dueDates/dueDate';
-import type { DueDate } from '../schedule';
+} from '@/domain/dates';
+import { shiftDueDate } from '@/domain/dueDates/dueDate';
+import type { DueDate } from '@/domain/schedule';
 import type { CardTerms, DateContext, Statement } from './card';
 
 export type CycleTerms = Pick<CardTerms, 'statementDay' | 'dueDay' | 'shiftsToBusinessDay'>;

@@ -1,7 +1,7 @@
-import { addDays, addMonths, toLocalInstant } from '../dates';
-import { shiftDueDate } from '../dueDates/dueDate';
-import type { MinorUnits } from '../money';
-import type { Payment } from '../payments';
+import { addDays, addMonths, toLocalInstant } from '@/domain/dates';
+import { shiftDueDate } from '@/domain/dueDates/dueDate';
+import type { MinorUnits } from '@/domain/money';
+import type { Payment } from '@/domain/payments';
 import type { Card, CardRecord, DateContext, Statement } from './card';
 import { getCardBalance, sumPayments } from './cardBalance';
 import { listCardCycles } from './cardCycles';
