@@ -1,22 +1,54 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { z } from 'zod';
-import type { NotificationResponse, PushPermission, PushService } from '@/services/push';
+import type { NotificationChannel, NotificationResponse, PushPermission, PushService } from '@/services/push';
 
 const PAYABLE_CATEGORY = 'payable';
 const MARK_PAID_ACTION = 'markPaid';
+const WAS_PROMPTED_KEY = 'notifications:wasPrompted';
 
 const linkDataSchema = z.object({ url: z.string(), dueItemId: z.string().optional() });
 
-// iOS reports a date trigger as an interval, so the fire time travels in the data.
+// Each platform reports a trigger in its own shape, so the fire time travels in the data.
 const scheduledDataSchema = linkDataSchema.extend({
   channel: z.enum(['reminders', 'prices', 'budgets']),
   fireAt: z.number(),
 });
 
-function toPermission(status: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (status.granted) return 'granted';
-  return status.canAskAgain ? 'undetermined' : 'denied';
+// Android 13 reports the same status before the first prompt and after one refusal, and sets
+// `granted` for a permission that is held while the app's notifications are turned off.
+async function getPermission(): Promise<PushPermission> {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === 'granted') return 'granted';
+  const wasPrompted = (await AsyncStorage.getItem(WAS_PROMPTED_KEY)) !== null;
+  const isFirstRequest = status === 'undetermined' || (canAskAgain && !granted && !wasPrompted);
+  return isFirstRequest ? 'undetermined' : 'denied';
+}
+
+function createTrigger(
+  when: Date | null,
+  channelId: NotificationChannel,
+): Notifications.NotificationTriggerInput {
+  const { DATE, CALENDAR } = Notifications.SchedulableTriggerInputTypes;
+  if (!when) return { channelId };
+  if (Platform.OS === 'android') return { type: DATE, date: when, channelId };
+  // iOS turns a date trigger into a countdown. A calendar trigger follows the time zone.
+  return {
+    type: CALENDAR,
+    year: when.getFullYear(),
+    month: when.getMonth() + 1,
+    day: when.getDate(),
+    hour: when.getHours(),
+    minute: when.getMinutes(),
+  };
+}
+
+/** A force stop on Android drops the alarms, although the notifications are still listed. */
+async function restoreAlarms(): Promise<void> {
+  for (const { id, when, body } of await devicePush.listScheduled()) {
+    if (when.getTime() > Date.now()) await devicePush.scheduleLocal(id, when, body);
+  }
 }
 
 function reportResponse(
@@ -60,11 +92,13 @@ export const devicePush: PushService = {
         lockscreenVisibility: Notifications.AndroidNotificationVisibility.PRIVATE,
       });
     }
+    await restoreAlarms();
   },
-  getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  getPermission,
   async requestPermission() {
-    const { granted } = await Notifications.requestPermissionsAsync();
-    return granted ? 'granted' : 'denied';
+    await Notifications.requestPermissionsAsync();
+    await AsyncStorage.setItem(WAS_PROMPTED_KEY, 'true');
+    return getPermission();
   },
   openSettings: () => Linking.openSettings(),
   async scheduleLocal(id, when, { title, text, ...data }) {
@@ -77,13 +111,7 @@ export const devicePush: PushService = {
         data: when ? { ...data, fireAt: when.getTime() } : data,
         ...(data.dueItemId ? { categoryIdentifier: PAYABLE_CATEGORY } : {}),
       },
-      trigger: when
-        ? {
-            type: Notifications.SchedulableTriggerInputTypes.DATE,
-            date: when,
-            channelId: data.channel,
-          }
-        : { channelId: data.channel },
+      trigger: createTrigger(when, data.channel),
     });
   },
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),

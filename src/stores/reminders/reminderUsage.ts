@@ -1,12 +1,15 @@
 import { getLimitUsage, type LimitedItem, type LimitUsage } from '@/domain/tiers/tierLimits';
 import type { Stores } from '@/stores/createStores';
 import { getTierLimit } from '@/stores/tiers/tierGuards';
+import { listReminderTargets } from './reminderTargets';
 
 /** Returns the items whose reminder is on. */
 export function listLimitedReminders(stores: Stores): LimitedItem[] {
-  return [...stores.reminders.getState().remindersByTargetId.values()]
-    .filter((reminder) => reminder.enabled)
-    .map(({ targetId, createdAt, isDemo }) => ({ id: targetId, createdAt, isDemo }));
+  const { remindersByTargetId } = stores.reminders.getState();
+  return listReminderTargets(stores).flatMap(({ target: { targetId, isDemo } }) => {
+    const reminder = remindersByTargetId.get(targetId);
+    return reminder?.enabled ? [{ id: targetId, createdAt: reminder.createdAt, isDemo }] : [];
+  });
 }
 
 export function getReminderUsage(stores: Stores): LimitUsage {

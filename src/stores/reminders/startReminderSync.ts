@@ -1,5 +1,61 @@
+import type { Language } from '@duemap/contracts';
+import { createCoalescingQueue } from '@/stores/coalescingQueue';
 import type { Stores } from '@/stores/createStores';
+import { showToast } from '@/stores/toasts/toastStore';
+import { requestNotificationPermission } from './notificationPermission';
+import { reconcileNotifications } from './reconcileNotifications';
+import { watchReminderInputs } from './watchReminderInputs';
 
-export function startReminderSync(_stores: Stores): () => void {
-  return () => undefined;
+function configurePush({ services, i18n: { t } }: Stores): Promise<void> {
+  return services.push.configure({
+    channels: {
+      reminders: t('reminders:title'),
+      prices: t('reminders:notification.pricesChannel'),
+      budgets: t('reminders:notification.budgetsChannel'),
+    },
+    markPaid: t('reminders:notification.markPaid'),
+  });
+}
+
+function showSyncError(stores: Stores): void {
+  showToast(stores, { message: stores.i18n.t('reminders:errors.scheduling'), tone: 'error' });
+}
+
+/** Asks for the permission when a save leaves a push reminder on, at most once per launch. */
+function promptAfterFirstSave(stores: Stores): () => void {
+  const unsubscribe = stores.reminders.subscribe(({ remindersByTargetId }) => {
+    const needsPermission = [...remindersByTargetId.values()].some(
+      ({ enabled, isDemo, channels }) => enabled && !isDemo && channels.includes('push'),
+    );
+    if (!needsPermission) return;
+    unsubscribe();
+    requestNotificationPermission(stores, 'reminders').catch(() => showSyncError(stores));
+  });
+  return unsubscribe;
+}
+
+/** Keeps the pending notifications current. Returns the function that stops it. */
+export function startReminderSync(stores: Stores): () => void {
+  const enqueue = createCoalescingQueue();
+  let configuredLanguage: Language | null = null;
+
+  async function syncNotifications(): Promise<void> {
+    const { language } = stores.settings.getState();
+    if (language !== configuredLanguage) await configurePush(stores);
+    configuredLanguage = language;
+    await reconcileNotifications(stores);
+  }
+
+  function requestSync(): void {
+    enqueue(syncNotifications).catch(() => showSyncError(stores));
+  }
+
+  const stopFunctions = [
+    watchReminderInputs(stores, requestSync),
+    promptAfterFirstSave(stores),
+    stores.reminders.permission.subscribe(({ status }, previous) => {
+      if (previous.status === 'undetermined' && status === 'granted') requestSync();
+    }),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
 }

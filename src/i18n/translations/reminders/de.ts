@@ -19,6 +19,8 @@ export const de: Translation<typeof en> = {
     offsetRequired: 'Wähle mindestens einen Tag',
     channelRequired: 'Wähle Mitteilung, E-Mail oder beides',
     repeat: 'Gib 1 bis 90 Tage ein oder lass das Feld leer',
+    scheduling:
+      'Erinnerungen konnten nicht geplant werden. Duemap versucht es beim nächsten Öffnen erneut.',
   },
   form: {
     enabled: 'Erinnere mich',
@@ -59,5 +61,37 @@ export const de: Translation<typeof en> = {
       budgets: 'Deine Budgets sind gespeichert, ihre Warnungen werden aber nicht angezeigt.',
     },
     openSettings: 'Einstellungen',
+  },
+  when: {
+    today: 'heute',
+    tomorrow: 'morgen',
+    date: 'am {{date}}',
+  },
+  events: {
+    payment: '{{amount}} {{when}} fällig',
+    estimate: 'Etwa {{amount}} {{when}} fällig',
+    overdue: '{{amount}} seit {{date}} überfällig',
+    renewal: 'Verlängert sich {{when}} für {{amount}}',
+    checkStatement: 'Prüfe deine Abrechnung. Sie ist {{when}} fällig',
+    planEnd: 'Ratenplan endet {{when}} mit der letzten Rate von {{amount}}',
+    trialEnd: 'Testphase endet {{when}}, danach {{amount}}',
+    expiry: '{{points}} Punkte verfallen {{when}}',
+    autopay: 'wird abgebucht',
+    shifted: 'verschiebt sich auf {{date}}',
+  },
+  notification: {
+    groupTitle_one: '{{count}} Erinnerung',
+    groupTitle_other: '{{count}} Erinnerungen',
+    more: 'und {{number}} mehr',
+    refreshTitle: 'Öffne Duemap, damit Erinnerungen weiter kommen',
+    refreshText: 'Das ist die letzte geplante Erinnerung. Beim Öffnen plant die App die nächsten.',
+    markPaid: 'Als bezahlt markieren',
+    pricesChannel: 'Preisalarme',
+    budgetsChannel: 'Budgetwarnungen',
+  },
+  markPaid: {
+    done: '{{name}}: {{amount}} bezahlt',
+    alreadyPaid: 'Das ist schon bezahlt',
+    notPayable: 'Das hat sich seit der Erinnerung geändert, daher wurde nichts erfasst',
   },
 };

@@ -19,6 +19,7 @@ export const es: Translation<typeof en> = {
     offsetRequired: 'Elige al menos un día',
     channelRequired: 'Elige notificación, correo o ambos',
     repeat: 'Escribe de 1 a 90 días o déjalo vacío',
+    scheduling: 'No se pudieron programar los recordatorios. Duemap lo reintentará al abrirse.',
   },
   form: {
     enabled: 'Recordármelo',
@@ -61,4 +62,38 @@ export const es: Translation<typeof en> = {
   days_many: '{{count}} días',
   daysBefore_many: '{{count}} días antes',
   everyDays_many: 'Se repite cada {{count}} días',
+  when: {
+    today: 'hoy',
+    tomorrow: 'mañana',
+    date: 'el {{date}}',
+  },
+  events: {
+    payment: '{{amount}} vence {{when}}',
+    estimate: 'Unos {{amount}} vencen {{when}}',
+    overdue: '{{amount}} vencido desde el {{date}}',
+    renewal: 'Se renueva {{when}} por {{amount}}',
+    checkStatement: 'Revisa tu extracto. Vence {{when}}',
+    planEnd: 'El plan termina {{when}} con una última cuota de {{amount}}',
+    trialEnd: 'La prueba gratis termina {{when}}; luego, {{amount}}',
+    expiry: '{{points}} puntos caducan {{when}}',
+    autopay: 'pago domiciliado',
+    shifted: 'pasa al {{date}}',
+  },
+  notification: {
+    groupTitle_one: '{{count}} recordatorio',
+    groupTitle_other: '{{count}} recordatorios',
+    more: 'y {{number}} más',
+    refreshTitle: 'Abre Duemap para seguir recibiendo recordatorios',
+    refreshText:
+      'Este es el último recordatorio programado. Al abrir la app se programan los siguientes.',
+    markPaid: 'Marcar como pagado',
+    pricesChannel: 'Alertas de precio',
+    budgetsChannel: 'Avisos de presupuesto',
+    groupTitle_many: '{{count}} recordatorios',
+  },
+  markPaid: {
+    done: '{{name}}: {{amount}} pagado',
+    alreadyPaid: 'Esto ya está pagado',
+    notPayable: 'Ha cambiado desde el recordatorio, así que no se registró nada',
+  },
 };

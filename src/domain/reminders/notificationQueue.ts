@@ -1,0 +1,25 @@
+import type { IsoDate } from '@/domain/dates';
+import type { ReminderEvent } from './reminderEvents';
+import { getPlanEndDate, planReminderDays, usesChannel, type ReminderDay } from './reminderPlan';
+
+/** iOS keeps 64 pending notifications per app and drops the rest. */
+export const MAX_PENDING_NOTIFICATIONS = 60;
+
+export interface NotificationQueue {
+  /** One notification each. */
+  days: ReminderDay[];
+  /** The date of the last notification, which asks the user to open the app. */
+  refreshDate: IsoDate;
+}
+
+/** The last notification takes the place of the first day that does not fit. */
+export function planNotificationQueue(
+  events: readonly ReminderEvent[],
+  today: IsoDate,
+): NotificationQueue {
+  const endDate = getPlanEndDate(today);
+  const pushEvents = events.filter((event) => usesChannel(event, 'push'));
+  const days = planReminderDays(pushEvents, { startDate: today, endDate });
+  const dayCount = MAX_PENDING_NOTIFICATIONS - 1;
+  return { days: days.slice(0, dayCount), refreshDate: days[dayCount]?.date ?? endDate };
+}
