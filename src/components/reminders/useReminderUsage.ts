@@ -7,5 +7,7 @@ import { listLimitedReminders } from '@/stores/reminders/reminderUsage';
 export function useReminderUsage(): LimitUsage {
   const stores = useStores();
   useStore(stores.reminders);
+  // Paying off a loan frees its reminder.
+  useStore(stores.loans);
   return useLimitUsage('reminders', listLimitedReminders(stores));
 }

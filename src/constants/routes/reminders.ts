@@ -1,7 +1,7 @@
 import type { LimitedResource } from '@duemap/contracts';
 
 export type ReminderRoutes = {
-  Reminders: undefined;
+  Reminders: { view?: 'upcoming' | 'items' } | undefined;
   Account: undefined;
   Plans: { reachedLimit?: LimitedResource } | undefined;
 };

@@ -1,7 +1,8 @@
 import { MAX_AMOUNT, MAX_REMINDER_ROWS, type ReminderRow } from '@duemap/contracts';
+import { getListedAmount } from '@/domain/calendar/dueAmounts';
 import { addDays, toLocalInstant, type IsoDate } from '@/domain/dates';
 import { REMINDER_HOUR } from './reminder';
-import { getAmountDue, getQuotedDate, type ReminderEvent } from './reminderEvents';
+import { getQuotedDate, type ReminderEvent } from './reminderEvents';
 import { getPlanEndDate, planReminderDays, usesChannel } from './reminderPlan';
 
 interface EmailRowOptions {
@@ -18,7 +19,7 @@ function getTargetType({ entry, reminder }: ReminderEvent): ReminderRow['targetT
 /** A mail cannot mark an amount as an estimate, so it carries none. */
 function getMailedAmount({ kind, entry }: ReminderEvent): ReminderRow['amountDue'] {
   if (kind === 'expiry' || kind === 'checkStatement' || entry.isEstimate) return null;
-  return { amount: Math.min(getAmountDue(entry), MAX_AMOUNT), currency: entry.currency };
+  return { amount: Math.min(getListedAmount(entry, 'full'), MAX_AMOUNT), currency: entry.currency };
 }
 
 /**

@@ -3,7 +3,9 @@ import type { ReminderEvent } from './reminderEvents';
 import { getPlanEndDate, planReminderDays, usesChannel, type ReminderDay } from './reminderPlan';
 
 /** iOS keeps 64 pending notifications per app and drops the rest. */
-export const MAX_PENDING_NOTIFICATIONS = 60;
+const MAX_PENDING_NOTIFICATIONS = 60;
+
+export const MAX_QUEUED_DAYS = MAX_PENDING_NOTIFICATIONS - 1;
 
 export interface NotificationQueue {
   /** One notification each. */
@@ -20,6 +22,8 @@ export function planNotificationQueue(
   const endDate = getPlanEndDate(today);
   const pushEvents = events.filter((event) => usesChannel(event, 'push'));
   const days = planReminderDays(pushEvents, { startDate: today, endDate });
-  const dayCount = MAX_PENDING_NOTIFICATIONS - 1;
-  return { days: days.slice(0, dayCount), refreshDate: days[dayCount]?.date ?? endDate };
+  return {
+    days: days.slice(0, MAX_QUEUED_DAYS),
+    refreshDate: days[MAX_QUEUED_DAYS]?.date ?? endDate,
+  };
 }

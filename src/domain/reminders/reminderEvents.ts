@@ -1,4 +1,5 @@
 import type { ReminderRow } from '@duemap/contracts';
+import { getListedAmount, isOutstanding, isOverdue } from '@/domain/calendar/dueAmounts';
 import type { IsoDate } from '@/domain/dates';
 import type { DueDate, DueItem, Milestone, Schedule } from '@/domain/schedule';
 import type { Reminder } from './reminder';
@@ -9,28 +10,23 @@ export type ReminderEvent = DueDate & { reminder: Reminder } & (
     | { kind: 'expiry'; entry: Milestone }
   );
 
-/** A carried statement still asks for the minimum that was missed. */
-export function getAmountDue(item: DueItem): number {
-  return item.missedMinimum || item.remainingAmount;
-}
-
 /** True for a payment that stays open after its date until the user logs it. */
 export function isManualPayment(event: ReminderEvent): boolean {
   return event.kind !== 'expiry' && event.kind !== 'checkStatement' && !event.entry.isAutopay;
 }
 
-function isOutstanding(item: DueItem, today: IsoDate): boolean {
-  if (item.status === 'overdue' || item.missedMinimum) return true;
+function needsReminder(item: DueItem, today: IsoDate): boolean {
   // Past its date and not overdue, an item was cleared by hand or had nothing to pay.
-  return item.status !== 'paid' && item.status !== 'carried' && item.date >= today;
+  return isOverdue(item) || (isOutstanding(item, 'full') && item.date >= today);
 }
 
 function getPaymentKind(
   item: DueItem,
   endMilestone: Milestone | undefined,
 ): Exclude<ReminderEvent['kind'], 'expiry'> {
-  if (item.kind === 'card' && getAmountDue(item) === 0) return 'checkStatement';
-  if (endMilestone?.kind === 'trialEnd' && endMilestone.date === item.nominalDate) return 'trialEnd';
+  if (item.kind === 'card' && getListedAmount(item, 'full') === 0) return 'checkStatement';
+  if (endMilestone?.kind === 'trialEnd' && endMilestone.date === item.nominalDate)
+    return 'trialEnd';
   return item.kind === 'plan' && endMilestone?.date === item.date ? 'planEnd' : 'payment';
 }
 
@@ -56,7 +52,7 @@ export function listReminderEvents(
   for (const entry of dueItems) {
     const { targetId, nominalDate, date } = entry;
     const reminder = remindersByTargetId.get(targetId);
-    if (!reminder?.enabled || !isOutstanding(entry, today)) continue;
+    if (!reminder?.enabled || !needsReminder(entry, today)) continue;
     const kind = getPaymentKind(entry, endMilestones.get(targetId));
     events.push({ kind, entry, reminder, nominalDate, date });
   }

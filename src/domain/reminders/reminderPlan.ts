@@ -64,7 +64,10 @@ function listFireDays(event: ReminderEvent, nextEvent: ReminderEvent | undefined
 }
 
 /** Returns the days in `range` on which something fires, soonest first. */
-export function planReminderDays(events: readonly ReminderEvent[], range: DateRange): ReminderDay[] {
+export function planReminderDays(
+  events: readonly ReminderEvent[],
+  range: DateRange,
+): ReminderDay[] {
   const startDay = toEpochDay(range.startDate);
   const endDay = toEpochDay(range.endDate);
   const eventsByDay = new Map<number, ReminderEvent[]>();

@@ -2,7 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { z } from 'zod';
-import type { NotificationChannel, NotificationResponse, PushPermission, PushService } from '@/services/push';
+import type {
+  NotificationChannel,
+  NotificationResponse,
+  PushPermission,
+  PushService,
+} from '@/services/push';
 
 const PAYABLE_CATEGORY = 'payable';
 const MARK_PAID_ACTION = 'markPaid';

@@ -1,32 +1,33 @@
+import type { i18n as I18n } from 'i18next';
+import { getListedAmount } from '@/domain/calendar/dueAmounts';
 import { countDaysBetween, type IsoDate } from '@/domain/dates';
-import {
-  getAmountDue,
-  getQuotedDate,
-  type ReminderEvent,
-} from '@/domain/reminders/reminderEvents';
-import { getFormatter } from '@/i18n/formatter';
-import type { CoreStores } from '@/stores/createStores';
+import { getQuotedDate, type ReminderEvent } from '@/domain/reminders/reminderEvents';
+import type { Formatter } from '@/i18n/formatter';
 
-type TextStores = Pick<CoreStores, 'i18n' | 'settings'>;
+interface TextContext {
+  i18n: I18n;
+  format: Formatter;
+}
 
-function describeDate({ i18n, settings }: TextStores, date: IsoDate, fireDate: IsoDate): string {
+function describeDate({ i18n, format }: TextContext, date: IsoDate, fireDate: IsoDate): string {
   const dayCount = countDaysBetween(fireDate, date);
   if (dayCount === 0) return i18n.t('reminders:when.today');
   if (dayCount === 1) return i18n.t('reminders:when.tomorrow');
-  const format = getFormatter(settings.getState());
   return i18n.t('reminders:when.date', { date: format.shortWeekdayDate(date) });
 }
 
-function describeSubject(stores: TextStores, event: ReminderEvent, fireDate: IsoDate): string {
-  const { t } = stores.i18n;
-  const format = getFormatter(stores.settings.getState());
-  const when = describeDate(stores, getQuotedDate(event, fireDate), fireDate);
+function describeSubject(context: TextContext, event: ReminderEvent, fireDate: IsoDate): string {
+  const {
+    i18n: { t },
+    format,
+  } = context;
+  const when = describeDate(context, getQuotedDate(event, fireDate), fireDate);
   if (event.kind === 'expiry') {
     return t('reminders:events.expiry', { points: format.number(event.entry.amount), when });
   }
 
   const { kind, entry } = event;
-  const amount = format.amount(getAmountDue(entry), entry.currency);
+  const amount = format.amount(getListedAmount(entry, 'full'), entry.currency);
   if (fireDate > event.date) {
     return t('reminders:events.overdue', { amount, date: format.monthDay(event.date) });
   }
@@ -37,9 +38,13 @@ function describeSubject(stores: TextStores, event: ReminderEvent, fireDate: Iso
 }
 
 /** Returns what a reminder says on `fireDate`, such as `$1,250.00 due tomorrow`. */
-export function describeEvent(stores: TextStores, event: ReminderEvent, fireDate: IsoDate): string {
-  const text = describeSubject(stores, event, fireDate);
+export function describeEvent(
+  context: TextContext,
+  event: ReminderEvent,
+  fireDate: IsoDate,
+): string {
+  const text = describeSubject(context, event, fireDate);
   if (getQuotedDate(event, fireDate) === event.date) return text;
-  const date = getFormatter(stores.settings.getState()).shortWeekdayDate(event.date);
-  return `${text} · ${stores.i18n.t('reminders:events.shifted', { date })}`;
+  const date = context.format.shortWeekdayDate(event.date);
+  return `${text} · ${context.i18n.t('reminders:events.shifted', { date })}`;
 }

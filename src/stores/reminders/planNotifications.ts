@@ -4,24 +4,29 @@ import { planNotificationQueue } from '@/domain/reminders/notificationQueue';
 import { REMINDER_HOUR } from '@/domain/reminders/reminder';
 import { isManualPayment } from '@/domain/reminders/reminderEvents';
 import type { ReminderDay } from '@/domain/reminders/reminderPlan';
+import { getFormatter } from '@/i18n/formatter';
 import type { NotificationBody, ScheduledNotification } from '@/services/push';
 import type { Stores } from '@/stores/createStores';
+import { getDueItemLink } from '@/stores/schedule/dueItemLink';
 import { describeEvent } from './describeEvent';
 import { getReminderEvents } from './getReminderEvents';
-import { getTargetLink } from './reminderTargets';
 import { listLimitedReminders } from './reminderUsage';
 
 /** What an expanded notification shows without being cut off. */
 const MAX_LISTED_EVENTS = 4;
 
 function createDayBody(stores: Stores, { date, events }: ReminderDay): NotificationBody {
+  const context = { i18n: stores.i18n, format: getFormatter(stores.settings.getState()) };
   const [event] = events;
   if (event && events.length === 1) {
     return {
       channel: 'reminders',
       title: event.entry.name,
-      text: describeEvent(stores, event, date),
-      url: getTargetLink(event.reminder),
+      text: describeEvent(context, event, date),
+      url:
+        event.kind === 'expiry'
+          ? createLink('RewardDetail', event.entry.targetId)
+          : getDueItemLink(event.entry),
       ...(isManualPayment(event) && { dueItemId: event.entry.id }),
     };
   }
@@ -29,7 +34,7 @@ function createDayBody(stores: Stores, { date, events }: ReminderDay): Notificat
   const { t } = stores.i18n;
   const lines = events
     .slice(0, MAX_LISTED_EVENTS)
-    .map((listed) => `${listed.entry.name}: ${describeEvent(stores, listed, date)}`);
+    .map((listed) => `${listed.entry.name}: ${describeEvent(context, listed, date)}`);
   if (events.length > lines.length) {
     lines.push(t('reminders:notification.more', { number: events.length - lines.length }));
   }

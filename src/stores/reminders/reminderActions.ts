@@ -3,6 +3,7 @@ import { upsertReminder } from '@/database/repositories/reminders';
 import {
   areReminderSettingsEqual,
   createDefaultReminderSettings,
+  type Reminder,
   type ReminderSettings,
   type ReminderTarget,
 } from '@/domain/reminders/reminder';
@@ -48,4 +49,22 @@ export function updateReminder(
   settings: ReminderSettings,
 ): Promise<void> {
   return stores.database.write((db) => saveReminder(db, stores, target, settings));
+}
+
+/** Returns the user's reminders that are on and editable, and send no email. */
+export function listRemindersWithoutEmail(stores: Stores): Reminder[] {
+  const { remindersByTargetId } = stores.reminders.getState();
+  const { readOnlyIds } = getReminderUsage(stores);
+  return listLimitedReminders(stores)
+    .filter(({ id, isDemo }) => !isDemo && !readOnlyIds.has(id))
+    .flatMap(({ id }) => remindersByTargetId.get(id) ?? [])
+    .filter(({ channels }) => !channels.includes('email'));
+}
+
+export function addEmailChannel(stores: Stores): Promise<void> {
+  return stores.database.write(async (db) => {
+    for (const reminder of listRemindersWithoutEmail(stores)) {
+      await upsertReminder(db, { ...reminder, channels: [...reminder.channels, 'email'] });
+    }
+  });
 }

@@ -69,6 +69,8 @@ export const ar: Translation<typeof en> = {
       budgets: 'ميزانياتك محفوظة لكن تنبيهاتها لن تظهر على هذا الهاتف.',
     },
     openSettings: 'الإعدادات',
+    notAsked: 'اسمح بالإشعارات لتصل التذكيرات إلى هذا الهاتف.',
+    turnOn: 'سماح',
   },
   when: {
     today: 'اليوم',
@@ -105,5 +107,31 @@ export const ar: Translation<typeof en> = {
     done: '{{name}}: تم دفع {{amount}}',
     alreadyPaid: 'تم دفع هذا بالفعل',
     notPayable: 'تغيّر هذا منذ التذكير، فلم تُسجَّل أي دفعة',
+  },
+  views: {
+    upcoming: 'القادمة',
+    items: 'حسب العنصر',
+  },
+  email: {
+    signedOut: 'سجّل الدخول لتصلك بالبريد أيضًا',
+    stalled: 'يحتاج إلى انتباهك',
+  },
+  notSent: 'لن يُرسَل',
+  upcomingNote: 'تصل تذكيرات اليوم الواحد معًا. عند الدفع تُلغى بقية تذكيرات تلك الدورة.',
+  usage: {
+    limited: 'المستخدم {{used}} من {{limit}}',
+    unlimited: 'المستخدم {{used}}',
+  },
+  empty: {
+    noItems: {
+      title: 'لا توجد تذكيرات بعد',
+      message: 'أضف بطاقة أو قرضًا أو اشتراكًا وسيذكّرك Duemap قبل موعده.',
+      action: 'الانتقال إلى الديون',
+    },
+    nothingDue: {
+      title: 'لا شيء قادم',
+      message: 'لا يُستحق أي عنصر له تذكير خلال الاثني عشر شهرًا القادمة.',
+      action: 'اختيار العناصر',
+    },
   },
 };

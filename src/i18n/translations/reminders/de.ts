@@ -61,6 +61,8 @@ export const de: Translation<typeof en> = {
       budgets: 'Deine Budgets sind gespeichert, ihre Warnungen werden aber nicht angezeigt.',
     },
     openSettings: 'Einstellungen',
+    notAsked: 'Erlaube Mitteilungen, damit Erinnerungen hier ankommen.',
+    turnOn: 'Erlauben',
   },
   when: {
     today: 'heute',
@@ -93,5 +95,33 @@ export const de: Translation<typeof en> = {
     done: '{{name}}: {{amount}} bezahlt',
     alreadyPaid: 'Das ist schon bezahlt',
     notPayable: 'Das hat sich seit der Erinnerung geändert, daher wurde nichts erfasst',
+  },
+  views: {
+    upcoming: 'Demnächst',
+    items: 'Nach Eintrag',
+  },
+  email: {
+    signedOut: 'Anmelden und auch per E-Mail erhalten',
+    stalled: 'Bitte prüfen',
+  },
+  notSent: 'Kein Versand',
+  upcomingNote:
+    'Erinnerungen desselben Tages kommen zusammen. Mit der Zahlung entfallen die übrigen dieses Zeitraums.',
+  usage: {
+    limited: '{{used}} von {{limit}} belegt',
+    unlimited: '{{used}} aktiv',
+  },
+  empty: {
+    noItems: {
+      title: 'Noch keine Erinnerungen',
+      message:
+        'Füge eine Karte, einen Kredit oder ein Abo hinzu, und Duemap erinnert dich rechtzeitig.',
+      action: 'Zu den Schulden',
+    },
+    nothingDue: {
+      title: 'Nichts steht an',
+      message: 'In den nächsten zwölf Monaten wird nichts mit Erinnerung fällig.',
+      action: 'Einträge wählen',
+    },
   },
 };

@@ -56,6 +56,8 @@ export const en = {
       budgets: 'Your budgets are saved, but this phone won’t show their alerts.',
     },
     openSettings: 'Settings',
+    notAsked: 'Allow notifications so that reminders can reach this phone.',
+    turnOn: 'Allow',
   },
   when: {
     today: 'today',
@@ -88,5 +90,32 @@ export const en = {
     done: '{{name}}: {{amount}} paid',
     alreadyPaid: 'This one is already paid',
     notPayable: 'This has changed since the reminder, so nothing was logged',
+  },
+  views: {
+    upcoming: 'Upcoming',
+    items: 'By item',
+  },
+  email: {
+    signedOut: 'Sign in to get them by email too',
+    stalled: 'Needs your attention',
+  },
+  notSent: 'Not sent',
+  upcomingNote:
+    'Reminders on the same day arrive together. Paying an item cancels the rest of that cycle’s reminders.',
+  usage: {
+    limited: '{{used}} of {{limit}} in use',
+    unlimited: '{{used}} in use',
+  },
+  empty: {
+    noItems: {
+      title: 'No reminders yet',
+      message: 'Add a card, loan or subscription, and Duemap reminds you before it is due.',
+      action: 'Go to Debts',
+    },
+    nothingDue: {
+      title: 'Nothing coming up',
+      message: 'Nothing with a reminder is due in the next twelve months.',
+      action: 'Choose items',
+    },
   },
 };

@@ -58,6 +58,8 @@ export const es: Translation<typeof en> = {
       budgets: 'Tus presupuestos están guardados, pero sus avisos no se mostrarán.',
     },
     openSettings: 'Ajustes',
+    notAsked: 'Permite las notificaciones para recibir recordatorios en este teléfono.',
+    turnOn: 'Permitir',
   },
   days_many: '{{count}} días',
   daysBefore_many: '{{count}} días antes',
@@ -95,5 +97,33 @@ export const es: Translation<typeof en> = {
     done: '{{name}}: {{amount}} pagado',
     alreadyPaid: 'Esto ya está pagado',
     notPayable: 'Ha cambiado desde el recordatorio, así que no se registró nada',
+  },
+  views: {
+    upcoming: 'Próximos',
+    items: 'Por elemento',
+  },
+  email: {
+    signedOut: 'Inicia sesión para recibirlos también por correo',
+    stalled: 'Requiere tu atención',
+  },
+  notSent: 'No se envía',
+  upcomingNote:
+    'Los recordatorios del mismo día llegan juntos. Al pagar se cancelan los demás de ese ciclo.',
+  usage: {
+    limited: '{{used}} de {{limit}} en uso',
+    unlimited: '{{used}} en uso',
+  },
+  empty: {
+    noItems: {
+      title: 'Aún no hay recordatorios',
+      message:
+        'Añade una tarjeta, préstamo o suscripción y Duemap te avisará antes del vencimiento.',
+      action: 'Ir a Deudas',
+    },
+    nothingDue: {
+      title: 'Nada próximo',
+      message: 'Nada con recordatorio vence en los próximos doce meses.',
+      action: 'Elegir elementos',
+    },
   },
 };

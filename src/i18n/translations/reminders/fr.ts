@@ -59,6 +59,8 @@ export const fr: Translation<typeof en> = {
       budgets: 'Vos budgets sont enregistrés, mais leurs alertes ne s’afficheront pas.',
     },
     openSettings: 'Réglages',
+    notAsked: 'Autorisez les notifications pour recevoir les rappels sur ce téléphone.',
+    turnOn: 'Autoriser',
   },
   days_many: '{{count}} jours',
   daysBefore_many: '{{count}} jours avant',
@@ -95,5 +97,33 @@ export const fr: Translation<typeof en> = {
     done: '{{name}} : {{amount}} payé',
     alreadyPaid: 'C’est déjà payé',
     notPayable: 'Cela a changé depuis le rappel : rien n’a été enregistré',
+  },
+  views: {
+    upcoming: 'À venir',
+    items: 'Par élément',
+  },
+  email: {
+    signedOut: 'Connectez-vous pour les recevoir aussi par e-mail',
+    stalled: 'Action requise',
+  },
+  notSent: 'Non envoyé',
+  upcomingNote:
+    'Les rappels d’un même jour arrivent ensemble. Un paiement annule les autres rappels du cycle.',
+  usage: {
+    limited: '{{used}} sur {{limit}} utilisés',
+    unlimited: '{{used}} en service',
+  },
+  empty: {
+    noItems: {
+      title: 'Aucun rappel pour l’instant',
+      message:
+        'Ajoutez une carte, un prêt ou un abonnement : Duemap vous prévient avant l’échéance.',
+      action: 'Voir les dettes',
+    },
+    nothingDue: {
+      title: 'Rien à venir',
+      message: 'Aucune échéance avec rappel dans les douze prochains mois.',
+      action: 'Choisir les éléments',
+    },
   },
 };

@@ -36,7 +36,7 @@ export const tr: Translation<typeof en> = {
     noRepeat: 'Yok',
     repeatHint: 'İlk hatırlatmadan başlar, ödenene veya bitene kadar sürer.',
     channels: 'Gönderim şekli',
-    signInHint: 'E-postalar, Daha Fazla’dan giriş yaptığınızda başlar.',
+    signInHint: 'E-postalar, Diğer sekmesinden giriş yaptığınızda başlar.',
     limitReached: 'Planınızdaki tüm hatırlatıcılar kullanımda. Birini kapatın veya yükseltin.',
     readOnly:
       'Bu hatırlatıcı plan sınırınızın dışında. Bildirim gelir ancak e-posta gönderilmez ve yalnızca kapatılabilir.',
@@ -59,6 +59,8 @@ export const tr: Translation<typeof en> = {
       budgets: 'Bütçeleriniz kayıtlı ancak uyarıları bu telefonda gösterilmez.',
     },
     openSettings: 'Ayarlar',
+    notAsked: 'Hatırlatıcıların bu telefona ulaşması için bildirimlere izin verin.',
+    turnOn: 'İzin ver',
   },
   when: {
     today: 'bugün',
@@ -91,5 +93,32 @@ export const tr: Translation<typeof en> = {
     done: '{{name}}: {{amount}} ödendi',
     alreadyPaid: 'Bu zaten ödenmiş',
     notPayable: 'Hatırlatmadan sonra değiştiği için ödeme kaydedilmedi',
+  },
+  views: {
+    upcoming: 'Yaklaşan',
+    items: 'Kaleme göre',
+  },
+  email: {
+    signedOut: 'E-postayla da almak için giriş yapın',
+    stalled: 'İlgilenmeniz gerekiyor',
+  },
+  notSent: 'Gönderilmez',
+  upcomingNote:
+    'Aynı günün hatırlatıcıları birlikte gelir. Ödeme yapınca o dönemin kalan hatırlatıcıları iptal olur.',
+  usage: {
+    limited: '{{used}} / {{limit}} kullanımda',
+    unlimited: '{{used}} kullanımda',
+  },
+  empty: {
+    noItems: {
+      title: 'Henüz hatırlatıcı yok',
+      message: 'Bir kart, kredi veya abonelik ekleyin; Duemap vadesinden önce hatırlatsın.',
+      action: 'Borçlara git',
+    },
+    nothingDue: {
+      title: 'Yaklaşan bir şey yok',
+      message: 'Önümüzdeki on iki ayda hatırlatıcısı açık bir vade yok.',
+      action: 'Kalem seç',
+    },
   },
 };

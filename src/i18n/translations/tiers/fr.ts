@@ -7,4 +7,60 @@ export const fr: Translation<typeof en> = {
     pro: 'Pro',
     max: 'Max',
   },
+  title: 'Offres',
+  term: 'Période de facturation',
+  terms: {
+    monthly: 'Mensuel',
+    annual: 'Annuel',
+  },
+  perTerm: {
+    monthly: 'par mois',
+    annual: 'par an',
+  },
+  taglines: {
+    free: 'Toutes les fonctions, pour quelques cartes',
+    pro: 'De la place pour tout le foyer',
+    max: 'Aucune limite',
+  },
+  resources: {
+    cards: 'Cartes',
+    subscriptions: 'Abonnements',
+    plans: 'Échéanciers',
+    reminders: 'Rappels',
+  },
+  usage: '{{used}} sur {{limit}}',
+  unlimited: 'Illimité',
+  current: 'Votre offre',
+  paidUntil: 'Payé jusqu’au {{date}}',
+  saving: 'Économisez {{percent}}',
+  choose: 'Choisir {{name}}',
+  loading: 'Chargement des prix',
+  purchased: 'Vous avez maintenant {{name}}',
+  restore: 'Restaurer les achats',
+  restored: '{{name}} est restauré',
+  nothingToRestore: 'Aucun achat à restaurer',
+  failures: {
+    cancelled: 'Annulé. Votre offre reste inchangée.',
+    pending:
+      'La boutique attend une validation. Votre offre changera une fois le paiement accepté.',
+    unavailable:
+      'Boutique injoignable : votre offre reste inchangée. En cas de débit, restaurez l’achat plus tard.',
+  },
+  noStore: {
+    title: 'Les offres ne sont pas disponibles pour le moment',
+    message: 'Votre offre et tout ce que vous avez ajouté restent utilisables.',
+  },
+  reached: {
+    cards: 'Limite de cartes atteinte',
+    subscriptions: 'Limite d’abonnements atteinte',
+    plans: 'Limite d’échéanciers atteinte',
+    reminders: 'Limite de rappels atteinte',
+    message: 'L’offre {{name}} en inclut {{limit}}. Changez d’offre pour en ajouter.',
+  },
+  notes: {
+    limits:
+      'Prêts, lignes de crédit et récompenses sont illimités, et les exemples ne comptent pas. Si votre offre prend fin, rien n’est supprimé : les éléments les plus récents au-delà de la limite passent en lecture seule.',
+    billing:
+      'Les offres payantes se renouvellent jusqu’à résiliation dans la boutique de votre téléphone. Un achat envoie son reçu au serveur de Duemap, jamais vos chiffres.',
+  },
 };

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { HStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { MONTHS_PER_YEAR } from '@/domain/dates';
+import { useAction } from '@/hooks/useAction';
+import { useStores } from '@/hooks/useStores';
+import { getFormatter } from '@/i18n/formatter';
+import type { BillingFailure, BillingPlan } from '@/services/billing';
+import { purchasePlan } from '@/stores/tiers/entitlement';
+import { showToast } from '@/stores/toasts/toastStore';
+
+const FAILURE_COLORS = { cancelled: 'gray', pending: 'info', unavailable: 'warning' } as const;
+
+interface PlanOfferProps {
+  plan: BillingPlan;
+  /** The monthly plan of the same tier, which an annual price is compared with. */
+  monthlyPlan: BillingPlan | undefined;
+  isRecommended: boolean;
+  onPurchased: () => void;
+}
+
+/** A plan's price and its purchase button, with the outcome of a purchase that did not complete. */
+export function PlanOffer({
+  plan: { tier, term, price },
+  monthlyPlan,
+  isRecommended,
+  onPurchased,
+}: PlanOfferProps): ReactElement {
+  const { t } = useTranslation('tiers');
+  const stores = useStores();
+  const { run, isRunning } = useAction();
+  const [failure, setFailure] = useState<BillingFailure | null>(null);
+  // A store price says nothing about the user, and nobody should buy at a hidden price.
+  const format = useStore(stores.settings, (settings) =>
+    getFormatter({ ...settings, privacyMode: false }),
+  );
+  const savingRatio =
+    term === 'annual' && monthlyPlan
+      ? 1 - price.amount / (monthlyPlan.price.amount * MONTHS_PER_YEAR)
+      : 0;
+
+  async function purchase(): Promise<void> {
+    setFailure(null);
+    const result = await purchasePlan(stores, tier, term);
+    if (result.status !== 'ok') return setFailure(result.status);
+    showToast(stores, { message: t('purchased', { name: t(`names.${result.tier}`) }) });
+    onPurchased();
+  }
+
+  return (
+    <>
+      <HStack justify="space-between" wraps>
+        <HStack align="baseline" gap="xs">
+          <Text variant="figure">{format.amount(price.amount, price.currency)}</Text>
+          <Text color="textSecondary">{t(`perTerm.${term}`)}</Text>
+        </HStack>
+        {savingRatio > 0 && (
+          <Badge color="positive" label={t('saving', { percent: format.percent(savingRatio) })} />
+        )}
+      </HStack>
+      {failure && <Banner color={FAILURE_COLORS[failure]} message={t(`failures.${failure}`)} />}
+      <Button
+        label={t('choose', { name: t(`names.${tier}`) })}
+        variant={isRecommended ? 'primary' : 'secondary'}
+        isBusy={isRunning}
+        onPress={() => void run(purchase)}
+      />
+    </>
+  );
+}
