@@ -1,4 +1,9 @@
-import { toMinorUnits, type FeedProduct, type ProductCategory } from '@duemap/contracts';
+import {
+  feedProductSchema,
+  toMinorUnits,
+  type FeedProduct,
+  type ProductCategory,
+} from '@duemap/contracts';
 import { groupBy } from '@/domain/collections';
 import type { IsoDate } from '@/domain/dates';
 import type { Currency, MinorUnits } from '@/domain/money';
@@ -10,6 +15,8 @@ import {
   type PriceWindow,
 } from '@/domain/prices/priceTimeline';
 import { normalizeSearchText } from '@/domain/searchText';
+
+export const httpsUrlSchema = feedProductSchema.shape.url.unwrap();
 
 export interface ProductDetails {
   id: string;

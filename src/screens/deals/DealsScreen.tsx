@@ -1,8 +1,89 @@
-import type { ReactElement } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsDealsTabSelected } from '@/components/deals/useFeed';
+import { AddButton } from '@/components/ui/AddButton';
 import { TabScreen } from '@/components/ui/HeaderScreens';
+import { IconButton } from '@/components/ui/IconButton';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { TabRoutes } from '@/constants/routes';
+import { DEAL_SEGMENTS } from '@/constants/routes/deals';
+import { SPACING } from '@/constants/theme';
+import { PRODUCT_SORTS, type ProductSort } from '@/domain/deals/productSearch';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useStores } from '@/hooks/useStores';
+import { refreshFeed } from '@/stores/deals/refreshFeed';
+import { OffersSegment } from './OffersSegment';
+import { ProductsSegment } from './ProductsSegment';
+import { SavedSegment } from './SavedSegment';
 
-export function DealsScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.deals')}>{null}</TabScreen>;
+export function DealsScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Deals'>): ReactElement {
+  const { t } = useTranslation(['deals', 'common']);
+  const stores = useStores();
+  const rootNavigation = useAppNavigation();
+  const isSelected = useIsDealsTabSelected();
+  const [sort, setSort] = useState<ProductSort>('discount');
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  const segment = DEAL_SEGMENTS.find((name) => name === route.params?.segment) ?? 'products';
+
+  useEffect(() => {
+    if (isSelected) void refreshFeed(stores);
+  }, [isSelected, stores]);
+
+  const actions = (
+    <>
+      {segment === 'products' && (
+        <IconButton
+          icon={ArrowDownUp}
+          label={t('sort.title')}
+          onPress={() => setIsSortSheetOpen(true)}
+        />
+      )}
+      <AddButton
+        accessibilityLabel={t('own.add')}
+        onPress={() => rootNavigation.navigate('ProductForm')}
+      />
+    </>
+  );
+
+  return (
+    <TabScreen title={t('common:tabs.deals')} actions={actions} isScrollable={false}>
+      <View style={styles.segments}>
+        <SegmentedControl
+          label={t('common:tabs.deals')}
+          options={DEAL_SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+          value={segment}
+          onChange={(value) => navigation.setParams({ segment: value })}
+        />
+      </View>
+      {segment === 'products' && <ProductsSegment sort={sort} />}
+      {segment === 'offers' && <OffersSegment />}
+      {segment === 'saved' && (
+        <SavedSegment onBrowse={() => navigation.setParams({ segment: 'products' })} />
+      )}
+      {isSortSheetOpen && (
+        <OptionSheet
+          title={t('sort.title')}
+          options={PRODUCT_SORTS.map((value) => ({
+            value,
+            label: t(`sort.${value}.ranked`),
+            subtitle: t(`sort.${value}.hint`),
+          }))}
+          value={sort}
+          onChange={setSort}
+          onClose={() => setIsSortSheetOpen(false)}
+        />
+      )}
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
+});

@@ -1,8 +1,13 @@
 // The products are cached in pages, in one of two slots. A write fills the idle slot and then points
 // the manifest at it, so the last valid cache survives a failure at any step.
-import { CURRENCIES, feedProductSchema, PRODUCT_CATEGORIES } from '@duemap/contracts';
+import { CURRENCIES, PRODUCT_CATEGORIES } from '@duemap/contracts';
 import { z } from 'zod';
-import { createProduct, type Product, type ProductCatalog } from '@/domain/deals/product';
+import {
+  createProduct,
+  httpsUrlSchema,
+  type Product,
+  type ProductCatalog,
+} from '@/domain/deals/product';
 import { createTimelineFromSteps } from '@/domain/prices/priceTimeline';
 import type { KeyValueStore } from '@/services/system';
 import { readStoredJson } from './storedJson';
@@ -27,8 +32,8 @@ const cachedProductSchema = z.object({
   merchant: z.string().nullable(),
   category: z.enum(PRODUCT_CATEGORIES),
   currency: z.enum(CURRENCIES),
-  url: feedProductSchema.shape.url.unwrap().nullable(),
-  imageUrl: feedProductSchema.shape.imageUrl.unwrap().nullable(),
+  url: httpsUrlSchema.nullable(),
+  imageUrl: httpsUrlSchema.nullable(),
   /** The start day, the number of further days, and the price. */
   steps: z.array(z.tuple([z.number(), z.number(), z.number()])).min(1),
 });

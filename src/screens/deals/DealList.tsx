@@ -1,0 +1,127 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useFeedAge } from '@/components/deals/useFeed';
+import { RowGroupItem } from '@/components/ui/RowGroup';
+import { useContentPadding } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/Section';
+import { VStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import type { Offer } from '@/domain/deals/offer';
+import type { Product } from '@/domain/deals/product';
+import type { PriceDrop } from '@/domain/deals/watch';
+import { useAction } from '@/hooks/useAction';
+import { useStores } from '@/hooks/useStores';
+import { useTheme } from '@/hooks/useTheme';
+import { refreshFeed } from '@/stores/deals/refreshFeed';
+import { OfferRow } from './OfferRow';
+import { PriceDropRow } from './PriceDropRow';
+import { ProductRow } from './ProductRow';
+
+type DealItem = Product | Offer | PriceDrop;
+
+export interface DealSection {
+  title: string;
+  items: readonly DealItem[];
+}
+
+interface Entry {
+  key: string;
+  /** A section's title, or one of its rows. */
+  content: string | DealItem;
+  /** The first title of the list, or the first row of a section. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function listEntries(sections: readonly DealSection[]): Entry[] {
+  return sections
+    .filter(({ items }) => items.length > 0)
+    .flatMap(({ title, items }, sectionIndex) => [
+      { key: title, content: title, isFirst: sectionIndex === 0, isLast: false },
+      ...items.map((item, index) => ({
+        key: `${title}:${item.id}`,
+        content: item,
+        isFirst: index === 0,
+        isLast: index === items.length - 1,
+      })),
+    ]);
+}
+
+function FeedAge(): ReactElement {
+  return (
+    <Text variant="caption" color="textSecondary" style={styles.feedAge}>
+      {useFeedAge()}
+    </Text>
+  );
+}
+
+function renderRow(item: DealItem): ReactElement {
+  if ('timeline' in item) return <ProductRow product={item} />;
+  return 'isSaved' in item ? <OfferRow offer={item} /> : <PriceDropRow drop={item} />;
+}
+
+function renderEntry({ item: { content, isFirst, isLast } }: { item: Entry }): ReactElement {
+  if (typeof content === 'string') {
+    return (
+      <View style={styles.sectionHeader}>
+        <SectionHeader title={content} trailing={isFirst && <FeedAge />} />
+      </View>
+    );
+  }
+  return (
+    <RowGroupItem isFirst={isFirst} isLast={isLast}>
+      {renderRow(content)}
+    </RowGroupItem>
+  );
+}
+
+interface DealListProps {
+  /** Memoized by the caller. Empty sections are left out. */
+  sections: readonly DealSection[];
+  header: ReactNode;
+  emptyState: ReactElement;
+  /** The list returns to its top when this changes. */
+  order?: string;
+}
+
+/** The list of each segment, with the feed's age and pull to refresh. */
+export function DealList({ sections, header, emptyState, order }: DealListProps): ReactElement {
+  const stores = useStores();
+  const { colors } = useTheme();
+  const { run, isRunning } = useAction();
+  const entries = useMemo(() => listEntries(sections), [sections]);
+
+  return (
+    <FlashList
+      key={order}
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => typeof entry.content}
+      ListHeaderComponent={<VStack>{header}</VStack>}
+      ListEmptyComponent={emptyState}
+      // A new sort or filter must not scroll after the row that was on top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={useContentPadding()}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRunning}
+          onRefresh={() => void run(() => refreshFeed(stores))}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.surfaceRaised}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionHeader: { paddingTop: SPACING.xs },
+  feedAge: { maxWidth: '50%' },
+});

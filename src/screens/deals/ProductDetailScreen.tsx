@@ -1,0 +1,84 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeed } from '@/components/deals/useFeed';
+import { DemoItemBanner } from '@/components/notices/ItemNotices';
+import { PermissionBanner } from '@/components/reminders/PermissionBanner';
+import { Banner } from '@/components/ui/Banner';
+import { NotFoundScreen, StackScreen } from '@/components/ui/HeaderScreens';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Footnote } from '@/components/ui/Section';
+import type { RootScreenProps } from '@/constants/routes';
+import { fromEpochDay } from '@/domain/dates';
+import { hasPriceHistory, type Product } from '@/domain/deals/product';
+import { getPriceVerdict } from '@/domain/prices/priceVerdict';
+import { useFormat } from '@/hooks/useStores';
+import { MissingFeedState } from './FeedStates';
+import { LogPriceButton } from './LogPriceButton';
+import { MerchantButton } from './MerchantButton';
+import { OwnProductSection } from './OwnProductSection';
+import { PriceChart } from './PriceChart';
+import { PriceEvidence } from './PriceEvidence';
+import { PriceLows } from './PriceLows';
+import { ProductHeader } from './ProductHeader';
+import { ProductStar } from './StarButtons';
+import { TargetRow } from './TargetRow';
+import { useFindProduct, useProductWatch } from './useProducts';
+import { VerdictSummary } from './VerdictSummary';
+
+export function ProductDetailScreen({ route }: RootScreenProps<'ProductDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const product = useFindProduct()(route.params.productId);
+  const hasCatalog = useFeed((state) => state.catalog !== null);
+  const isLoading = useFeed((state) => state.isRefreshing) && !hasCatalog;
+  if (product) return <ProductDetail key={product.id} product={product} />;
+  // A link can launch the app before the cache has loaded.
+  if (!isLoading) return <NotFoundScreen />;
+  return (
+    <StackScreen title={t('tabs.deals')}>
+      <MissingFeedState />
+    </StackScreen>
+  );
+}
+
+function ProductDetail({ product }: { product: Product }): ReactElement {
+  const { source, merchant, url, timeline } = product;
+  const { t } = useTranslation('deals');
+  const format = useFormat();
+  const watch = useProductWatch(product.id);
+  const targetPrice = watch?.targetPrice ?? null;
+  const verdict = useMemo(() => getPriceVerdict(timeline), [timeline]);
+  const date = format.date(fromEpochDay(timeline.currentStep.endDay));
+
+  const merchantButton = url !== null && <MerchantButton merchant={merchant} url={url} />;
+  return (
+    <StackScreen
+      title={merchant ?? t(`categories.${product.category}`)}
+      actions={<ProductStar product={product} variant="header" />}
+      footer={source === 'own' ? <LogPriceButton product={product} /> : merchantButton}
+    >
+      <ProductHeader product={product} />
+      {product.isDemo && <DemoItemBanner />}
+      {hasPriceHistory(product) ? (
+        <>
+          <VerdictSummary product={product} verdict={verdict} />
+          <PriceChart product={product} targetPrice={targetPrice} />
+          <PriceLows product={product} />
+        </>
+      ) : (
+        <Banner
+          color="gray"
+          message={t(source === 'delisted' ? 'product.delistedNotice' : 'product.snapshotNotice', {
+            date,
+          })}
+        />
+      )}
+      <RowGroup>
+        <TargetRow product={product} targetPrice={targetPrice} />
+      </RowGroup>
+      {watch && !product.isDemo && <PermissionBanner reason="prices" />}
+      {verdict && <PriceEvidence product={product} verdict={verdict} />}
+      {source === 'feed' && <Footnote>{t('product.asOf', { date })}</Footnote>}
+      {source === 'own' && <OwnProductSection product={product} />}
+    </StackScreen>
+  );
+}

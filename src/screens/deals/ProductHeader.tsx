@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Amount } from '@/components/ui/Amount';
+import { Badge } from '@/components/ui/Badge';
+import { HStack, VStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { Product } from '@/domain/deals/product';
+import { useFormat, useRates } from '@/hooks/useStores';
+import { ProductImage } from './ProductImage';
+import { formatDiscount, formatHomePrice, getProductBadge, joinLabels } from './productLabels';
+
+export function ProductHeader({ product }: { product: Product }): ReactElement {
+  const { t } = useTranslation('deals');
+  const format = useFormat();
+  const rates = useRates();
+  const badge = getProductBadge(t, product);
+  const badgeLabel = joinLabels([formatDiscount(format, product), badge?.label]);
+  const homePrice = formatHomePrice(format, product, rates);
+  const rateDate = rates.quotes[product.currency]?.date;
+
+  return (
+    <HStack gap="lg">
+      <ProductImage product={product} size={72} />
+      <VStack gap="none" isFlexible>
+        <Text role="heading" variant="title">
+          {product.title}
+        </Text>
+        <HStack wraps style={{ rowGap: 0 }}>
+          <Amount amount={product.price} currency={product.currency} variant="hero" />
+          {badgeLabel !== '' && <Badge label={badgeLabel} color={badge?.color ?? 'positive'} />}
+        </HStack>
+        {homePrice !== null && rateDate !== undefined && (
+          <Text variant="subtitle" color="textSecondary">
+            {t('product.homePrice', { price: homePrice, date: format.monthDay(rateDate) })}
+          </Text>
+        )}
+      </VStack>
+    </HStack>
+  );
+}

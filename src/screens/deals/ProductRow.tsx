@@ -1,0 +1,128 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Amount } from '@/components/ui/Amount';
+import { Badge } from '@/components/ui/Badge';
+import { HStack, VStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SPACING } from '@/constants/theme';
+import { hasPriceHistory, type Product } from '@/domain/deals/product';
+import { isTargetMet } from '@/domain/deals/watch';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormat, useRates, useStores } from '@/hooks/useStores';
+import { createStyleHook } from '@/hooks/useTheme';
+import { ProductImage } from './ProductImage';
+import { formatDiscount, formatHomePrice, getProductBadge, joinLabels } from './productLabels';
+import { Sparkline } from './Sparkline';
+import { ProductStar } from './StarButtons';
+
+export const ROW_IMAGE_SIZE = 60;
+
+export const ProductRow = memo(function ProductRow({ product }: { product: Product }) {
+  const { id, title, merchant, price, currency, change } = product;
+  const styles = useStyles();
+  const { t } = useTranslation('deals');
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const rates = useRates();
+  const targetPrice = useStore(
+    useStores().deals.watches,
+    (state) => state.byProductId.get(id)?.targetPrice ?? null,
+  );
+
+  const badge = getProductBadge(t, product);
+  const discount = formatDiscount(format, product);
+  const isMet = isTargetMet(product, targetPrice);
+  const origin = product.source === 'own' && t(product.isDemo ? 'sample' : 'own.label');
+  const subtitle = joinLabels([origin, merchant, formatHomePrice(format, product, rates)]);
+  const target =
+    targetPrice !== null &&
+    t(isMet ? 'target.metLabel' : 'target.label', { price: format.amount(targetPrice, currency) });
+
+  return (
+    <View>
+      <Touchable
+        aria-label={joinLabels([
+          title,
+          format.amount(price, currency),
+          discount,
+          badge?.label,
+          subtitle,
+          target,
+        ])}
+        onPress={() => navigation.navigate('ProductDetail', { productId: id })}
+        style={styles.row}
+      >
+        <View>
+          <ProductImage product={product} size={ROW_IMAGE_SIZE} />
+          {discount !== null && (
+            <View style={styles.discount}>
+              <Text variant="caption" weight="bold" color="onAccent" maxFontSizeMultiplier={1.2}>
+                {discount}
+              </Text>
+            </View>
+          )}
+        </View>
+        <VStack gap="xs" isFlexible>
+          <Text weight="medium" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <HStack>
+            <VStack gap="none" isFlexible>
+              <Text variant="subtitle" color="textSecondary" numberOfLines={2}>
+                {subtitle}
+              </Text>
+              {target && (
+                <Text variant="subtitle" color={isMet ? 'positive' : 'info'}>
+                  {target}
+                </Text>
+              )}
+            </VStack>
+            {hasPriceHistory(product) && (
+              <Sparkline timeline={product.timeline} color={badge?.color ?? 'gray'} />
+            )}
+          </HStack>
+          <HStack gap="xs" justify="space-between" wraps>
+            <HStack align="baseline" wraps style={styles.prices}>
+              <Amount amount={price} currency={currency} variant="title" />
+              {change && discount !== null && (
+                <Amount
+                  amount={change.referencePrice}
+                  currency={currency}
+                  variant="caption"
+                  weight="regular"
+                  color="textSecondary"
+                  style={styles.referencePrice}
+                />
+              )}
+            </HStack>
+            {badge && <Badge {...badge} />}
+          </HStack>
+        </VStack>
+      </Touchable>
+      <View style={styles.star}>
+        <ProductStar product={product} variant="plain" />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStyleHook(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  discount: {
+    position: 'absolute',
+    bottom: -6,
+    alignSelf: 'center',
+    paddingHorizontal: 6,
+    borderRadius: RADII.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.positive,
+  },
+  title: { marginEnd: 28 },
+  prices: { maxWidth: '100%', columnGap: 6, rowGap: 0 },
+  referencePrice: { textDecorationLine: 'line-through' },
+  star: { position: 'absolute', top: -1, end: 0 },
+}));

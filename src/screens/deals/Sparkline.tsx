@@ -1,0 +1,55 @@
+import { scaleLinear } from 'd3-scale';
+import { curveStepAfter, line } from 'd3-shape';
+import { memo } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import type { ColorName } from '@/constants/theme';
+import { getWindowSteps, type PriceTimeline } from '@/domain/prices/priceTimeline';
+import { useTheme } from '@/hooks/useTheme';
+
+const WIDTH = 64;
+const HEIGHT = 22;
+const STROKE_WIDTH = 1.75;
+const WINDOW_DAYS = 90;
+/** Keeps a price that began today visible. */
+const CURRENT_STEP_WIDTH = 5;
+
+interface SparklineProps {
+  timeline: PriceTimeline;
+  color: ColorName;
+}
+
+/** The last 90 days of a price. It is decorative: the row's text states what it shows. */
+export const Sparkline = memo(function Sparkline({ timeline, color }: SparklineProps) {
+  const { colors, isRightToLeft } = useTheme();
+  const { currentStep } = timeline;
+  const steps = getWindowSteps(timeline, WINDOW_DAYS);
+  const prices = steps.map((step) => step.price);
+  const xScale = scaleLinear(
+    [currentStep.endDay - WINDOW_DAYS + 1, currentStep.endDay],
+    [STROKE_WIDTH, WIDTH - STROKE_WIDTH - CURRENT_STEP_WIDTH],
+  );
+  const yScale = scaleLinear(
+    [Math.min(...prices), Math.max(...prices)],
+    [HEIGHT - STROKE_WIDTH, STROKE_WIDTH],
+  );
+  const path = line().curve(curveStepAfter)([
+    ...steps.map((step): [number, number] => [xScale(step.startDay), yScale(step.price)]),
+    [WIDTH - STROKE_WIDTH, yScale(currentStep.price)],
+  ]);
+
+  return (
+    <View aria-hidden style={{ transform: [{ scaleX: isRightToLeft ? -1 : 1 }] }}>
+      <Svg width={WIDTH} height={HEIGHT}>
+        <Path
+          d={path ?? ''}
+          fill="none"
+          stroke={colors[color]}
+          strokeWidth={STROKE_WIDTH}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+});

@@ -1,0 +1,50 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Amount } from '@/components/ui/Amount';
+import { Row } from '@/components/ui/Row';
+import type { Product } from '@/domain/deals/product';
+import { isTargetMet } from '@/domain/deals/watch';
+import type { MinorUnits } from '@/domain/money';
+import { getTargetMetDate } from '@/domain/prices/priceTargets';
+import { useFormat } from '@/hooks/useStores';
+import { TargetSheet } from './TargetSheet';
+
+interface TargetRowProps {
+  product: Product;
+  targetPrice: MinorUnits | null;
+}
+
+export function TargetRow({ product, targetPrice }: TargetRowProps): ReactElement {
+  const { price, currency, timeline } = product;
+  const { t } = useTranslation('deals');
+  const format = useFormat();
+  const [isOpen, setIsOpen] = useState(false);
+  const isMet = isTargetMet(product, targetPrice);
+
+  function describeTarget(): string {
+    if (targetPrice === null) return t('target.hint');
+    const metDate = getTargetMetDate(timeline, targetPrice);
+    return metDate === null
+      ? t('target.distance', { amount: format.amount(price - targetPrice, currency) })
+      : t('target.reachedOn', { date: format.monthDay(metDate) });
+  }
+
+  return (
+    <>
+      <Row
+        icon={isMet ? BellRing : Bell}
+        iconColor={isMet ? 'positive' : 'info'}
+        title={t('target.title')}
+        subtitle={describeTarget()}
+        trailing={targetPrice !== null && <Amount amount={targetPrice} currency={currency} />}
+        showsChevron
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <TargetSheet product={product} targetPrice={targetPrice} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}
