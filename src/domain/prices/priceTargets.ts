@@ -13,7 +13,6 @@ const SUGGESTED_DROP_RATIOS = [0.05, 0.1];
 
 /** How often the price was at or under a target, over the tracked days of the last year. */
 export interface TargetReach {
-  dayCount: number;
   reachedDayCount: number;
   lastReachedDate: IsoDate | null;
 }
@@ -27,7 +26,6 @@ export function getTargetReach(timeline: PriceTimeline, targetPrice: MinorUnits)
   const lastIndex = dailyLows.findLastIndex((dailyLow) => dailyLow <= targetPrice);
   const firstDay = timeline.currentStep.endDay - dailyLows.length + 1;
   return {
-    dayCount: dailyLows.length,
     reachedDayCount: dailyLows.filter((dailyLow) => dailyLow <= targetPrice).length,
     lastReachedDate: lastIndex < 0 ? null : fromEpochDay(firstDay + lastIndex),
   };

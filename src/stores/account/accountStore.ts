@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CoreStores } from '@/stores/createStores';
-import { readStoredJson } from '@/stores/deals/storedJson';
+import { readStoredJson } from '@/stores/storedJson';
 
 const UPLOAD_RECORD_KEY = 'emailReminders:upload';
 

@@ -6,7 +6,7 @@ import type { RegionalOfferFeed } from '@/domain/deals/offer';
 import type { ProductCatalog } from '@/domain/deals/product';
 import type { CoreStores, Stores } from '@/stores/createStores';
 import { readProductCache } from './productCache';
-import { readStoredJson } from './storedJson';
+import { readStoredJson } from '@/stores/storedJson';
 
 export const OFFER_CACHE_KEY = 'feed:offers';
 export const RATE_CACHE_KEY = 'feed:rates';

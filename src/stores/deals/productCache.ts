@@ -10,7 +10,7 @@ import {
 } from '@/domain/deals/product';
 import { createTimelineFromSteps } from '@/domain/prices/priceTimeline';
 import type { KeyValueStore } from '@/services/system';
-import { readStoredJson } from './storedJson';
+import { readStoredJson } from '@/stores/storedJson';
 
 const MANIFEST_KEY = 'feed:products';
 

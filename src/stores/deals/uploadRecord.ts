@@ -1,7 +1,7 @@
 import { pushRegistrationSchema } from '@duemap/contracts';
 import { z } from 'zod';
 import type { KeyValueStore } from '@/services/system';
-import { readStoredJson } from './storedJson';
+import { readStoredJson } from '@/stores/storedJson';
 
 const UPLOAD_RECORD_KEY = 'priceAlerts:upload';
 
