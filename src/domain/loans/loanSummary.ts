@@ -34,6 +34,11 @@ export function isLoanFinished({ loan, balance }: TrackedLoan): boolean {
   return balance === 0 && loan.kind !== 'line';
 }
 
+/** Rounds down to whole percents, so that only a finished debt reads as fully repaid. */
+export function getRepaidRatio({ loan, balance }: TrackedLoan): number {
+  return Math.max(0, Math.floor((100 * (loan.principal - balance)) / loan.principal) / 100);
+}
+
 export function addDueDate(
   { loan }: TrackedLoan,
   installment: Installment,

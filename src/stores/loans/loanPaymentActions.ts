@@ -13,29 +13,39 @@ import { getLoanSummary } from './loansStore';
 
 type Undo = () => Promise<void>;
 
-interface PaymentWrite extends Omit<Payment, 'targetType' | 'targetId' | 'createdAt' | 'isDemo'> {
-  createdAt?: number;
+/** Overrides for the ledger transfer that mirrors a payment. */
+interface TransferOptions {
   /** The default is the loan's payment account. `null` debits no account. */
   sourceAccountId?: string | null;
+  /** The debit in the source account's currency. The default is the payment at the latest rate. */
+  sourceAmount?: MinorUnits;
+  /** The default is the loan's name. */
+  note?: string;
 }
+
+type PaymentDetails = Omit<Payment, 'targetType' | 'targetId' | 'createdAt' | 'isDemo'>;
 
 /** Stores a payment and its ledger transfer inside the caller's transaction. */
 export async function writeLoanPayment(
   db: Sql,
   stores: Stores,
   loan: Loan,
-  { sourceAccountId = loan.paymentAccountId, createdAt, ...details }: PaymentWrite,
+  details: PaymentDetails,
+  { sourceAccountId = loan.paymentAccountId, sourceAmount, note = loan.name }: TransferOptions = {},
 ): Promise<void> {
   const payment: Payment = {
     ...details,
     targetType: 'loan',
     targetId: loan.id,
-    createdAt: createdAt ?? stores.services.clock.now().getTime(),
+    createdAt: stores.services.clock.now().getTime(),
     isDemo: loan.isDemo,
   };
   const money = { amount: payment.amount, currency: loan.currency };
-  const source = await resolvePaymentSource(db, sourceAccountId, money, stores.rates.getState());
-  await savePayment(db, { payment, source, note: loan.name });
+  const source =
+    sourceAccountId !== null && sourceAmount !== undefined
+      ? { accountId: sourceAccountId, amount: sourceAmount }
+      : await resolvePaymentSource(db, sourceAccountId, money, stores.rates.getState());
+  await savePayment(db, { payment, source, note });
 }
 
 /** Runs `work` in a transaction, and returns the undo that restores the payment as it was. */
@@ -53,8 +63,8 @@ async function changePayment(
     database.write((db) => (previous ? savePayment(db, previous) : deletePayment(db, paymentId)));
 }
 
-export interface LoanPaymentInput extends Pick<PaymentWrite, 'sourceAccountId'> {
-  /** The id of an existing payment replaces that payment. */
+export interface LoanPaymentInput extends TransferOptions {
+  /** The id of an existing payment edits that payment, which keeps what it counts toward. */
   id?: string;
   loanId: string;
   amount: MinorUnits;
@@ -67,24 +77,19 @@ export interface LoanPaymentInput extends Pick<PaymentWrite, 'sourceAccountId'> 
 
 export function logLoanPayment(stores: Stores, input: LoanPaymentInput): Promise<Undo> {
   const { today } = stores.today.getState();
-  const { loanId, amount, date = today, isExtra = false, sourceAccountId } = input;
+  const { loanId, amount, date = today } = input;
   const id = input.id ?? stores.services.crypto.createId();
   return changePayment(stores, id, async (db, saved) => {
     const tracked = omitPayment(getLoanSummary(stores, loanId), id);
+    const isExtra = saved ? saved.kind === 'extra' : (input.isExtra ?? false);
     const cycleKey = isExtra ? null : input.cycleKey;
     const draft = { amount, date, isExtra, cycleKey: saved?.cycleKey ?? cycleKey };
     if (amount <= 0) throw new UserError('validation:amountPositive');
     if (date > today) throw new UserError('loans:errors.futureDate');
     if (amount > getPayoffAmount(tracked, draft)) throw new UserError('loans:errors.aboveBalance');
-    await writeLoanPayment(db, stores, tracked.loan, {
-      ...allocatePayment(tracked, draft),
-      id,
-      amount,
-      date,
-      sourceAccountId,
-      isAutomatic: saved?.isAutomatic ?? false,
-      createdAt: saved?.createdAt,
-    });
+    const isAutomatic = saved?.isAutomatic ?? false;
+    const details = { ...allocatePayment(tracked, draft), id, amount, date, isAutomatic };
+    await writeLoanPayment(db, stores, tracked.loan, details, input);
   });
 }
 

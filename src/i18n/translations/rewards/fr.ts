@@ -1,0 +1,32 @@
+import type { Translation } from '@/i18n/translation';
+import type { en } from './en';
+
+export const fr: Translation<typeof en> = {
+  status: {
+    active: 'Actif',
+    expiring: 'Expire bientôt',
+    expired: 'Expiré',
+  },
+  until: 'Jusqu’au {{date}}',
+  noExpiry: 'Sans expiration',
+  program: 'Programme',
+  points: 'Points ou miles',
+  expiryDate: 'Date d’expiration',
+  form: {
+    newTitle: 'Nouveau programme',
+    editTitle: 'Modifier le programme',
+    placeholder: 'Compagnie, hôtel…',
+  },
+  errors: {
+    points: 'Saisissez un entier inférieur à un milliard',
+  },
+  expiringNotice:
+    'Utilisez-les d’ici le {{date}}, ou vérifiez si une nouvelle activité les prolonge.',
+  expiredNotice: 'Ces points sont exclus du total. Modifiez la date s’ils ont été prolongés.',
+  update: 'Mettre à jour les points',
+  delete: {
+    action: 'Supprimer le programme',
+    message:
+      'Duemap oublie ces points et leur rappel. Votre compte auprès du programme reste intact.',
+  },
+};
