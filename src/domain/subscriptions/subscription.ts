@@ -30,6 +30,14 @@ export interface Subscription {
   isDemo: boolean;
 }
 
+export interface SubscriptionInput extends Omit<
+  Subscription,
+  'startDate' | 'anchorDay' | 'isPaused' | 'createdAt' | 'isDemo'
+> {
+  /** With `hasTrial`, also the day on which the trial ends. */
+  nextChargeDate: IsoDate;
+}
+
 /** One charge. It is stored when a pause or an edit ends the terms that it was made on. */
 export interface SubscriptionCharge {
   subscriptionId: string;

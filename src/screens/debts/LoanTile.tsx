@@ -1,8 +1,7 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { LOAN_APPEARANCES } from '@/components/loans/loanAppearance';
+import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
 import { LoanProgress } from '@/components/loans/LoanProgress';
 import { LoanStatusBadge } from '@/components/loans/LoanStatusBadge';
 import { Amount } from '@/components/ui/Amount';
@@ -38,7 +37,7 @@ export const LoanTile = memo(function LoanTile({
 
   return (
     <Card
-      tint={status === 'finished' ? undefined : LOAN_APPEARANCES[loan.kind].iconColor}
+      tint={status === 'finished' ? undefined : KIND_APPEARANCES[loan.kind].iconColor}
       onPress={() => navigation.navigate('LoanDetail', { loanId: loan.id })}
       style={styles.card}
     >
@@ -46,7 +45,7 @@ export const LoanTile = memo(function LoanTile({
         <Text weight="medium" numberOfLines={2} style={styles.name}>
           {loan.name}
         </Text>
-        {isReadOnly && <Badge label={t('common:readOnly.badge')} color="gray" icon={Lock} />}
+        {isReadOnly && <Badge label={t('common:readOnly.badge')} color="gray" />}
         <LoanStatusBadge status={status} />
       </HStack>
       <HStack justify="space-between" align="baseline" wraps>

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LOAN_APPEARANCES } from '@/components/loans/loanAppearance';
+import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { LoanKind } from '@/domain/loans/loan';
 import { compareByNextDueDate, sumLoanTotals } from '@/domain/loans/loanTotals';
@@ -45,7 +45,7 @@ export function LoansSegment({
       total={<SegmentTotal totals={[{ ...totals.balance, label: t('totals.owed') }, secondTotal]} />}
       emptyState={
         <EmptyState
-          {...LOAN_APPEARANCES[kind]}
+          {...KIND_APPEARANCES[kind]}
           title={t(`empty.${kind}.title`)}
           message={t(`empty.${kind}.message`)}
           action={{ label: t(`empty.${kind}.action`), onPress: onAdd }}

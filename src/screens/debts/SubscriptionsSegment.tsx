@@ -1,7 +1,7 @@
-import Repeat from 'lucide-react-native/icons/repeat';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
 import { SubscriptionStatusBadge } from '@/components/subscriptions/SubscriptionStatusBadge';
 import { Amount } from '@/components/ui/Amount';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -37,8 +37,8 @@ function SubscriptionRow({ subscription, nextDate, isReadOnly }: SubscriptionRow
   ];
   return (
     <Row
-      icon={Repeat}
-      iconColor={isPaused ? 'gray' : 'purple'}
+      icon={KIND_APPEARANCES.subscription.icon}
+      iconColor={isPaused ? 'gray' : KIND_APPEARANCES.subscription.iconColor}
       title={name}
       subtitle={details.join(' · ')}
       trailing={
@@ -91,8 +91,7 @@ export function SubscriptionsSegment({ header, onAdd }: SegmentProps): ReactElem
       }
       emptyState={
         <EmptyState
-          icon={Repeat}
-          iconColor="purple"
+          {...KIND_APPEARANCES.subscription}
           title={t('empty.subscriptions.title')}
           message={t('empty.subscriptions.message')}
           action={{ label: t('empty.subscriptions.action'), onPress: onAdd }}

@@ -1,5 +1,5 @@
 import type { Sql } from '@/database/database';
-import { deletePayment, findPaymentRecord, savePayment } from '@/database/repositories/payments';
+import { deletePayment, findPaymentRecord, savePayment, type PaymentRecord } from '@/database/repositories/payments';
 import type { IsoDate } from '@/domain/dates';
 import { findInstallment } from '@/domain/loans/installments';
 import type { Loan } from '@/domain/loans/loan';
@@ -52,11 +52,11 @@ export async function writeLoanPayment(
 async function changePayment(
   { database }: Stores,
   paymentId: string,
-  work: (db: Sql, saved: Payment | undefined) => Promise<void>,
+  work: (db: Sql, record: PaymentRecord | null) => Promise<void>,
 ): Promise<Undo> {
   const previous = await database.write(async (db) => {
     const record = await findPaymentRecord(db, paymentId);
-    await work(db, record?.payment);
+    await work(db, record);
     return record;
   });
   return () =>
@@ -79,7 +79,8 @@ export function logLoanPayment(stores: Stores, input: LoanPaymentInput): Promise
   const { today } = stores.today.getState();
   const { loanId, amount, date = today } = input;
   const id = input.id ?? stores.services.crypto.createId();
-  return changePayment(stores, id, async (db, saved) => {
+  return changePayment(stores, id, async (db, record) => {
+    const saved = record?.payment;
     const tracked = omitPayment(getLoanSummary(stores, loanId), id);
     const isExtra = saved ? saved.kind === 'extra' : (input.isExtra ?? false);
     const cycleKey = isExtra ? null : input.cycleKey;
@@ -89,7 +90,11 @@ export function logLoanPayment(stores: Stores, input: LoanPaymentInput): Promise
     if (amount > getPayoffAmount(tracked, draft)) throw new UserError('loans:errors.aboveBalance');
     const isAutomatic = saved?.isAutomatic ?? false;
     const details = { ...allocatePayment(tracked, draft), id, amount, date, isAutomatic };
-    await writeLoanPayment(db, stores, tracked.loan, details, input);
+    const savedTransfer = record && {
+      sourceAccountId: record.source?.accountId ?? null,
+      note: record.note || undefined,
+    };
+    await writeLoanPayment(db, stores, tracked.loan, details, { ...savedTransfer, ...input });
   });
 }
 

@@ -3,19 +3,11 @@ import { deleteReminder } from '@/database/repositories/reminders';
 import { deleteSubscriptionRows, upsertSubscription } from '@/database/repositories/subscriptions';
 import { getDayOfMonth, type IsoDate } from '@/domain/dates';
 import type { ReminderSettings } from '@/domain/reminders/reminder';
-import type { Subscription } from '@/domain/subscriptions/subscription';
+import type { Subscription, SubscriptionInput } from '@/domain/subscriptions/subscription';
 import { getNextCharge, listElapsedCharges } from '@/domain/subscriptions/subscriptionSchedule';
 import type { Stores } from '@/stores/createStores';
 import { saveReminder } from '@/stores/reminders/reminderActions';
 import { assertItemWritable } from '@/stores/tiers/tierGuards';
-
-export interface SubscriptionInput extends Omit<
-  Subscription,
-  'startDate' | 'anchorDay' | 'isPaused' | 'createdAt' | 'isDemo'
-> {
-  /** With `hasTrial`, also the day on which the trial ends. */
-  nextChargeDate: IsoDate;
-}
 
 function findSubscription(stores: Stores, subscriptionId: string): Subscription | undefined {
   return stores.subscriptions.getState().subscriptions.find(({ id }) => id === subscriptionId);

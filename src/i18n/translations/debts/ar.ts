@@ -59,4 +59,12 @@ export const ar: Translation<typeof en> = {
       action: 'أضف برنامجًا',
     },
   },
+  delete: {
+    title: 'حذف {{name}}؟',
+    done: 'تم حذف {{name}}',
+  },
+  shift: {
+    label: 'النقل إلى يوم عمل',
+    hint: 'إذا وافق التاريخ عطلة أسبوعية أو رسمية',
+  },
 };

@@ -16,6 +16,7 @@ export const ar: Translation<typeof en> = {
     newTitle: 'برنامج مكافآت جديد',
     editTitle: 'تعديل البرنامج',
     placeholder: 'طيران، فندق، متجر…',
+    expiryHint: 'أضف تاريخًا لتصلك رسالة تذكير قبل انتهائها.',
   },
   errors: {
     points: 'أدخل عددًا صحيحًا أقل من مليار',
@@ -27,4 +28,5 @@ export const ar: Translation<typeof en> = {
     action: 'حذف البرنامج',
     message: 'سيحذف Duemap هذه النقاط وتذكيرها. لن يتأثر حسابك لدى البرنامج.',
   },
+  expires: 'تنتهي',
 };

@@ -16,6 +16,7 @@ export const de: Translation<typeof en> = {
     newTitle: 'Neues Prämienprogramm',
     editTitle: 'Programm bearbeiten',
     placeholder: 'Airline, Hotel, Laden …',
+    expiryHint: 'Mit einem Datum wirst du vor dem Verfall erinnert.',
   },
   errors: {
     points: 'Gib eine ganze Zahl unter einer Milliarde ein',
@@ -29,4 +30,5 @@ export const de: Translation<typeof en> = {
     message:
       'Duemap entfernt die Punkte und ihre Erinnerung. Dein Konto beim Programm bleibt unberührt.',
   },
+  expires: 'Verfällt',
 };

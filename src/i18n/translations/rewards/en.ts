@@ -13,6 +13,7 @@ export const en = {
     newTitle: 'New rewards program',
     editTitle: 'Edit program',
     placeholder: 'Airline, hotel, store…',
+    expiryHint: 'Add a date to get a reminder before they expire.',
   },
   errors: {
     points: 'Enter a whole number below one billion',
@@ -26,4 +27,5 @@ export const en = {
     message:
       'Duemap forgets these points and their reminder. Your account with the program is not affected.',
   },
+  expires: 'Expires',
 };

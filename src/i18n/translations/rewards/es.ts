@@ -16,6 +16,7 @@ export const es: Translation<typeof en> = {
     newTitle: 'Nuevo programa de puntos',
     editTitle: 'Editar programa',
     placeholder: 'Aerolínea, hotel…',
+    expiryHint: 'Añade una fecha para recibir un aviso antes de que caduquen.',
   },
   errors: {
     points: 'Escribe un número entero menor de mil millones',
@@ -27,4 +28,5 @@ export const es: Translation<typeof en> = {
     action: 'Eliminar programa',
     message: 'Duemap borra estos puntos y su aviso. Tu cuenta en el programa no cambia.',
   },
+  expires: 'Caduca',
 };

@@ -16,6 +16,7 @@ export const fr: Translation<typeof en> = {
     newTitle: 'Nouveau programme',
     editTitle: 'Modifier le programme',
     placeholder: 'Compagnie, hôtel…',
+    expiryHint: 'Ajoutez une date pour recevoir un rappel avant l’expiration.',
   },
   errors: {
     points: 'Saisissez un entier inférieur à un milliard',
@@ -29,4 +30,5 @@ export const fr: Translation<typeof en> = {
     message:
       'Duemap oublie ces points et leur rappel. Votre compte auprès du programme reste intact.',
   },
+  expires: 'Expire',
 };

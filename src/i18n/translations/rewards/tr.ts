@@ -16,6 +16,7 @@ export const tr: Translation<typeof en> = {
     newTitle: 'Yeni puan programı',
     editTitle: 'Programı düzenle',
     placeholder: 'Havayolu, otel, mağaza…',
+    expiryHint: 'Silinmeden hatırlatma almak için tarih ekleyin.',
   },
   errors: {
     points: 'Bir milyardan küçük bir tam sayı girin',
@@ -28,4 +29,5 @@ export const tr: Translation<typeof en> = {
     action: 'Programı sil',
     message: 'Duemap bu puanları ve hatırlatmasını siler. Programdaki hesabınız etkilenmez.',
   },
+  expires: 'Silinme',
 };

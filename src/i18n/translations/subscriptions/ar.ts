@@ -44,4 +44,5 @@ export const ar: Translation<typeof en> = {
     news: 'الصحيفة اليومية',
     audiobooks: 'الكتب الصوتية',
   },
+  noCharges: 'لم يُخصم شيء بعد.',
 };

@@ -46,4 +46,5 @@ export const de: Translation<typeof en> = {
     news: 'Tageszeitung',
     audiobooks: 'Hörbücher',
   },
+  noCharges: 'Bisher wurde nichts abgebucht.',
 };

@@ -42,4 +42,5 @@ export const en = {
     news: 'Daily news',
     audiobooks: 'Audiobooks',
   },
+  noCharges: 'Nothing has been charged yet.',
 };

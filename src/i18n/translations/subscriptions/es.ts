@@ -45,4 +45,5 @@ export const es: Translation<typeof en> = {
     news: 'Diario digital',
     audiobooks: 'Audiolibros',
   },
+  noCharges: 'Aún no hay cobros.',
 };

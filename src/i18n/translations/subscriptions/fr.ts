@@ -46,4 +46,5 @@ export const fr: Translation<typeof en> = {
     news: 'Journal en ligne',
     audiobooks: 'Livres audio',
   },
+  noCharges: 'Aucun prélèvement pour l’instant.',
 };

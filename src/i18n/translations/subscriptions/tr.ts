@@ -45,4 +45,5 @@ export const tr: Translation<typeof en> = {
     news: 'Günlük gazete',
     audiobooks: 'Sesli kitap',
   },
+  noCharges: 'Henüz ödeme alınmadı.',
 };
