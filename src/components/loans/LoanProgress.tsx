@@ -22,8 +22,11 @@ export function LoanProgress({ summary }: { summary: LoanSummary }): ReactElemen
       const amount = format.amount(Math.abs(loan.principal - balance), loan.currency);
       return t(balance > loan.principal ? 'overLimit' : 'available', { amount });
     }
-    if (balance === 0) return t('borrowed', { amount: format.amount(loan.principal, loan.currency) });
-    return t(`per.${terms.frequency}`, { amount: format.amount(terms.paymentAmount, loan.currency) });
+    if (balance === 0)
+      return t('borrowed', { amount: format.amount(loan.principal, loan.currency) });
+    return t(`per.${terms.frequency}`, {
+      amount: format.amount(terms.paymentAmount, loan.currency),
+    });
   }
 
   return (

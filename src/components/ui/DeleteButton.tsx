@@ -23,7 +23,7 @@ export function DeleteButton({
   message,
   onDelete,
 }: DeleteButtonProps): ReactElement {
-  const { t } = useTranslation('debts');
+  const { t } = useTranslation(['debts', 'common']);
   const stores = useStores();
   const navigation = useAppNavigation();
   const { run, isRunning } = useAction();
@@ -37,7 +37,12 @@ export function DeleteButton({
 
   return (
     <>
-      <Button label={label} icon={Trash} variant="destructive" onPress={() => setIsConfirming(true)} />
+      <Button
+        label={label}
+        icon={Trash}
+        variant="destructive"
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmSheet
           title={t('delete.title', { name })}

@@ -1,6 +1,13 @@
 import type { LoanKind } from '@/domain/loans/loan';
 
-export const DEBT_SEGMENTS = ['cards', 'installment', 'line', 'plan', 'subscriptions', 'rewards'] as const;
+export const DEBT_SEGMENTS = [
+  'cards',
+  'installment',
+  'line',
+  'plan',
+  'subscriptions',
+  'rewards',
+] as const;
 export type DebtSegment = (typeof DEBT_SEGMENTS)[number];
 
 export type LoanRoutes = {

@@ -8,7 +8,6 @@ import { TabScreen } from '@/components/ui/HeaderScreens';
 import type { TabRoutes } from '@/constants/routes';
 import { DEBT_SEGMENTS } from '@/constants/routes/loans';
 import { SPACING } from '@/constants/theme';
-import { CardsSegment } from './CardsSegment';
 import { LoansSegment } from './LoansSegment';
 import { RewardsSegment } from './RewardsSegment';
 import { SubscriptionsSegment } from './SubscriptionsSegment';
@@ -19,13 +18,13 @@ export function DebtsScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Debts'>): ReactElement {
-  const { t } = useTranslation('debts');
+  const { t } = useTranslation(['debts', 'common']);
   const segment = DEBT_SEGMENTS.find((name) => name === route.params?.segment) ?? 'cards';
   const addItem = useAddItem(segment);
 
   function renderSegment(): ReactElement {
     const props = { header: <ToolTiles />, onAdd: addItem };
-    if (segment === 'cards') return <CardsSegment {...props} />;
+    if (segment === 'cards') return props.header;
     if (segment === 'subscriptions') return <SubscriptionsSegment {...props} />;
     if (segment === 'rewards') return <RewardsSegment {...props} />;
     return <LoansSegment {...props} key={segment} kind={segment} />;

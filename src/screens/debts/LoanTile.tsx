@@ -23,7 +23,7 @@ export const LoanTile = memo(function LoanTile({
   summary,
   isReadOnly,
 }: LoanTileProps): ReactElement {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation(['loans', 'common']);
   const format = useFormat();
   const navigation = useAppNavigation();
   const { loan, status, balance, nextInstallment, endDate } = summary;

@@ -22,7 +22,9 @@ export function LoansSegment({
   const { readOnlyIds } = usePlanUsage();
 
   const { groups, totals } = useMemo(() => {
-    const summaries = allSummaries.filter(({ loan }) => loan.kind === kind).sort(compareByNextDueDate);
+    const summaries = allSummaries
+      .filter(({ loan }) => loan.kind === kind)
+      .sort(compareByNextDueDate);
     return {
       totals: sumLoanTotals(summaries, rates),
       groups: [
@@ -42,7 +44,9 @@ export function LoansSegment({
       header={header}
       layout="cards"
       groups={groups}
-      total={<SegmentTotal totals={[{ ...totals.balance, label: t('totals.owed') }, secondTotal]} />}
+      total={
+        <SegmentTotal totals={[{ ...totals.balance, label: t('totals.owed') }, secondTotal]} />
+      }
       emptyState={
         <EmptyState
           {...KIND_APPEARANCES[kind]}

@@ -25,8 +25,12 @@ interface SubscriptionRowProps {
   isReadOnly: boolean;
 }
 
-function SubscriptionRow({ subscription, nextDate, isReadOnly }: SubscriptionRowProps): ReactElement {
-  const { t } = useTranslation('subscriptions');
+function SubscriptionRow({
+  subscription,
+  nextDate,
+  isReadOnly,
+}: SubscriptionRowProps): ReactElement {
+  const { t } = useTranslation(['subscriptions', 'common']);
   const format = useFormat();
   const navigation = useAppNavigation();
   const { id, name, amount, currency, cycle, isPaused } = subscription;
@@ -53,7 +57,7 @@ function SubscriptionRow({ subscription, nextDate, isReadOnly }: SubscriptionRow
 }
 
 export function SubscriptionsSegment({ header, onAdd }: SegmentProps): ReactElement {
-  const { t } = useTranslation('debts');
+  const { t } = useTranslation(['debts', 'subscriptions']);
   const today = useToday();
   const region = useSetting('region');
   const { subscriptions } = useStore(useStores().subscriptions);

@@ -54,7 +54,9 @@ export function RewardDetailScreen({
         </HStack>
         <Text variant="hero">{formatPoints(points)}</Text>
         <StatRow>
-          <Stat label={t('expiryDate')}>{expiryDate ? format.date(expiryDate) : t('noExpiry')}</Stat>
+          <Stat label={t('expiryDate')}>
+            {expiryDate ? format.date(expiryDate) : t('noExpiry')}
+          </Stat>
           {expiryDate !== null && (
             <Stat label={t(status === 'expired' ? 'status.expired' : 'expires')} align="flex-end">
               {describeDay(expiryDate)}

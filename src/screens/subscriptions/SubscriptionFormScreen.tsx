@@ -34,7 +34,7 @@ export function SubscriptionFormScreen({
 }
 
 function SubscriptionForm({ saved }: { saved: Subscription | undefined }): ReactElement {
-  const { t } = useTranslation('subscriptions');
+  const { t } = useTranslation(['subscriptions', 'common', 'debts']);
   const stores = useStores();
   const format = useFormat();
   const today = useToday();
@@ -79,7 +79,12 @@ function SubscriptionForm({ saved }: { saved: Subscription | undefined }): React
           label={t('common:fields.name')}
           placeholder={t('form.placeholder')}
         />
-        <AmountField control={control} name="amount" label={t('common:fields.amount')} currency={currency} />
+        <AmountField
+          control={control}
+          name="amount"
+          label={t('common:fields.amount')}
+          currency={currency}
+        />
         <SelectField
           control={control}
           name="currency"

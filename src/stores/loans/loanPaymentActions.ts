@@ -1,5 +1,10 @@
 import type { Sql } from '@/database/database';
-import { deletePayment, findPaymentRecord, savePayment, type PaymentRecord } from '@/database/repositories/payments';
+import {
+  deletePayment,
+  findPaymentRecord,
+  savePayment,
+  type PaymentRecord,
+} from '@/database/repositories/payments';
 import type { IsoDate } from '@/domain/dates';
 import { findInstallment } from '@/domain/loans/installments';
 import type { Loan } from '@/domain/loans/loan';
