@@ -2,18 +2,11 @@ import { and, between, count, desc, eq, inArray, isNull, or, sql, type SQL } fro
 import type { Sql } from '@/database/database';
 import { transactions } from '@/database/schema';
 import type { DateRange } from '@/domain/dates';
+import type { SearchTerm } from '@/domain/ledger/search';
 import type { Transaction } from '@/domain/ledger/transactions';
-import type { MinorUnits } from '@/domain/money';
 import { normalizeSearchText } from '@/domain/searchText';
 
 export type TransactionRecord = typeof transactions.$inferSelect;
-
-/** Matches a transaction whose note holds `text`, or that has one of `categoryIds` or `amount`. */
-export interface SearchTerm {
-  text: string;
-  categoryIds: string[];
-  amount: MinorUnits | null;
-}
 
 export interface TransactionFilter {
   range?: DateRange;
@@ -116,4 +109,20 @@ export async function upsertTransaction(db: Sql, record: TransactionRecord): Pro
     .insert(transactions)
     .values(record)
     .onConflictDoUpdate({ target: transactions.id, set: record });
+}
+
+export async function deleteTransactionRow(db: Sql, id: string): Promise<void> {
+  await db.delete(transactions).where(eq(transactions.id, id));
+}
+
+/** Returns the account of the latest expense that the user entered on an account of their own. */
+export async function findLastUsedAccountId(db: Sql): Promise<string | null> {
+  const { accountId, type, recurringId, importId, isDemo, date, createdAt } = transactions;
+  const [row] = await db
+    .select({ accountId })
+    .from(transactions)
+    .where(and(eq(type, 'expense'), isNull(recurringId), isNull(importId), eq(isDemo, false)))
+    .orderBy(desc(date), desc(createdAt), sql`rowid desc`)
+    .limit(1);
+  return row?.accountId ?? null;
 }

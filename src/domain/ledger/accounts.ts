@@ -24,3 +24,11 @@ export interface AccountWithBalance extends Account {
 export function isCashAccount({ type }: Account): boolean {
   return type !== 'card' && type !== 'other';
 }
+
+/** Returns the account that a new entry starts on. The user's own accounts precede the demo's. */
+export function getDefaultAccount(
+  accounts: readonly Account[],
+  preferredId?: string | null,
+): Account | undefined {
+  return accounts.find(({ id }) => id === preferredId) ?? accounts[0];
+}

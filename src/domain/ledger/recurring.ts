@@ -1,12 +1,27 @@
-import { addDays, type DateRange, type IsoDate } from '@/domain/dates';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getDayOfMonth,
+  MONTHS_PER_YEAR,
+  type DateRange,
+  type IsoDate,
+} from '@/domain/dates';
+import type { ExchangeRates } from '@/domain/exchangeRates';
 import { getNextOccurrenceDate, listOccurrenceDates, type Recurrence } from '@/domain/recurrence';
-import type { TransactionTemplate } from './transactions';
+import type { Account } from './accounts';
+import { getCashFlow, type CashFlow } from './totals';
+import type { EntryInput, TransactionTemplate } from './transactions';
+
+const DAYS_PER_YEAR = 52 * DAYS_PER_WEEK;
 
 export const INTERVAL_UNITS = ['day', 'month'] as const;
 
-export interface RecurringTiming {
+export interface RecurringInterval {
   intervalUnit: (typeof INTERVAL_UNITS)[number];
   intervalCount: number;
+}
+
+export interface RecurringTiming extends RecurringInterval {
   /** The day that a monthly rule returns to after a short month. */
   monthlyDay: number;
   /** The first occurrence that is not yet posted. */
@@ -18,6 +33,10 @@ export interface RecurringRule extends TransactionTemplate, RecurringTiming {
   id: string;
   createdAt: number;
   isDemo: boolean;
+}
+
+export interface RecurringInput extends EntryInput, Omit<RecurringTiming, 'monthlyDay'> {
+  id: string;
 }
 
 function getRecurrence(timing: RecurringTiming): Recurrence {
@@ -44,4 +63,34 @@ export function getOccurrenceAfter(timing: RecurringTiming, date: IsoDate): IsoD
 
 export function hasRuleEnded({ nextDate, endDate }: RecurringTiming): boolean {
   return endDate !== null && nextDate > endDate;
+}
+
+/** An edit that leaves the next date alone keeps the 31st, although that date may be Feb 28. */
+export function getMonthlyDay(nextDate: IsoDate, previous: RecurringTiming | undefined): number {
+  const isUnchanged = previous?.nextDate === nextDate && previous.intervalUnit === 'month';
+  return isUnchanged ? previous.monthlyDay : getDayOfMonth(nextDate);
+}
+
+/** Returns the unrounded, unsigned amount per month. A year counts 52 weeks, as for subscriptions. */
+function getMonthlyEquivalent({ amount, intervalUnit, intervalCount }: RecurringRule): number {
+  const unitsPerMonth = intervalUnit === 'month' ? 1 : DAYS_PER_YEAR / MONTHS_PER_YEAR;
+  return (Math.abs(amount) * unitsPerMonth) / intervalCount;
+}
+
+/** Returns what the running rules bring in and spend in an average month. */
+export function getRecurringCashFlow(
+  rules: readonly RecurringRule[],
+  accounts: readonly Account[],
+  rates: ExchangeRates,
+): CashFlow {
+  const totals = accounts.flatMap(({ id, currency }) =>
+    rules
+      .filter((rule) => rule.accountId === id && !hasRuleEnded(rule))
+      .map((rule) => ({
+        currency,
+        income: rule.type === 'income' ? getMonthlyEquivalent(rule) : 0,
+        expense: rule.type === 'expense' ? getMonthlyEquivalent(rule) : 0,
+      })),
+  );
+  return getCashFlow(totals, rates);
 }

@@ -26,7 +26,10 @@ export interface CashFlow {
 }
 
 /** Adds `totals` in the home currency. */
-export function getCashFlow(totals: readonly MonthlyTotal[], rates: ExchangeRates): CashFlow {
+export function getCashFlow(
+  totals: readonly Omit<MonthlyTotal, 'month'>[],
+  rates: ExchangeRates,
+): CashFlow {
   const income = sumInHomeCurrency(
     totals.map((total) => ({ amount: total.income, currency: total.currency })),
     rates,

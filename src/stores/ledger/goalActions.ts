@@ -1,17 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { goalContributions, savingsGoals } from '@/database/schema';
+import type { GoalInput } from '@/domain/ledger/goalForm';
 import type { GoalContribution, SavingsGoal } from '@/domain/ledger/goals';
 import type { MinorUnits } from '@/domain/money';
 import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
-
-export interface GoalInput extends Pick<
-  SavingsGoal,
-  'id' | 'name' | 'currency' | 'target' | 'dueDate'
-> {
-  /** The first contribution of a new goal. An existing goal ignores it. */
-  initialAmount: MinorUnits;
-}
 
 function findGoal({ ledger }: Stores, goalId: string): SavingsGoal | undefined {
   return ledger.getState().goals.find(({ id }) => id === goalId);

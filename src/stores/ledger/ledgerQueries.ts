@@ -4,7 +4,15 @@ import {
   sumCategories,
   sumMonthlyTotals,
 } from '@/database/repositories/ledgerTotals';
-import { listTransactions, type TransactionFilter } from '@/database/repositories/transactions';
+import { findPaymentRecord } from '@/database/repositories/payments';
+import {
+  countTransactions,
+  findLastUsedAccountId,
+  findTransaction,
+  listTransactions,
+  type TransactionFilter,
+  type TransactionRecord,
+} from '@/database/repositories/transactions';
 import type { YearMonth } from '@/domain/dates';
 import type { CategorySum, MonthlyTotal } from '@/domain/ledger/totals';
 import type { Transaction } from '@/domain/ledger/transactions';
@@ -37,4 +45,27 @@ export function createMonthlyTotalsQuery(filter: TransactionFilter): LiveQuery<M
 
 export function createCategorySumsQuery(months: readonly YearMonth[]): LiveQuery<CategorySum[]> {
   return { tables: LEDGER_TABLES, load: (db) => sumCategories(db, months) };
+}
+
+export function createCountQuery(filter: TransactionFilter): LiveQuery<number> {
+  return { tables: LEDGER_TABLES, load: (db) => countTransactions(db, filter) };
+}
+
+// The queries below give a form its initial values, so they follow no table.
+
+export const LAST_USED_ACCOUNT_QUERY: LiveQuery<string | null> = {
+  tables: [],
+  load: findLastUsedAccountId,
+};
+
+export function createStoredTransactionQuery(
+  id: string,
+): LiveQuery<{ transaction: TransactionRecord | null; paidDebtId: string | undefined }> {
+  return {
+    tables: [],
+    load: async (db) => ({
+      transaction: await findTransaction(db, id),
+      paidDebtId: (await findPaymentRecord(db, id))?.payment.targetId,
+    }),
+  };
 }

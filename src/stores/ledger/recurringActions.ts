@@ -1,15 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { postOccurrences } from '@/database/repositories/recurringRules';
 import { recurringRules } from '@/database/schema';
-import { getDayOfMonth } from '@/domain/dates';
-import type { RecurringRule, RecurringTiming } from '@/domain/ledger/recurring';
-import { createTemplate, type EntryInput } from '@/domain/ledger/transactions';
+import { getMonthlyDay, type RecurringInput, type RecurringRule } from '@/domain/ledger/recurring';
+import { createTemplate } from '@/domain/ledger/transactions';
 import type { Stores } from '@/stores/createStores';
 import { requireAccount } from './ledgerSelectors';
-
-export interface RecurringInput extends EntryInput, Omit<RecurringTiming, 'monthlyDay'> {
-  id: string;
-}
 
 function findRule({ ledger }: Stores, ruleId: string): RecurringRule | undefined {
   return ledger.getState().recurringRules.find(({ id }) => id === ruleId);
@@ -21,13 +16,12 @@ export function saveRecurringRule(stores: Stores, input: RecurringInput): Promis
   return stores.database.write(async (db) => {
     const nowMs = stores.services.clock.now().getTime();
     const existing = findRule(stores, id);
-    const keepsMonthlyDay = existing?.nextDate === nextDate && existing.intervalUnit === 'month';
     const rule: RecurringRule = {
       ...createTemplate(input),
       id,
       intervalUnit,
       intervalCount,
-      monthlyDay: keepsMonthlyDay ? existing.monthlyDay : getDayOfMonth(nextDate),
+      monthlyDay: getMonthlyDay(nextDate, existing),
       nextDate,
       endDate,
       createdAt: existing?.createdAt ?? nowMs,

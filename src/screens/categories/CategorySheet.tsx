@@ -1,0 +1,93 @@
+import Circle from 'lucide-react-native/icons/circle';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormSheet } from '@/components/form/FormSheet';
+import { TextField } from '@/components/form/TextField';
+import { CATEGORY_ICONS } from '@/components/ledger/categoryAppearance';
+import { useCategoryOptions } from '@/components/ledger/useCategoryOptions';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { getItemColor, ITEM_COLORS } from '@/constants/theme';
+import { CATEGORY_ICON_NAMES, type Category, type CategoryKind } from '@/domain/ledger/categories';
+import { createCategorySchema } from '@/domain/ledger/categoryForm';
+import { useFormId } from '@/hooks/useFormId';
+import { useCategoryName } from '@/hooks/useLedger';
+import { useStores } from '@/hooks/useStores';
+import { useZodForm } from '@/hooks/useZodForm';
+import { saveCategory } from '@/stores/ledger/categoryActions';
+import { TileGrid } from './TileGrid';
+
+interface CategorySheetProps {
+  kind: CategoryKind;
+  category: Category | undefined;
+  onDelete: (category: Category) => void;
+  onClose: () => void;
+}
+
+export function CategorySheet({
+  kind,
+  category,
+  onDelete,
+  onClose,
+}: CategorySheetProps): ReactElement {
+  const { t } = useTranslation(['ledger', 'common']);
+  const stores = useStores();
+  const getCategoryName = useCategoryName();
+  const id = useFormId(category?.id);
+  const siblings = useCategoryOptions(kind).filter(({ value }) => value !== id);
+  const form = useZodForm(createCategorySchema(siblings.map(({ label }) => label)), {
+    name: category ? getCategoryName(category.id) : '',
+    icon: category?.icon ?? 'shapes',
+    colorIndex: category?.colorIndex ?? siblings.length % ITEM_COLORS.length,
+  });
+  const { control, setValue } = form;
+  const [icon, colorIndex] = useWatch({ control, name: ['icon', 'colorIndex'] });
+
+  return (
+    <FormSheet
+      title={t(category ? 'categories.edit' : 'categories.new')}
+      form={form}
+      onSubmit={(values) => saveCategory(stores, { ...values, id, kind })}
+      onClose={onClose}
+    >
+      <RowGroup>
+        <TextField
+          control={control}
+          name="name"
+          label={t('common:fields.name')}
+          placeholder={t('categories.namePlaceholder')}
+        />
+      </RowGroup>
+      <TileGrid
+        label={t('categories.color')}
+        values={ITEM_COLORS.map((_, index) => index)}
+        value={colorIndex}
+        onChange={(value) => setValue('colorIndex', value)}
+        renderTile={(index) => (
+          <Icon icon={Circle} color={getItemColor(index)} size={26} isFilled />
+        )}
+      />
+      <TileGrid
+        label={t('categories.icon')}
+        values={CATEGORY_ICON_NAMES}
+        value={icon}
+        onChange={(value) => setValue('icon', value)}
+        renderTile={(name) => (
+          <Icon
+            icon={CATEGORY_ICONS[name]}
+            color={name === icon ? getItemColor(colorIndex) : 'textSecondary'}
+          />
+        )}
+      />
+      {category && siblings.length > 0 && (
+        <Button
+          label={t('categories.delete')}
+          variant="destructive"
+          onPress={() => onDelete(category)}
+        />
+      )}
+    </FormSheet>
+  );
+}

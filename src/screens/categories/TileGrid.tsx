@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { createStyleHook } from '@/hooks/useTheme';
+
+interface TileGridProps<Value> {
+  label: string;
+  values: readonly Value[];
+  value: Value;
+  onChange: (value: Value) => void;
+  renderTile: (value: Value) => ReactElement;
+}
+
+/** Chooses one of several decorative values, which screen readers announce by position. */
+export function TileGrid<Value extends string | number>({
+  label,
+  values,
+  value,
+  onChange,
+  renderTile,
+}: TileGridProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {values.map((tileValue, index) => (
+        <Touchable
+          key={tileValue}
+          role="radio"
+          aria-label={`${label} ${index + 1}`}
+          aria-checked={tileValue === value}
+          onPress={() => onChange(tileValue)}
+          style={[styles.tile, tileValue === value && styles.selected]}
+        >
+          {renderTile(tileValue)}
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: SPACING.xs,
+    borderRadius: RADII.group,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tile: {
+    width: '14.28%',
+    minWidth: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.tile,
+  },
+  selected: { borderWidth: 1.5, borderColor: colors.text, backgroundColor: colors.surfaceRaised },
+}));

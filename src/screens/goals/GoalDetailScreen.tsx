@@ -1,0 +1,132 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DeleteButton } from '@/components/ledger/DeleteButton';
+import { DemoItemBanner } from '@/components/notices/ItemNotices';
+import { Amount } from '@/components/ui/Amount';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { NotFoundScreen, StackScreen } from '@/components/ui/HeaderScreens';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Footnote, Section } from '@/components/ui/Section';
+import { HStack } from '@/components/ui/Stack';
+import type { RootScreenProps } from '@/constants/routes';
+import type { SavingsGoal } from '@/domain/ledger/goals';
+import { useAction } from '@/hooks/useAction';
+import { useLedger } from '@/hooks/useLedger';
+import { useFormat, useStores } from '@/hooks/useStores';
+import { deleteContribution, deleteGoal } from '@/stores/ledger/goalActions';
+import { ContributionSheet, type ContributionTask } from './ContributionSheet';
+import { GoalSummary } from './GoalSummary';
+
+export function GoalDetailScreen({
+  route,
+  navigation,
+}: RootScreenProps<'GoalDetail'>): ReactElement {
+  const { t } = useTranslation(['ledger', 'common']);
+  const stores = useStores();
+  const { run, isRunning } = useAction();
+  const { goalId } = route.params;
+  const storedGoal = useLedger().goals.find(({ id }) => id === goalId);
+  // Keeps the screen's content while it slides away after a delete.
+  const [deletedGoal, setDeletedGoal] = useState<SavingsGoal>();
+  const [task, setTask] = useState<ContributionTask | 'delete' | null>(null);
+  const goal = storedGoal ?? deletedGoal;
+  if (!goal) return <NotFoundScreen />;
+
+  async function deleteAndLeave(): Promise<void> {
+    setDeletedGoal(goal);
+    await deleteGoal(stores, goalId);
+    navigation.goBack();
+  }
+
+  return (
+    <StackScreen
+      title={goal.name}
+      actions={
+        <IconButton
+          icon={Pencil}
+          label={t('goals.edit')}
+          onPress={() => navigation.navigate('GoalForm', { goalId })}
+        />
+      }
+    >
+      {goal.isDemo && <DemoItemBanner />}
+      <GoalSummary goal={goal} />
+      <HStack align="stretch">
+        <Button
+          label={t('goals.contribute')}
+          onPress={() => setTask('contribute')}
+          style={styles.button}
+        />
+        <Button
+          label={t('goals.withdraw')}
+          variant="secondary"
+          isDisabled={goal.saved === 0}
+          onPress={() => setTask('withdraw')}
+          style={styles.button}
+        />
+      </HStack>
+      <Section title={t('goals.contributions')}>
+        <ContributionList goal={goal} />
+      </Section>
+      <Button label={t('goals.delete')} variant="destructive" onPress={() => setTask('delete')} />
+      {task === 'delete' && (
+        <ConfirmSheet
+          title={t('deleteTitle', { name: goal.name })}
+          message={t('goals.deleteMessage')}
+          confirmLabel={t('common:actions.delete')}
+          isDestructive
+          isBusy={isRunning}
+          onConfirm={() => void run(deleteAndLeave)}
+          onClose={() => setTask(null)}
+        />
+      )}
+      {task && task !== 'delete' && (
+        <ContributionSheet goal={goal} task={task} onClose={() => setTask(null)} />
+      )}
+    </StackScreen>
+  );
+}
+
+function ContributionList({ goal }: { goal: SavingsGoal }): ReactElement {
+  const { t } = useTranslation('ledger');
+  const stores = useStores();
+  const format = useFormat();
+  if (goal.contributions.length === 0) return <Footnote>{t('goals.noContributions')}</Footnote>;
+  return (
+    <RowGroup>
+      {goal.contributions.map((contribution) => {
+        const { id, amount } = contribution;
+        const date = format.date(contribution.date);
+        return (
+          <Row
+            key={id}
+            title={date}
+            trailing={
+              <Amount
+                amount={amount}
+                currency={goal.currency}
+                showsPlus
+                color={amount > 0 ? 'positive' : 'text'}
+              />
+            }
+            control={
+              <DeleteButton
+                variant="plain"
+                label={t('goals.deleteContribution', { date })}
+                message={t('goals.contributionDeleted')}
+                onDelete={() => deleteContribution(stores, contribution)}
+              />
+            }
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });

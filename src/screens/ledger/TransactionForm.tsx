@@ -1,0 +1,118 @@
+import type { ReactElement } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/form/DateField';
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { DeleteButton } from '@/components/ledger/DeleteButton';
+import { createAccountDestination, EntryFields } from '@/components/ledger/EntryFields';
+import { useLeaveForm } from '@/components/ledger/useLeaveForm';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Footnote } from '@/components/ui/Section';
+import type { Account } from '@/domain/ledger/accounts';
+import {
+  createEntrySchema,
+  MAX_NOTE_LENGTH,
+  type EntryFormValues,
+} from '@/domain/ledger/entryForm';
+import { ENTRY_KINDS } from '@/domain/ledger/transactions';
+import { useFormId } from '@/hooks/useFormId';
+import { useSetting, useStores, useToday } from '@/hooks/useStores';
+import { useZodForm } from '@/hooks/useZodForm';
+import {
+  deleteTransaction,
+  saveTransaction,
+  type TransactionInput,
+} from '@/stores/ledger/transactionActions';
+import { showToast } from '@/stores/toasts/toastStore';
+import { useDebtDestinations } from './useDebtDestinations';
+
+interface TransactionFormProps {
+  transactionId?: string;
+  /** The card or loan that the edited transaction paid. */
+  paidDebtId?: string;
+  accounts: readonly Account[];
+  initialValues: EntryFormValues;
+}
+
+export function TransactionForm({
+  transactionId,
+  paidDebtId,
+  accounts,
+  initialValues,
+}: TransactionFormProps): ReactElement {
+  const { t } = useTranslation(['ledger', 'common']);
+  const stores = useStores();
+  const today = useToday();
+  const id = useFormId(transactionId);
+  const isNew = transactionId === undefined;
+  const isPayment = paidDebtId !== undefined;
+
+  // A saved payment stays with its debt, and any other saved transaction cannot become a payment.
+  const debts = useDebtDestinations(paidDebtId).filter((debt) => isNew || debt.id === paidDebtId);
+  const assetAccounts = accounts.filter(({ type }) => type !== 'card');
+  const destinations = isPayment
+    ? debts
+    : [...assetAccounts.map(createAccountDestination), ...debts];
+
+  const form = useZodForm(
+    createEntrySchema(useSetting('region'), [...accounts, ...debts]),
+    initialValues,
+  );
+  const { control } = form;
+  const leaveForm = useLeaveForm(form);
+  const [kind, destinationId] = useWatch({ control, name: ['kind', 'destinationId'] });
+  const paidDebt = debts.find((debt) => kind === 'transfer' && debt.id === destinationId);
+
+  async function save(values: Omit<TransactionInput, 'id'>): Promise<void> {
+    const undo = await saveTransaction(stores, { ...values, id });
+    showToast(stores, { message: t('entry.saved'), undo });
+  }
+
+  const deleteButton = (
+    <DeleteButton
+      message={t('entry.deleted')}
+      onDelete={() => deleteTransaction(stores, id)}
+      onDeleted={leaveForm}
+    />
+  );
+
+  return (
+    <FormScreen
+      title={t(isNew ? 'entry.new' : 'entry.edit')}
+      form={form}
+      onSubmit={save}
+      actions={!isNew && deleteButton}
+    >
+      <FormProvider {...form}>
+        <EntryFields
+          kinds={isPayment ? ['transfer'] : ENTRY_KINDS}
+          accounts={accounts}
+          destinations={destinations}
+          allowsUntracked={!isPayment}
+          focusesAmount={isNew}
+        >
+          <RowGroup>
+            <DateField
+              control={control}
+              name="date"
+              label={t('common:fields.date')}
+              maxDate={today}
+            />
+            <TextField
+              control={control}
+              name="note"
+              label={t('entry.note')}
+              placeholder={t('common:fields.optional')}
+              maxLength={MAX_NOTE_LENGTH}
+            />
+          </RowGroup>
+          {paidDebt && (
+            <Footnote>{t('entry.paymentHint', { name: paidDebt.option.label })}</Footnote>
+          )}
+          {kind === 'refund' && <Footnote>{t('entry.refundHint')}</Footnote>}
+        </EntryFields>
+      </FormProvider>
+    </FormScreen>
+  );
+}

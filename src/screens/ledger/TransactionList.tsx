@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { RowGroupItem } from '@/components/ui/RowGroup';
+import { useContentPadding } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/Section';
+import type { TransactionFilter } from '@/database/repositories/transactions';
+import { countDaysBetween, getYear, type IsoDate } from '@/domain/dates';
+import type { Transaction } from '@/domain/ledger/transactions';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useRelativeDay } from '@/hooks/useRelativeDay';
+import { useFormat, useToday } from '@/hooks/useStores';
+import { createTransactionsQuery, PAGE_ROW_COUNT } from '@/stores/ledger/ledgerQueries';
+import { TransactionRow } from './TransactionRow';
+
+interface ListEntry {
+  transaction: Transaction;
+  isFirstOfDay: boolean;
+  isLastOfDay: boolean;
+}
+
+function createListEntries(transactions: readonly Transaction[]): ListEntry[] {
+  return transactions.map((transaction, index) => ({
+    transaction,
+    isFirstOfDay: transaction.date !== transactions[index - 1]?.date,
+    isLastOfDay: transaction.date !== transactions[index + 1]?.date,
+  }));
+}
+
+function DayHeader({ date }: { date: IsoDate }): ReactElement {
+  const format = useFormat();
+  const today = useToday();
+  const getRelativeDay = useRelativeDay();
+  const fullDate = getYear(date) === getYear(today) ? format.weekdayDate(date) : format.date(date);
+  const isAdjacent = Math.abs(countDaysBetween(today, date)) <= 1;
+  return <SectionHeader title={isAdjacent ? getRelativeDay(date) : fullDate} />;
+}
+
+const ListItem = memo(function ListItem({
+  transaction,
+  isFirstOfDay,
+  isLastOfDay,
+  viewedAccountId,
+}: ListEntry & { viewedAccountId: string | undefined }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      {isFirstOfDay && <DayHeader date={transaction.date} />}
+      <RowGroupItem isFirst={isFirstOfDay} isLast={isLastOfDay}>
+        <TransactionRow
+          transaction={transaction}
+          viewedAccountId={viewedAccountId}
+          onPress={() => navigation.navigate('TransactionForm', { transactionId: transaction.id })}
+        />
+      </RowGroupItem>
+    </>
+  );
+});
+
+interface TransactionListProps {
+  filter: TransactionFilter;
+  header: ReactElement;
+  emptyState: ReactElement;
+}
+
+export function TransactionList({
+  filter,
+  header,
+  emptyState,
+}: TransactionListProps): ReactElement {
+  const contentPadding = useContentPadding();
+  // Compared by value, because a save rebuilds an equal filter and must not drop the loaded pages.
+  const filterKey = JSON.stringify(filter);
+  const [paging, setPaging] = useState({ filterKey, pageCount: 1 });
+  const pageCount = paging.filterKey === filterKey ? paging.pageCount : 1;
+  const pages = useLiveQuery(
+    useMemo(() => createTransactionsQuery(filter, pageCount), [filter, pageCount]),
+  );
+  const entries = useMemo(() => createListEntries(pages?.transactions ?? []), [pages]);
+
+  function loadNextPage(): void {
+    if (pages?.hasMore) setPaging({ filterKey, pageCount: entries.length / PAGE_ROW_COUNT + 1 });
+  }
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={({ transaction }) => transaction.id}
+      getItemType={({ isFirstOfDay }) => (isFirstOfDay ? 'dayStart' : 'row')}
+      renderItem={({ item }) => <ListItem {...item} viewedAccountId={filter.accountId} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={pages && emptyState}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1.5}
+      // A new transaction must push the list down, not appear above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={contentPadding}
+    />
+  );
+}

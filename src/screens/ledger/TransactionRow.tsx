@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EntryAmount } from '@/components/ledger/EntryAmount';
+import { getEntryAppearance } from '@/components/ledger/entryAppearance';
+import { Row } from '@/components/ui/Row';
+import type { Transaction } from '@/domain/ledger/transactions';
+import { useCategoryName, useLedger } from '@/hooks/useLedger';
+
+interface TransactionRowProps {
+  transaction: Transaction;
+  /** The account that the list is filtered by. A transfer then shows that account's side. */
+  viewedAccountId?: string;
+  onPress?: () => void;
+}
+
+export function TransactionRow({
+  transaction,
+  viewedAccountId,
+  onPress,
+}: TransactionRowProps): ReactElement | null {
+  const { t } = useTranslation('ledger');
+  const { accounts, categories } = useLedger();
+  const getCategoryName = useCategoryName();
+  const { type, note, amount, toAmount } = transaction;
+  const account = accounts.find(({ id }) => id === transaction.accountId);
+  const destination = accounts.find(({ id }) => id === transaction.toAccountId);
+  if (!account) return null;
+
+  function getLabel(): string {
+    if (transaction.paymentId) return t('kinds.payment');
+    const hasCategory = type === 'income' || type === 'expense';
+    return hasCategory ? getCategoryName(transaction.categoryId) : t(`kinds.${type}`);
+  }
+
+  const label = getLabel();
+  const title = note || (destination && t('list.transferTo', { name: destination.name }));
+  const isIncoming = destination && destination.id === viewedAccountId && toAmount !== null;
+  const money = isIncoming
+    ? { amount: toAmount, currency: destination.currency }
+    : { amount, currency: account.currency };
+
+  return (
+    <Row
+      {...getEntryAppearance(transaction, categories)}
+      title={title || label}
+      subtitle={title ? `${label} · ${account.name}` : account.name}
+      trailing={
+        <EntryAmount
+          {...money}
+          type={type}
+          showsDirection={viewedAccountId !== undefined || amount > 0}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}
