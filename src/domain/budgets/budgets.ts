@@ -1,12 +1,9 @@
-import { MINOR_UNITS_PER_MAJOR_UNIT } from '@duemap/contracts';
 import { countDaysInMonth, getDayOfMonth, type IsoDate, type YearMonth } from '@/domain/dates';
 import { convertAmount, sumInHomeCurrency, type ExchangeRates } from '@/domain/exchangeRates';
 import type { CategorySum } from '@/domain/ledger/totals';
 import { sumBy, type Currency, type MinorUnits } from '@/domain/money';
 
 export const DEFAULT_ALERT_PERCENT = 80;
-export const SUGGESTION_MONTH_COUNT = 3;
-const SUGGESTION_STEP = 10 * MINOR_UNITS_PER_MAJOR_UNIT;
 
 /** In rising order. */
 export const BUDGET_LEVELS = ['under', 'threshold', 'limit'] as const;
@@ -23,6 +20,13 @@ export interface Budget {
   isDemo: boolean;
 }
 
+export interface BudgetInput extends Pick<Budget, 'categoryId' | 'monthlyLimit' | 'currency'> {
+  /** Defaults to the budget's present threshold. */
+  alertAtPct?: number;
+  /** Applies to a new budget only. */
+  isDemo?: boolean;
+}
+
 export interface CategorySpending {
   spent: MinorUnits;
   /** Currencies that `spent` leaves out for lack of a rate. */
@@ -33,7 +37,21 @@ export interface BudgetProgress extends CategorySpending {
   budget: Budget;
   /** Negative when the budget is exceeded. */
   remaining: MinorUnits;
+  /** `spent` as a ratio of the limit. */
+  ratio: number;
   level: BudgetLevel;
+}
+
+export function createBudget(input: BudgetInput, existing?: Budget): Budget {
+  return {
+    categoryId: input.categoryId,
+    monthlyLimit: input.monthlyLimit,
+    currency: input.currency,
+    alertAtPct: input.alertAtPct ?? existing?.alertAtPct ?? DEFAULT_ALERT_PERCENT,
+    alertedLevel: existing?.alertedLevel ?? 'under',
+    alertedMonth: existing?.alertedMonth ?? null,
+    isDemo: existing?.isDemo ?? input.isDemo ?? false,
+  };
 }
 
 /** Adds a category's sums in `currency`, which need not be the home currency. */
@@ -69,6 +87,7 @@ export function getBudgetProgress(
     ...spending,
     budget,
     remaining: budget.monthlyLimit - spending.spent,
+    ratio: spending.spent / budget.monthlyLimit,
     level: getBudgetLevel(budget, spending.spent),
   };
 }
@@ -84,7 +103,7 @@ export function getDailyAllowance(remaining: MinorUnits, today: IsoDate): MinorU
 }
 
 /** Returns a positive number when `left` is the higher level. */
-export function compareLevels(left: BudgetLevel, right: BudgetLevel): number {
+function compareLevels(left: BudgetLevel, right: BudgetLevel): number {
   return BUDGET_LEVELS.indexOf(left) - BUDGET_LEVELS.indexOf(right);
 }
 
@@ -92,8 +111,37 @@ export function isAlertDue({ budget, level }: BudgetProgress, month: YearMonth):
   return compareLevels(level, budget.alertedMonth === month ? budget.alertedLevel : 'under') > 0;
 }
 
-/** Returns the monthly mean of three months' spending, rounded up to a multiple of 10, or `null`. */
-export function suggestMonthlyLimit(totalSpent: MinorUnits): MinorUnits | null {
-  if (totalSpent <= 0) return null;
-  return Math.ceil(totalSpent / (SUGGESTION_MONTH_COUNT * SUGGESTION_STEP)) * SUGGESTION_STEP;
+/** Returns the announced level that a changed budget keeps: a raised limit re-arms its alerts. */
+export function getRearmedLevel({ budget, level }: BudgetProgress): BudgetLevel {
+  return compareLevels(level, budget.alertedLevel) < 0 ? level : budget.alertedLevel;
+}
+
+export interface BudgetTotals {
+  limit: MinorUnits;
+  spent: MinorUnits;
+  missingCurrencies: Currency[];
+}
+
+/** Adds the budgets in the home currency. */
+export function sumBudgets(
+  allProgress: readonly BudgetProgress[],
+  rates: ExchangeRates,
+): BudgetTotals {
+  const limits = allProgress.map(({ budget }) => ({
+    amount: budget.monthlyLimit,
+    currency: budget.currency,
+  }));
+  const spending = allProgress.map(({ budget, spent }) => ({
+    amount: spent,
+    currency: budget.currency,
+  }));
+  const { total: limit, missingCurrencies } = sumInHomeCurrency(limits, rates);
+  return {
+    limit,
+    spent: sumInHomeCurrency(spending, rates).total,
+    missingCurrencies: [
+      ...missingCurrencies,
+      ...allProgress.flatMap((item) => item.missingCurrencies),
+    ],
+  };
 }

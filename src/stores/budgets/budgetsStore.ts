@@ -1,6 +1,14 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
+import { budgets, categories } from '@/database/schema';
+import type { Budget } from '@/domain/budgets/budgets';
 import type { CoreStores } from '@/stores/createStores';
+import { createQueryStore } from '@/stores/queryStore';
 
-export async function createBudgetsStore(_core: CoreStores): Promise<StoreApi<object>> {
-  return createStore(() => ({}));
+export function createBudgetsStore({
+  database,
+}: CoreStores): Promise<StoreApi<{ budgets: Budget[] }>> {
+  return createQueryStore(database, {
+    tables: [budgets, categories],
+    load: async (db) => ({ budgets: await db.select().from(budgets) }),
+  });
 }

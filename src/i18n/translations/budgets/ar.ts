@@ -1,0 +1,56 @@
+import type { Translation } from '@/i18n/translation';
+import type { en } from './en';
+
+export const ar: Translation<typeof en> = {
+  title: 'الميزانيات',
+  emptyTitle: 'لا ميزانيات بعد',
+  emptyMessage: 'اختر فئة أدناه أو ابدأ من آخر ثلاثة أشهر.',
+  unbudgeted: 'بلا ميزانية',
+  saved: 'تم حفظ الميزانية',
+  removed: 'تمت إزالة الميزانية',
+  daysLeft_zero: 'لم يتبقَّ أي يوم',
+  daysLeft_one: 'تبقّى يوم واحد',
+  daysLeft_two: 'تبقّى يومان',
+  daysLeft_few: 'تبقّت {{count}} أيام',
+  daysLeft_many: 'تبقّى {{count}} يومًا',
+  daysLeft_other: 'تبقّى {{count}} يوم',
+  summary: {
+    left: 'المتبقي لشهر {{month}}',
+    over: 'التجاوز في {{month}}',
+    spent: 'المصروف',
+    budgeted: 'الميزانية',
+    perDay: 'لكل يوم',
+  },
+  row: {
+    spent: '{{spent}} من {{limit}}',
+    left: 'المتبقي {{amount}}',
+    over: 'تجاوز {{amount}}',
+    perDay: '{{amount}} يوميًا',
+    spentThisMonth: '{{amount}} هذا الشهر',
+  },
+  form: {
+    limit: 'الحد الشهري',
+    alertAt: 'التنبيه عند',
+    alertHint: 'يصلك تنبيه هنا وآخر عند بلوغ الحد.',
+    alertInvalid: 'أدخل عددًا صحيحًا من 1 إلى 100',
+    useSuggestion: 'استخدم {{amount}}',
+    showTransactions: 'عرض المعاملات',
+    remove: 'إزالة الميزانية',
+  },
+  suggest: {
+    action: 'اقتراح',
+    title: 'ميزانيات مقترحة',
+    explanation: 'متوسطك في آخر ثلاثة أشهر كاملة، مقرّبًا إلى الأعلى.',
+    mean: 'المتوسط {{amount}}',
+    replaces: 'بدلًا من {{amount}}',
+    apply: 'اعتماد الميزانيات',
+    emptyTitle: 'السجل غير كافٍ بعد',
+    emptyMessage: 'تحتاج الاقتراحات إلى ثلاثة أشهر كاملة من المصروفات المصنّفة.',
+    import: 'استيراد كشف حساب',
+  },
+  alert: {
+    threshold: '{{category}}: اقتربت من حد الميزانية',
+    limit: '{{category}}: نفدت الميزانية',
+    text: 'أنفقت {{spent}} من {{limit}} هذا الشهر.',
+  },
+};

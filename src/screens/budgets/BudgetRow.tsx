@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getCategoryAppearance } from '@/components/ledger/categoryAppearance';
+import { Badge } from '@/components/ui/Badge';
+import { IconTile } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { HStack, VStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING, type ColorName } from '@/constants/theme';
+import { getDailyAllowance, type BudgetLevel, type BudgetProgress } from '@/domain/budgets/budgets';
+import { useCategoryName, useLedger } from '@/hooks/useLedger';
+import { useFormat, useToday } from '@/hooks/useStores';
+
+const LEVEL_COLORS: Record<BudgetLevel, ColorName> = {
+  under: 'positive',
+  threshold: 'warning',
+  limit: 'negative',
+};
+
+interface BudgetRowProps {
+  progress: BudgetProgress;
+  onPress: () => void;
+}
+
+export function BudgetRow({ progress, onPress }: BudgetRowProps): ReactElement {
+  const { t } = useTranslation('budgets');
+  const format = useFormat();
+  const today = useToday();
+  const { budget, spent, remaining, ratio, level } = progress;
+  const { categoryId, currency } = budget;
+  const name = useCategoryName()(categoryId);
+  const { icon, iconColor } = getCategoryAppearance(
+    useLedger().categories.find(({ id }) => id === categoryId),
+  );
+  const color = LEVEL_COLORS[level];
+  const amount = format.amount(Math.abs(remaining), currency);
+
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <HStack gap="md">
+        <IconTile icon={icon} color={iconColor} />
+        <VStack gap="none" isFlexible>
+          <Text weight="medium" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="subtitle" color="textSecondary">
+            {t('row.spent', {
+              spent: format.amount(spent, currency),
+              limit: format.amount(budget.monthlyLimit, currency),
+            })}
+          </Text>
+        </VStack>
+        <Badge
+          label={format.percent(Math.max(0, ratio))}
+          color={level === 'under' ? 'gray' : color}
+        />
+      </HStack>
+      <ProgressBar ratio={ratio} label={name} color={color} />
+      <HStack justify="space-between" wraps>
+        <Text variant="subtitle" color={level === 'under' ? 'text' : color}>
+          {t(remaining < 0 ? 'row.over' : 'row.left', { amount })}
+        </Text>
+        {remaining > 0 && (
+          <Text variant="subtitle" color="textSecondary">
+            {t('row.perDay', {
+              amount: format.amount(getDailyAllowance(remaining, today), currency),
+            })}
+          </Text>
+        )}
+      </HStack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 10, paddingHorizontal: 14, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
+import { Amount } from '@/components/ui/Amount';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Stat, StatRow } from '@/components/ui/Stat';
+import { getDailyAllowance, sumBudgets, type BudgetProgress } from '@/domain/budgets/budgets';
+import { getYearMonth } from '@/domain/dates';
+import { useFormat, useRates, useToday } from '@/hooks/useStores';
+
+export function BudgetSummary({ budgeted }: { budgeted: readonly BudgetProgress[] }): ReactElement {
+  const { t } = useTranslation('budgets');
+  const format = useFormat();
+  const rates = useRates();
+  const today = useToday();
+  const { limit, spent, missingCurrencies } = sumBudgets(budgeted, rates);
+  const remaining = limit - spent;
+  const isOver = remaining < 0;
+  const currency = rates.homeCurrency;
+  const month = format.month(getYearMonth(today));
+
+  return (
+    <>
+      <Card>
+        <Stat label={t(isOver ? 'summary.over' : 'summary.left', { month })}>
+          <Amount
+            amount={Math.abs(remaining)}
+            currency={currency}
+            variant="hero"
+            color={isOver ? 'negative' : 'text'}
+          />
+        </Stat>
+        <ProgressBar
+          ratio={limit > 0 ? spent / limit : 0}
+          label={t('summary.spent')}
+          color={isOver ? 'negative' : 'accent'}
+        />
+        <StatRow>
+          <Stat label={t('summary.spent')}>
+            <Amount amount={spent} currency={currency} />
+          </Stat>
+          <Stat label={t('summary.budgeted')}>
+            <Amount amount={limit} currency={currency} />
+          </Stat>
+          <Stat label={t('summary.perDay')} align="flex-end">
+            <Amount amount={getDailyAllowance(remaining, today)} currency={currency} />
+          </Stat>
+        </StatRow>
+      </Card>
+      <MissingRateBanner currencies={missingCurrencies} />
+    </>
+  );
+}

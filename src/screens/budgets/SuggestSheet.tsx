@@ -1,0 +1,98 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
+import { Amount } from '@/components/ui/Amount';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Footnote } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import type { Budget } from '@/domain/budgets/budgets';
+import type { BudgetSuggestion } from '@/domain/budgets/suggestions';
+import { useAction } from '@/hooks/useAction';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCategoryName } from '@/hooks/useLedger';
+import { useFormat } from '@/hooks/useStores';
+import { useSaveBudgets } from './useSaveBudgets';
+
+interface SuggestSheetProps {
+  suggestions: readonly BudgetSuggestion[];
+  budgets: readonly Budget[];
+  onClose: () => void;
+}
+
+export function SuggestSheet({ suggestions, budgets, onClose }: SuggestSheetProps): ReactElement {
+  const { t } = useTranslation('budgets');
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const getCategoryName = useCategoryName();
+  const saveBudgets = useSaveBudgets();
+  const { run, isRunning } = useAction();
+  const [skippedIds, setSkippedIds] = useState<readonly string[]>([]);
+  const chosen = suggestions.filter(({ categoryId }) => !skippedIds.includes(categoryId));
+
+  async function applySuggestions(): Promise<void> {
+    await saveBudgets(chosen);
+    onClose();
+  }
+
+  function renderSuggestion({
+    categoryId,
+    currency,
+    monthlyLimit,
+    monthlyMean,
+  }: BudgetSuggestion): ReactElement {
+    const isChosen = !skippedIds.includes(categoryId);
+    const budget = budgets.find((item) => item.categoryId === categoryId);
+    return (
+      <Row
+        key={categoryId}
+        role="checkbox"
+        aria-checked={isChosen}
+        icon={isChosen ? CircleCheck : Circle}
+        iconColor={isChosen ? 'accent' : 'gray'}
+        title={getCategoryName(categoryId)}
+        subtitle={
+          budget
+            ? t('suggest.replaces', { amount: format.amount(budget.monthlyLimit, budget.currency) })
+            : t('suggest.mean', { amount: format.amount(monthlyMean, currency) })
+        }
+        trailing={<Amount amount={monthlyLimit} currency={currency} hidesCents />}
+        onPress={() =>
+          setSkippedIds(
+            isChosen ? [...skippedIds, categoryId] : skippedIds.filter((id) => id !== categoryId),
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <Sheet title={t('suggest.title')} onClose={onClose}>
+      {suggestions.length === 0 ? (
+        <EmptyState
+          icon={CalendarClock}
+          title={t('suggest.emptyTitle')}
+          message={t('suggest.emptyMessage')}
+          action={{ label: t('suggest.import'), onPress: () => navigation.navigate('Import') }}
+        />
+      ) : (
+        <>
+          <Footnote>{t('suggest.explanation')}</Footnote>
+          <MissingRateBanner currencies={suggestions.flatMap((item) => item.missingCurrencies)} />
+          <RowGroup>{suggestions.map(renderSuggestion)}</RowGroup>
+          <Button
+            label={t('suggest.apply')}
+            isDisabled={chosen.length === 0}
+            isBusy={isRunning}
+            onPress={() => void run(applySuggestions)}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
