@@ -1,11 +1,11 @@
 // Draws the app's icons, a heat grid, into assets/.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { Resvg } from '@resvg/resvg-js';
-import { LOGO_HEAT_LEVELS } from '@/constants/logo';
-import { createTheme, HEAT_COLORS } from '@/constants/theme';
+import { LOGO_CELL_OPACITIES } from '@/constants/logo';
+import { createTheme } from '@/constants/theme';
 
 const CANVAS_SIZE = 1024;
-const MONOCHROME_OPACITIES = [0.18, 0.36, 0.55, 0.75, 1];
+const MONOCHROME_COLOR = 'white';
 const { colors } = createTheme('dark', 'en');
 
 const BACKGROUND = `
@@ -17,15 +17,13 @@ const BACKGROUND = `
   <rect width="100%" height="100%" fill="url(#glow)"/>`;
 
 /** `coverage` is the grid's share of the canvas width. */
-function drawGrid(coverage: number, isMonochrome = false): string {
-  const pitch = (CANVAS_SIZE * coverage) / LOGO_HEAT_LEVELS.length;
+function drawGrid(coverage: number, color = colors.heat4): string {
+  const pitch = (CANVAS_SIZE * coverage) / LOGO_CELL_OPACITIES.length;
   const cellSize = pitch * 0.86;
   const origin = (CANVAS_SIZE * (1 - coverage) + pitch - cellSize) / 2;
-  const cells = LOGO_HEAT_LEVELS.flatMap((levels, row) =>
-    levels.map((level, column) => {
-      const paint = isMonochrome
-        ? `fill="white" opacity="${MONOCHROME_OPACITIES[level]}"`
-        : `fill="${level === 0 ? colors.border : colors[HEAT_COLORS[level].fill]}"`;
+  const cells = LOGO_CELL_OPACITIES.flatMap((opacities, row) =>
+    opacities.map((opacity, column) => {
+      const paint = `fill="${color}" opacity="${opacity}"`;
       const position = `x="${origin + column * pitch}" y="${origin + row * pitch}"`;
       return `<rect ${position} width="${cellSize}" height="${cellSize}" rx="${cellSize * 0.28}" ${paint}/>`;
     }),
@@ -42,6 +40,6 @@ function writeIcon(name: string, content: string, width = CANVAS_SIZE): void {
 mkdirSync('assets', { recursive: true });
 writeIcon('icon', BACKGROUND + drawGrid(0.7));
 writeIcon('adaptive-icon', drawGrid(0.44));
-writeIcon('monochrome-icon', drawGrid(0.44, true));
+writeIcon('monochrome-icon', drawGrid(0.44, MONOCHROME_COLOR));
 writeIcon('splash-icon', drawGrid(0.66));
-writeIcon('notification-icon', drawGrid(0.9, true), 96);
+writeIcon('notification-icon', drawGrid(0.9, MONOCHROME_COLOR), 96);

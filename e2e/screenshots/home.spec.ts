@@ -9,6 +9,7 @@ defineScene('home', { seed: startDemo }, async ({ page, t, capture }) => {
   await capture('privacy');
   await page.getByRole('button', { name: t('actions.showAmounts') }).click();
   await page.getByRole('button', { name: t('demo.clear') }).click();
+  await page.getByText(t('demo.cleared')).waitFor();
   await capture('empty');
 });
 

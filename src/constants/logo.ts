@@ -1,6 +1,6 @@
-/** The heat level of each cell of the logo, row by row. Level 0 is an empty day. */
-export const LOGO_HEAT_LEVELS = [
-  [2, 0, 1],
-  [0, 4, 3],
-  [1, 2, 0],
+/** The opacity of each cell of the logo's heat grid, row by row. The one opaque cell is the peak day. */
+export const LOGO_CELL_OPACITIES = [
+  [0.5, 0.14, 0.3],
+  [0.14, 1, 0.72],
+  [0.3, 0.5, 0.14],
 ] as const;

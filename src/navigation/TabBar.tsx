@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import House from 'lucide-react-native/icons/house';
@@ -31,7 +32,7 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { scheme, isRightToLeft } = useTheme();
+  const { colors, scheme, isRightToLeft } = useTheme();
   const { t } = useTranslation();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const [trackWidth, setTrackWidth] = useState(0);
@@ -50,6 +51,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
     >
+      <LinearGradient
+        colors={[withOpacity(colors.background, 0), colors.background]}
+        locations={[0, 0.7]}
+        style={styles.fade}
+      />
       <OfflineBanner />
       <View style={styles.capsule}>
         <BlurView intensity={40} tint={scheme} style={StyleSheet.absoluteFill} />
@@ -87,12 +93,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = createStyleHook((theme) => ({
   dock: {
     position: 'absolute',
-    start: SPACING.md,
-    end: SPACING.md,
+    start: 0,
+    end: 0,
+    paddingHorizontal: SPACING.md,
     bottom: 0,
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   capsule: {
     padding: 5,
     borderRadius: RADII.pill,

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LOGO_HEAT_LEVELS } from '@/constants/logo';
-import { HEAT_COLORS } from '@/constants/theme';
+import { LOGO_CELL_OPACITIES } from '@/constants/logo';
 import { useTheme } from '@/hooks/useTheme';
 
 export function Logo({ cellSize = 28 }: { cellSize?: number }): ReactElement {
@@ -10,13 +9,10 @@ export function Logo({ cellSize = 28 }: { cellSize?: number }): ReactElement {
   const cellStyle = { width: cellSize, height: cellSize, borderRadius: cellSize * 0.28 };
   return (
     <View aria-hidden style={{ gap }}>
-      {LOGO_HEAT_LEVELS.map((levels, row) => (
+      {LOGO_CELL_OPACITIES.map((opacities, row) => (
         <View key={row} style={{ flexDirection: 'row', gap }}>
-          {levels.map((level, column) => (
-            <View
-              key={column}
-              style={[cellStyle, { backgroundColor: colors[HEAT_COLORS[level].fill] }]}
-            />
+          {opacities.map((opacity, column) => (
+            <View key={column} style={[cellStyle, { backgroundColor: colors.heat4, opacity }]} />
           ))}
         </View>
       ))}

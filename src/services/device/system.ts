@@ -12,7 +12,7 @@ import type {
 } from '@/services/system';
 
 const UUID_BYTE_COUNT = 16;
-const APPLIED_DIRECTION_KEY = 'appliedRightToLeft';
+const APPLIED_DIRECTION_KEY = 'device:isRightToLeft';
 
 export const deviceClock: SystemClock = {
   now: () => new Date(),

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { deleteAccount } from '@/stores/account/accountActions';
 import type { CoreStores, Stores } from '@/stores/createStores';
 
 /** Holds the id of the account whose deletion has not yet reached the server. */
@@ -17,16 +18,15 @@ export async function requestAccountDeletion({ services }: Stores): Promise<void
   if (session) await services.keyValueStore.setItem(PENDING_DELETION_KEY, session.userId);
 }
 
-async function finishAccountDeletion({ services, settings, deletion }: Stores): Promise<void> {
-  const { server, keyValueStore } = services;
+async function finishAccountDeletion(stores: Stores): Promise<void> {
+  const { server, keyValueStore } = stores.services;
   const session = await server.getSession();
   // An account that signed in after the request must not be deleted.
   if (session?.userId === (await keyValueStore.getItem(PENDING_DELETION_KEY))) {
-    await server.deleteAccount();
-    await settings.update({ email: null, tier: 'free', tierExpiresAt: null });
+    await deleteAccount(stores);
   }
   await keyValueStore.removeItem(PENDING_DELETION_KEY);
-  deletion.setState({ isPending: false });
+  stores.deletion.setState({ isPending: false });
 }
 
 /** Sends a pending deletion at launch, and again whenever the app or the network returns. */

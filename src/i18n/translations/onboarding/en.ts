@@ -1,6 +1,6 @@
 export const en = {
   welcome: {
-    title: 'See what’s due. Never miss it.',
+    title: 'See what’s due.\nNever miss it.',
     message:
       'Cards, loans and subscriptions on one calendar. No bank login, and your figures stay on this phone.',
   },
