@@ -7,3 +7,7 @@ export function useLoanSummaries(): LoanSummary[] {
   const state = useStore(useStores().loans);
   return summarizeLoans(state, { today: useToday(), region: useSetting('region') });
 }
+
+export function useLoanSummary(loanId: string | undefined): LoanSummary | undefined {
+  return useLoanSummaries().find(({ loan }) => loan.id === loanId);
+}

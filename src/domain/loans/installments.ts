@@ -1,8 +1,9 @@
 import { isDateInRange, type DateRange, type IsoDate } from '@/domain/dates';
+import { sumBy, type MinorUnits } from '@/domain/money';
 import { getNextOccurrenceIndex } from '@/domain/recurrence';
 import { buildAmortizationRow } from './amortization';
 import { getLoanRecurrence, toRepaymentTerms } from './loan';
-import { getNominalDate, type Installment, type TrackedLoan } from './trackLoan';
+import { getNominalDate, getUnpaidInterest, type Installment, type TrackedLoan } from './trackLoan';
 
 /** Returns the index after the last installment, or `Infinity` for a debt that does not end. */
 export function getEndIndex({ projection, projectionIndex, history }: TrackedLoan): number {
@@ -58,4 +59,24 @@ export function findOpenInstallment(tracked: TrackedLoan, previousIndex = -1): I
       ({ index, remainingAmount }) => index > previousIndex && remainingAmount > 0,
     ) ?? findInstallment(tracked, Math.max(tracked.projectionIndex, previousIndex + 1))
   );
+}
+
+/** Counts what is still to pay on a debt that ends. */
+export function getRemainingTotals({ history, projection }: TrackedLoan): {
+  paymentCount: number;
+  interest: MinorUnits;
+} {
+  const arrears = history.filter(({ remainingAmount }) => remainingAmount > 0);
+  return {
+    paymentCount: arrears.length + projection.rows.length,
+    interest: sumBy(arrears, getUnpaidInterest) + projection.totalInterest,
+  };
+}
+
+/** Lists every installment from the first. A debt that does not end lists only its history. */
+export function listAllInstallments(tracked: TrackedLoan): Installment[] {
+  const projected = tracked.projection.rows.flatMap(
+    (_, offset) => findInstallment(tracked, tracked.projectionIndex + offset) ?? [],
+  );
+  return [...tracked.history, ...projected];
 }

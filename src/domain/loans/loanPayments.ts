@@ -1,8 +1,8 @@
 import type { IsoDate } from '@/domain/dates';
-import type { MinorUnits } from '@/domain/money';
+import { sumBy, type MinorUnits } from '@/domain/money';
 import type { Payment } from '@/domain/payments';
-import { findInstallment, findOpenInstallment, getProjectedIndex } from './installments';
-import { trackLoan, type Installment, type TrackedLoan } from './trackLoan';
+import { findInstallment, findOpenInstallment, getEndIndex, getProjectedIndex } from './installments';
+import { getUnpaidInterest, trackLoan, type Installment, type TrackedLoan } from './trackLoan';
 
 export interface LoanPaymentDraft {
   amount: MinorUnits;
@@ -13,7 +13,7 @@ export interface LoanPaymentDraft {
   cycleKey?: string | null;
 }
 
-function findCoveredInstallment(
+export function findCoveredInstallment(
   tracked: TrackedLoan,
   { isExtra, cycleKey }: Pick<LoanPaymentDraft, 'isExtra' | 'cycleKey'>,
 ): Installment | null {
@@ -27,8 +27,7 @@ export function getPayoffAmount(
   draft: Pick<LoanPaymentDraft, 'isExtra' | 'cycleKey'>,
 ): MinorUnits {
   const installment = findCoveredInstallment(tracked, draft);
-  const unpaidInterest = installment ? installment.interest - installment.paidAmount : 0;
-  return tracked.balance + Math.max(0, unpaidInterest);
+  return tracked.balance + (installment ? getUnpaidInterest(installment) : 0);
 }
 
 /** Decides what a payment counts toward. */
@@ -51,4 +50,39 @@ export function omitPayment(tracked: TrackedLoan, paymentId: string): TrackedLoa
   return payments.length === tracked.payments.length
     ? tracked
     : trackLoan({ ...tracked, payments });
+}
+
+export interface PaymentPreview {
+  balance: MinorUnits;
+  /** What the covered installment would still lack. */
+  stillDueAmount: MinorUnits;
+  savedInterest: MinorUnits;
+  savedPaymentCount: number;
+}
+
+function sumInterest({ history, projection }: TrackedLoan): MinorUnits {
+  return sumBy(history, ({ interest }) => interest) + projection.totalInterest;
+}
+
+export function previewPayment(tracked: TrackedLoan, draft: LoanPaymentDraft): PaymentPreview {
+  const payment: Payment = {
+    ...allocatePayment(tracked, draft),
+    id: 'preview',
+    targetType: 'loan',
+    targetId: tracked.loan.id,
+    date: draft.date,
+    amount: draft.amount,
+    isAutomatic: false,
+    createdAt: 0,
+    isDemo: false,
+  };
+  const result = trackLoan({ ...tracked, payments: [...tracked.payments, payment] });
+  const dueAmount = findCoveredInstallment(tracked, draft)?.remainingAmount ?? 0;
+  const isComparable = tracked.projection.outcome === 'paidOff';
+  return {
+    balance: result.balance,
+    stillDueAmount: Math.max(0, dueAmount - draft.amount),
+    savedInterest: isComparable ? sumInterest(tracked) - sumInterest(result) : 0,
+    savedPaymentCount: isComparable ? getEndIndex(tracked) - getEndIndex(result) : 0,
+  };
 }

@@ -45,9 +45,15 @@ export function getNominalDate(terms: LoanTerms, index: number): IsoDate {
   return getOccurrenceDate(getLoanRecurrence(terms), index - terms.firstIndex);
 }
 
-/** The principal that the unpaid part of `installment` would repay. Interest is paid first. */
-function getUnpaidPrincipal({ interest, paidAmount, remainingAmount }: Installment): MinorUnits {
-  return remainingAmount === 0 ? 0 : remainingAmount - Math.max(0, interest - paidAmount);
+/** A payment covers the interest first. */
+export function getUnpaidInterest({ interest, paidAmount }: Installment): MinorUnits {
+  return Math.max(0, interest - paidAmount);
+}
+
+/** Negative for a payment below the interest, which adds the shortfall to the balance. */
+function getUnpaidPrincipal(installment: Installment): MinorUnits {
+  const { remainingAmount } = installment;
+  return remainingAmount === 0 ? 0 : remainingAmount - getUnpaidInterest(installment);
 }
 
 /** Replays the records as if every installment were paid, so that arrears add no interest. */

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { StatusBadge } from '@/components/notices/StatusBadge';
+import { Amount } from '@/components/ui/Amount';
+import { HStack, VStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { getTermsAt } from '@/domain/loans/loan';
+import { getInstallmentStatus } from '@/domain/loans/loanSchedule';
+import { addDueDate } from '@/domain/loans/loanSummary';
+import type { Installment, TrackedLoan } from '@/domain/loans/trackLoan';
+import { useFormat, useSetting, useToday } from '@/hooks/useStores';
+
+interface InstallmentRowProps {
+  tracked: TrackedLoan;
+  installment: Installment;
+}
+
+export function InstallmentRow({ tracked, installment }: InstallmentRowProps): ReactElement {
+  const { t } = useTranslation('loans');
+  const format = useFormat();
+  const { kind, currency, priorPaymentCount } = tracked.loan;
+  const { index, date, interest, paidAmount, remainingAmount, balance } = addDueDate(
+    tracked,
+    installment,
+    useSetting('region'),
+  );
+  const status = getInstallmentStatus(installment, date, useToday());
+  const amount = paidAmount + remainingAmount;
+  const hasInterest = Boolean(getTermsAt(tracked, index).annualRatePercent);
+
+  return (
+    <VStack accessible gap="xs" style={styles.row}>
+      <HStack>
+        {kind !== 'line' && <Text color="textSecondary">{priorPaymentCount + index + 1}</Text>}
+        <HStack isFlexible wraps>
+          <Text weight="medium">{format.date(date)}</Text>
+          {status !== 'unpaid' && <StatusBadge status={status} />}
+        </HStack>
+        <Amount amount={amount} currency={currency} />
+      </HStack>
+      <HStack justify="space-between" wraps style={styles.details}>
+        <Text variant="caption" color="textSecondary">
+          {hasInterest
+            ? t('schedule.split', {
+                principal: format.amount(amount - interest, currency),
+                interest: format.amount(interest, currency),
+              })
+            : t('schedule.allPrincipal')}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {t('schedule.left', { amount: format.amount(balance, currency) })}
+        </Text>
+      </HStack>
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 14, paddingVertical: SPACING.md },
+  details: { rowGap: 0 },
+});
