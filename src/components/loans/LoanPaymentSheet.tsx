@@ -23,7 +23,7 @@ export function LoanPaymentSheet({
   cycleKey,
   onClose,
 }: LoanPaymentSheetProps): ReactElement | null {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation(['loans', 'cards']);
   const stores = useStores();
   const today = useToday();
   const id = useFormId();

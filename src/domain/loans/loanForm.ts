@@ -4,13 +4,20 @@ import type { IsoDate } from '@/domain/dates';
 import { nameField } from '@/domain/fieldSchemas';
 import type { ReminderSettings } from '@/domain/reminders/reminder';
 import { reminderField, type ReminderFormValues } from '@/domain/reminders/reminderForm';
-import { createLoanFiguresSchema, type LoanFigureValues, type LoanFormContext } from './loanFigures';
+import {
+  createLoanFiguresSchema,
+  type LoanFigureValues,
+  type LoanFormContext,
+} from './loanFigures';
 import type { LoanInput } from './loanInput';
 
 export interface LoanFormValues
   extends
     LoanFigureValues,
-    Pick<LoanInput, 'name' | 'currency' | 'shiftsToBusinessDay' | 'isAutopay' | 'paymentAccountId'> {
+    Pick<
+      LoanInput,
+      'name' | 'currency' | 'shiftsToBusinessDay' | 'isAutopay' | 'paymentAccountId'
+    > {
   nextDueDate: IsoDate | null;
   reminder: ReminderFormValues;
 }
@@ -27,7 +34,9 @@ const detailsSchema = z.object({
   reminder: reminderField,
 });
 
-export function createLoanSchema(context: LoanFormContext): z.ZodType<LoanFormOutput, LoanFormValues> {
+export function createLoanSchema(
+  context: LoanFormContext,
+): z.ZodType<LoanFormOutput, LoanFormValues> {
   return z.intersection(detailsSchema, createLoanFiguresSchema(context));
 }
 

@@ -1,7 +1,12 @@
 import type { IsoDate } from '@/domain/dates';
 import { sumBy, type MinorUnits } from '@/domain/money';
 import type { Payment } from '@/domain/payments';
-import { findInstallment, findOpenInstallment, getEndIndex, getProjectedIndex } from './installments';
+import {
+  findInstallment,
+  findOpenInstallment,
+  getEndIndex,
+  getProjectedIndex,
+} from './installments';
 import { getUnpaidInterest, trackLoan, type Installment, type TrackedLoan } from './trackLoan';
 
 export interface LoanPaymentDraft {

@@ -22,7 +22,7 @@ interface DrawSheetProps {
 }
 
 export function DrawSheet({ line: { loan, balance }, onClose }: DrawSheetProps): ReactElement {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation(['loans', 'common']);
   const stores = useStores();
   const format = useFormat();
   const today = useToday();
@@ -43,7 +43,12 @@ export function DrawSheet({ line: { loan, balance }, onClose }: DrawSheetProps):
   return (
     <FormSheet title={t('draw.action')} form={form} onSubmit={saveDraw} onClose={onClose}>
       <RowGroup>
-        <AmountField control={control} name="amount" label={t('common:fields.amount')} currency={loan.currency} />
+        <AmountField
+          control={control}
+          name="amount"
+          label={t('common:fields.amount')}
+          currency={loan.currency}
+        />
         <DateField control={control} name="date" label={t('common:fields.date')} maxDate={today} />
       </RowGroup>
       <Footnote>

@@ -24,7 +24,7 @@ interface AdjustmentRowProps {
 }
 
 function AdjustmentRow({ adjustment, currency }: AdjustmentRowProps): ReactElement {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation(['loans', 'debts']);
   const stores = useStores();
   const { run } = useAction();
   const name = t(`adjustments.${adjustment.kind}`);
@@ -70,7 +70,9 @@ export function LoanActivity({ summary }: { summary: LoanSummary }): ReactElemen
           title={t(loan.kind === 'line' ? 'adjustments.draws' : 'adjustments.corrections')}
           emptyMessage={t('adjustments.noDraws')}
           items={adjustments}
-          renderItem={(item) => <AdjustmentRow key={item.id} adjustment={item} currency={currency} />}
+          renderItem={(item) => (
+            <AdjustmentRow key={item.id} adjustment={item} currency={currency} />
+          )}
         />
       )}
       {paymentId !== null && (

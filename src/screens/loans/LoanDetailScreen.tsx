@@ -21,7 +21,10 @@ import { NeverEndsBanner } from './NeverEndsBanner';
 import { NextPayment } from './NextPayment';
 import { SchedulePreview } from './SchedulePreview';
 
-export function LoanDetailScreen({ route, navigation }: RootScreenProps<'LoanDetail'>): ReactElement {
+export function LoanDetailScreen({
+  route,
+  navigation,
+}: RootScreenProps<'LoanDetail'>): ReactElement {
   const { t } = useTranslation('loans');
   const { loanId } = route.params;
   const stores = useStores();
@@ -40,7 +43,9 @@ export function LoanDetailScreen({ route, navigation }: RootScreenProps<'LoanDet
     <StackScreen
       title={name}
       actions={
-        !isReadOnly && <EditButton onPress={() => navigation.navigate('LoanForm', { kind, loanId })} />
+        !isReadOnly && (
+          <EditButton onPress={() => navigation.navigate('LoanForm', { kind, loanId })} />
+        )
       }
     >
       {isReadOnly && <ReadOnlyBanner />}
@@ -50,7 +55,11 @@ export function LoanDetailScreen({ route, navigation }: RootScreenProps<'LoanDet
       {summary.status !== 'finished' && (
         <HStack align="stretch">
           {summary.balance > 0 && (
-            <Button label={t('logPayment')} onPress={() => setOpenSheet('payment')} style={styles.button} />
+            <Button
+              label={t('logPayment')}
+              onPress={() => setOpenSheet('payment')}
+              style={styles.button}
+            />
           )}
           {kind === 'line' && (
             <Button

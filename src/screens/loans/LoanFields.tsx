@@ -28,7 +28,7 @@ export function BasicFields({
   currency,
   isCurrencyLocked,
 }: LoanFieldsProps & { isCurrencyLocked: boolean }): ReactElement {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation(['loans', 'common']);
   return (
     <RowGroup>
       <TextField
@@ -37,9 +37,19 @@ export function BasicFields({
         label={t('common:fields.name')}
         placeholder={t(`form.placeholder.${kind}`)}
       />
-      <AmountField control={control} name="principal" label={t(`principal.${kind}`)} currency={currency} />
+      <AmountField
+        control={control}
+        name="principal"
+        label={t(`principal.${kind}`)}
+        currency={currency}
+      />
       {(kind === 'line' || !isNew) && (
-        <AmountField control={control} name="balance" label={t('form.balance')} currency={currency} />
+        <AmountField
+          control={control}
+          name="balance"
+          label={t('form.balance')}
+          currency={currency}
+        />
       )}
       <SelectField
         control={control}
@@ -58,7 +68,7 @@ export function TermFields({
   currency,
   showsDateOnly,
 }: LoanFieldsProps & { showsDateOnly: boolean }): ReactElement {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation(['loans', 'common']);
   const { control } = form;
   const dateField = (
     <DateField
@@ -110,7 +120,7 @@ export function TermFields({
 
 /** For a loan that is already part-way through. */
 export function PriorPaymentFields({ form, context, currency }: LoanFieldsProps): ReactElement {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation(['loans', 'common']);
   const format = useFormat();
   const privacyMode = useSetting('privacyMode');
   const { control } = form;
@@ -131,7 +141,9 @@ export function PriorPaymentFields({ form, context, currency }: LoanFieldsProps)
           name="balance"
           label={t('form.balance')}
           currency={currency}
-          placeholder={showsBalance ? format.amountInput(figures.balance) : t('common:fields.optional')}
+          placeholder={
+            showsBalance ? format.amountInput(figures.balance) : t('common:fields.optional')
+          }
         />
       </RowGroup>
     </Section>

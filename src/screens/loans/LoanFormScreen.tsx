@@ -48,7 +48,7 @@ interface LoanFormProps {
 }
 
 function LoanForm({ kind, saved }: LoanFormProps): ReactElement {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation(['loans', 'debts']);
   const stores = useStores();
   const today = useToday();
   const region = useSetting('region');
@@ -86,14 +86,27 @@ function LoanForm({ kind, saved }: LoanFormProps): ReactElement {
           onChange={selectPreset}
         />
       )}
-      <BasicFields {...fieldProps} isCurrencyLocked={saved !== undefined && hasLoanActivity(saved)} />
+      <BasicFields
+        {...fieldProps}
+        isCurrencyLocked={saved !== undefined && hasLoanActivity(saved)}
+      />
       <TermFields {...fieldProps} showsDateOnly={preset === 'payInFour'} />
       <LoanPreview control={control} context={context} />
       {isNew && kind !== 'line' && preset === 'custom' && <PriorPaymentFields {...fieldProps} />}
       <Section title={t('form.paying')}>
         <RowGroup>
-          <SwitchField control={control} name="isAutopay" label={t('autopay')} hint={t('form.autopayHint')} />
-          <PaymentAccountField control={control} name="paymentAccountId" currency={currency} isDemo={isDemo} />
+          <SwitchField
+            control={control}
+            name="isAutopay"
+            label={t('autopay')}
+            hint={t('form.autopayHint')}
+          />
+          <PaymentAccountField
+            control={control}
+            name="paymentAccountId"
+            currency={currency}
+            isDemo={isDemo}
+          />
           <SwitchField
             control={control}
             name="shiftsToBusinessDay"

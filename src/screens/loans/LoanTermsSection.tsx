@@ -19,7 +19,10 @@ export function LoanTermsSection({ summary }: { summary: LoanSummary }): ReactEl
   return (
     <Section title={t('terms')} footnote={rate === null ? t('noRateNotice') : undefined}>
       <RowGroup>
-        <Row title={t(`principal.${loan.kind}`)} value={format.amount(loan.principal, loan.currency)} />
+        <Row
+          title={t(`principal.${loan.kind}`)}
+          value={format.amount(loan.principal, loan.currency)}
+        />
         <Row
           title={t('rate')}
           value={rate === null ? t('unknown') : format.percent(rate / 100, RATE_FRACTION_DIGITS)}

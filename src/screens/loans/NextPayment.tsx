@@ -19,7 +19,7 @@ import { showToast } from '@/stores/toasts/toastStore';
 
 /** The earliest unpaid installment, which one tap pays. */
 export function NextPayment({ summary }: { summary: LoanSummary }): ReactElement | null {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation(['loans', 'cards']);
   const stores = useStores();
   const format = useFormat();
   const describeDay = useRelativeDay();

@@ -15,7 +15,13 @@ import { useZodForm, type ZodForm } from '@/hooks/useZodForm';
 
 export type LoanForm = ZodForm<LoanFormValues, LoanFormOutput>;
 
-const TERM_FIELDS = ['principal', 'balance', 'annualRatePercent', 'frequency', 'paymentCount'] as const;
+const TERM_FIELDS = [
+  'principal',
+  'balance',
+  'annualRatePercent',
+  'frequency',
+  'paymentCount',
+] as const;
 
 function useDefaultValues(
   { kind }: LoanFormContext,
@@ -77,7 +83,12 @@ export function useLoanForm(
     form.setValue('paymentAmount', text, { shouldValidate: payment !== null });
   });
   useEffect(
-    () => form.subscribe({ name: TERM_FIELDS, formState: { values: true }, callback: () => updatePayment() }),
+    () =>
+      form.subscribe({
+        name: TERM_FIELDS,
+        formState: { values: true },
+        callback: () => updatePayment(),
+      }),
     [form],
   );
 

@@ -41,7 +41,7 @@ export function SubscriptionDetailScreen({
   route,
   navigation,
 }: RootScreenProps<'SubscriptionDetail'>): ReactElement {
-  const { t } = useTranslation('subscriptions');
+  const { t } = useTranslation(['subscriptions', 'debts']);
   const { subscriptionId } = route.params;
   const stores = useStores();
   const format = useFormat();
@@ -52,7 +52,8 @@ export function SubscriptionDetailScreen({
   const isReadOnly = useLimitUsage('subscriptions', subscriptions).readOnlyIds.has(subscriptionId);
   if (!subscription) return <NotFoundScreen />;
 
-  const { name, amount, currency, cycle, startDate, billedToCardId, isPaused, isDemo } = subscription;
+  const { name, amount, currency, cycle, startDate, billedToCardId, isPaused, isDemo } =
+    subscription;
   const status = getSubscriptionStatus(subscription, today);
 
   async function togglePause(): Promise<void> {
