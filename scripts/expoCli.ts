@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
@@ -6,10 +6,14 @@ export const ROOT_DIRECTORY = path.join(__dirname, '..');
 export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 
 /** Starts the Expo CLI. Duemap uses none of Expo's hosted services, so the CLI runs offline. */
-export function spawnExpo(cliArguments: string[], projectDirectory: string): ChildProcess {
+export function spawnExpo(
+  cliArguments: string[],
+  projectDirectory: string,
+  stdio: StdioOptions = 'inherit',
+): ChildProcess {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
     cwd: projectDirectory,
-    stdio: 'inherit',
+    stdio,
     env: {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
@@ -19,8 +23,12 @@ export function spawnExpo(cliArguments: string[], projectDirectory: string): Chi
   });
 }
 
+/** Sends the CLI's output to stderr, so that the caller's stdout stays machine-readable. */
 export async function runExpo(cliArguments: string[], projectDirectory: string): Promise<void> {
-  const [exitCode] = await once(spawnExpo(cliArguments, projectDirectory), 'exit');
+  const [exitCode] = await once(
+    spawnExpo(cliArguments, projectDirectory, ['ignore', process.stderr, process.stderr]),
+    'exit',
+  );
   if (exitCode !== 0)
     throw new Error(`expo ${cliArguments.join(' ')} exited with code ${exitCode}`);
 }
