@@ -22,9 +22,8 @@ const sharedConfig = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
-    '^lucide-react-native/icons/(.*)$':
-      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
@@ -45,7 +44,12 @@ function createScreenProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...sharedConfig, displayName: 'node', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      testMatch: ['**/*.test.ts'],
+    },
     createScreenProject('ios'),
     createScreenProject('android'),
   ],
