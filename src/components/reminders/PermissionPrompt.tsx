@@ -1,12 +1,14 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
-import { HStack, VStack } from '@/components/ui/Stack';
+import { VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useStores } from '@/hooks/useStores';
 import {
@@ -25,12 +27,10 @@ export function PermissionPrompt(): ReactElement | null {
   const dismissPrompt = (): void => dismissPermissionPrompt(stores);
   return (
     <Sheet title={t('permission.title')} onClose={dismissPrompt}>
-      <HStack gap="lg">
-        <IconTile icon={BellRing} size={56} />
-        <VStack isFlexible>
-          <Text>{t(`permission.reasons.${reason}`)}</Text>
-        </VStack>
-      </HStack>
+      <VStack gap="lg" align="center" style={styles.reason}>
+        <IconTile icon={BellRing} size={72} />
+        <Text isCentered>{t(`permission.reasons.${reason}`)}</Text>
+      </VStack>
       <Button
         label={t('permission.allow')}
         isBusy={isRunning}
@@ -40,3 +40,5 @@ export function PermissionPrompt(): ReactElement | null {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ reason: { padding: SPACING.md } });

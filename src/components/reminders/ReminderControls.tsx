@@ -62,7 +62,7 @@ export function ReminderControls({ target, onOpenPlans }: ReminderControlsProps)
             label={t('form.offsets')}
             options={REMINDER_OFFSETS.map((value) => ({
               value,
-              label: value === 0 ? t('onTheDay') : t('days', { count: value }),
+              label: value === 0 ? t('onTheDay') : String(value),
             }))}
           />
         )}

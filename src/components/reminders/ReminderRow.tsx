@@ -37,7 +37,13 @@ export function ReminderRow({ target, title }: ReminderRowProps): ReactElement {
         showsChevron
         onPress={() => setIsEditing(true)}
       />
-      {isEditing && <ReminderSheet target={target} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <ReminderSheet
+          title={title ?? t('title')}
+          target={target}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet } from '@/components/form/FormSheet';
 import type { ReminderTarget } from '@/domain/reminders/reminder';
@@ -10,20 +9,22 @@ import { useStores } from '@/hooks/useStores';
 import { useZodForm } from '@/hooks/useZodForm';
 import { updateReminder } from '@/stores/reminders/reminderActions';
 import { ReminderControls } from './ReminderControls';
+import { useReminder } from './useReminderAccess';
 import { useReminderDefaults } from './useReminderDefaults';
 
 const formSchema = z.object({ reminder: reminderField });
 
 interface ReminderSheetProps {
+  title: string;
   target: ReminderTarget;
   onClose: () => void;
 }
 
-export function ReminderSheet({ target, onClose }: ReminderSheetProps): ReactElement {
-  const { t } = useTranslation('reminders');
+export function ReminderSheet({ title, target, onClose }: ReminderSheetProps): ReactElement {
   const stores = useStores();
   const navigation = useAppNavigation();
-  const form = useZodForm(formSchema, { reminder: useReminderDefaults(target) });
+  const enabled = useReminder(target.targetId)?.enabled ?? false;
+  const form = useZodForm(formSchema, { reminder: { ...useReminderDefaults(target), enabled } });
 
   function openPlans(): void {
     onClose();
@@ -32,7 +33,7 @@ export function ReminderSheet({ target, onClose }: ReminderSheetProps): ReactEle
 
   return (
     <FormSheet
-      title={t('title')}
+      title={title}
       form={form}
       onSubmit={({ reminder }) => updateReminder(stores, target, reminder)}
       onClose={onClose}

@@ -1,13 +1,17 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { listCountedReminders } from '@/domain/reminders/reminderTargets';
 import type { LimitUsage } from '@/domain/tiers/tierLimits';
 import { useLimitUsage } from '@/hooks/useLimitUsage';
+import { useScheduleSources } from '@/hooks/useSchedule';
 import { useStores } from '@/hooks/useStores';
-import { listLimitedReminders } from '@/stores/reminders/reminderUsage';
 
 export function useReminderUsage(): LimitUsage {
-  const stores = useStores();
-  useStore(stores.reminders);
-  // Paying off a loan frees its reminder.
-  useStore(stores.loans);
-  return useLimitUsage('reminders', listLimitedReminders(stores));
+  const sources = useScheduleSources();
+  const { remindersByTargetId } = useStore(useStores().reminders);
+  const reminders = useMemo(
+    () => listCountedReminders(sources, remindersByTargetId),
+    [sources, remindersByTargetId],
+  );
+  return useLimitUsage('reminders', reminders);
 }

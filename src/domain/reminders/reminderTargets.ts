@@ -2,7 +2,8 @@ import type { CardsState } from '@/domain/cards/card';
 import { isLoanFinished, type LoansState } from '@/domain/loans/loanSummary';
 import type { RewardsState } from '@/domain/rewards/reward';
 import type { SubscriptionsState } from '@/domain/subscriptions/subscription';
-import type { ReminderTarget, ReminderTargetType } from './reminder';
+import type { LimitedItem } from '@/domain/tiers/tierLimits';
+import type { Reminder, ReminderTarget, ReminderTargetType } from './reminder';
 
 export interface NamedTarget {
   name: string;
@@ -41,4 +42,18 @@ export function listReminderTargets({
       toNamedTarget('reward', { ...reward, name: reward.program }),
     ),
   ];
+}
+
+/** `id` is the item's id. */
+export type CountedReminder = Reminder & LimitedItem;
+
+/** Lists the reminders that count toward the tier's limit: the user's own that are on. */
+export function listCountedReminders(
+  sources: TargetSources,
+  remindersByTargetId: ReadonlyMap<string, Reminder>,
+): CountedReminder[] {
+  return listReminderTargets(sources).flatMap(({ target: { targetId, isDemo } }) => {
+    const reminder = remindersByTargetId.get(targetId);
+    return reminder?.enabled && !isDemo ? [{ ...reminder, id: targetId }] : [];
+  });
 }

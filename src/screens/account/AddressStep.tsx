@@ -6,13 +6,12 @@ import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/HeaderScreens';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { VStack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { useStores } from '@/hooks/useStores';
 import { useZodForm } from '@/hooks/useZodForm';
 import { requestSignInCode } from '@/stores/account/accountActions';
 import { Disclosure } from './Disclosure';
 import { ErrorBanner } from './ErrorBanner';
+import { StepHeading } from './StepHeading';
 import { useServerAction } from './useServerAction';
 
 const formSchema = z.object({
@@ -47,12 +46,7 @@ export function AddressStep({ initialEmail, onCodeSent }: AddressStepProps): Rea
 
   return (
     <StackScreen title={t('title')} footer={footer}>
-      <VStack gap="xs">
-        <Text role="heading" variant="tabTitle">
-          {t('address.heading')}
-        </Text>
-        <Text color="textSecondary">{t('address.message')}</Text>
-      </VStack>
+      <StepHeading title={t('address.heading')} message={t('address.message')} />
       <Disclosure />
       <RowGroup>
         <TextField

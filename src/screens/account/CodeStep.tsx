@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/HeaderScreens';
-import { HStack, VStack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { HStack } from '@/components/ui/Stack';
 import { useStores } from '@/hooks/useStores';
 import { requestSignInCode, signIn } from '@/stores/account/accountActions';
 import { showToast } from '@/stores/toasts/toastStore';
 import { CodeInput } from './CodeInput';
 import { ErrorBanner } from './ErrorBanner';
+import { StepHeading } from './StepHeading';
 import { useServerAction } from './useServerAction';
 
 interface CodeStepProps {
@@ -55,14 +55,10 @@ export function CodeStep({ email, onClose }: CodeStepProps): ReactElement {
 
   return (
     <StackScreen title={t('title')} footer={footer}>
-      <VStack gap="xs">
-        <Text role="heading" variant="tabTitle">
-          {t('code.heading')}
-        </Text>
-        <Text color="textSecondary">
-          {t('code.message', { email, minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
-        </Text>
-      </VStack>
+      <StepHeading
+        title={t('code.heading')}
+        message={t('code.message', { email, minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
+      />
       <CodeInput
         code={code}
         hasError={isComplete && errorMessage !== null}

@@ -8,18 +8,19 @@ import { SPACING } from '@/constants/theme';
 
 interface LimitGridProps {
   tier: Tier;
+  isCurrent: boolean;
   usedCounts: Record<LimitedResource, number>;
 }
 
 /** A tier's four limits, each beside the present usage. */
-export function LimitGrid({ tier, usedCounts }: LimitGridProps): ReactElement {
+export function LimitGrid({ tier, isCurrent, usedCounts }: LimitGridProps): ReactElement {
   const { t } = useTranslation('tiers');
   return (
     <View style={styles.grid}>
       {LIMITED_RESOURCES.map((resource) => {
         const limit = TIER_LIMITS[tier][resource];
         const used = usedCounts[resource];
-        const isFull = used >= limit;
+        const isFull = isCurrent && used >= limit;
         const label = t(`resources.${resource}`);
         return (
           <View key={resource} accessible style={styles.cell}>

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -8,8 +7,7 @@ import { HStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MONTHS_PER_YEAR } from '@/domain/dates';
 import { useAction } from '@/hooks/useAction';
-import { useStores } from '@/hooks/useStores';
-import { getFormatter } from '@/i18n/formatter';
+import { useFormat, useStores } from '@/hooks/useStores';
 import type { BillingFailure, BillingPlan } from '@/services/billing';
 import { purchasePlan } from '@/stores/tiers/entitlement';
 import { showToast } from '@/stores/toasts/toastStore';
@@ -35,10 +33,7 @@ export function PlanOffer({
   const stores = useStores();
   const { run, isRunning } = useAction();
   const [failure, setFailure] = useState<BillingFailure | null>(null);
-  // A store price says nothing about the user, and nobody should buy at a hidden price.
-  const format = useStore(stores.settings, (settings) =>
-    getFormatter({ ...settings, privacyMode: false }),
-  );
+  const format = useFormat();
   const savingRatio =
     term === 'annual' && monthlyPlan
       ? 1 - price.amount / (monthlyPlan.price.amount * MONTHS_PER_YEAR)
@@ -66,7 +61,7 @@ export function PlanOffer({
       {failure && <Banner color={FAILURE_COLORS[failure]} message={t(`failures.${failure}`)} />}
       <Button
         label={t('choose', { name: t(`names.${tier}`) })}
-        variant={isRecommended ? 'primary' : 'secondary'}
+        variant={isRecommended ? 'primary' : 'tinted'}
         isBusy={isRunning}
         onPress={() => void run(purchase)}
       />

@@ -4,6 +4,7 @@ import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { PrivacyModeButton } from '@/components/notices/PrivacyModeButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/HeaderScreens';
@@ -57,7 +58,7 @@ export function PlansScreen({ route, navigation }: RootScreenProps<'Plans'>): Re
   }
 
   return (
-    <StackScreen title={t('title')}>
+    <StackScreen title={t('title')} actions={<PrivacyModeButton />}>
       {reachedLimit && usedCounts[reachedLimit] >= limits[reachedLimit] && (
         <Banner
           icon={Lock}
@@ -81,7 +82,7 @@ export function PlansScreen({ route, navigation }: RootScreenProps<'Plans'>): Re
       )}
       {TIERS.map((tier) => (
         <TierCard key={tier} tier={tier} isCurrent={tier === currentTier}>
-          <LimitGrid tier={tier} usedCounts={usedCounts} />
+          <LimitGrid tier={tier} usedCounts={usedCounts} isCurrent={tier === currentTier} />
           {renderOffer(tier)}
         </TierCard>
       ))}

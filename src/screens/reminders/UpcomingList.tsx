@@ -32,7 +32,7 @@ function DayHeader({ date }: { date: IsoDate }): ReactElement {
   );
 }
 
-/** What will fire and when, in the words of the notification. */
+/** What will fire and when. */
 export function UpcomingList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation('reminders');
   const contentPadding = useContentPadding();

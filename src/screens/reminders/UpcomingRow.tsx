@@ -32,7 +32,7 @@ export function UpcomingRow({ event, fireDate, isReadOnly }: UpcomingRowProps): 
   const { i18n } = useStores();
   const canSendEmail = useSetting('email') !== null && !isReadOnly;
   const { entry, reminder } = event;
-  const text = describeEvent({ i18n, format }, event, fireDate);
+  const text = describeEvent({ i18n, format, isPreview: true }, event, fireDate);
   const channels = reminder.channels.filter((channel) => channel === 'push' || canSendEmail);
   const notSentLabel = entry.isDemo ? t('common:demo.badge') : t('notSent');
   const isSent = !entry.isDemo && channels.length > 0;

@@ -11,7 +11,7 @@ import type {
 
 const PAYABLE_CATEGORY = 'payable';
 const MARK_PAID_ACTION = 'markPaid';
-const WAS_PROMPTED_KEY = 'notifications:wasPrompted';
+const WAS_PROMPTED_KEY = 'device:wasPromptedForNotifications';
 
 const linkDataSchema = z.object({ url: z.string(), dueItemId: z.string().optional() });
 

@@ -7,12 +7,18 @@ import type { Formatter } from '@/i18n/formatter';
 interface TextContext {
   i18n: I18n;
   format: Formatter;
+  /** For a list that is read before `fireDate`, where "today" and "overdue" would mislead. */
+  isPreview?: boolean;
 }
 
-function describeDate({ i18n, format }: TextContext, date: IsoDate, fireDate: IsoDate): string {
+function describeDate(
+  { i18n, format, isPreview }: TextContext,
+  date: IsoDate,
+  fireDate: IsoDate,
+): string {
   const dayCount = countDaysBetween(fireDate, date);
-  if (dayCount === 0) return i18n.t('reminders:when.today');
-  if (dayCount === 1) return i18n.t('reminders:when.tomorrow');
+  if (!isPreview && dayCount === 0) return i18n.t('reminders:when.today');
+  if (!isPreview && dayCount === 1) return i18n.t('reminders:when.tomorrow');
   return i18n.t('reminders:when.date', { date: format.shortWeekdayDate(date) });
 }
 
@@ -29,7 +35,8 @@ function describeSubject(context: TextContext, event: ReminderEvent, fireDate: I
   const { kind, entry } = event;
   const amount = format.amount(getListedAmount(entry, 'full'), entry.currency);
   if (fireDate > event.date) {
-    return t('reminders:events.overdue', { amount, date: format.monthDay(event.date) });
+    const key = context.isPreview ? 'ifUnpaid' : 'overdue';
+    return t(`reminders:events.${key}`, { amount, date: format.monthDay(event.date) });
   }
   if (kind !== 'payment') return t(`reminders:events.${kind}`, { amount, when });
   if (entry.kind === 'subscription') return t('reminders:events.renewal', { amount, when });

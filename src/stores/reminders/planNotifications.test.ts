@@ -1,9 +1,5 @@
 import { createTestStores, type TestStores } from '@test/createTestStores';
-import {
-  buildPlanInput,
-  buildRewardInput,
-  buildSubscriptionInput,
-} from '@test/fixtures/loans';
+import { buildPlanInput, buildRewardInput, buildSubscriptionInput } from '@test/fixtures/loans';
 import { addRemindedCard, addRemindedItems, buildReminderSettings } from '@test/fixtures/reminders';
 import { startDemo } from '@/stores/demo/demoActions';
 import { saveLoan } from '@/stores/loans/loanActions';
@@ -85,7 +81,11 @@ it('announces the expiry of points', async () => {
 it('joins the items that fire together, and opens the calendar', async () => {
   await addRemindedCard(stores);
   await saveLoan(stores, buildPlanInput(), buildReminderSettings({ offsetDays: [1, 0] }));
-  await saveSubscription(stores, buildSubscriptionInput(), buildReminderSettings({ offsetDays: [1] }));
+  await saveSubscription(
+    stores,
+    buildSubscriptionInput(),
+    buildReminderSettings({ offsetDays: [1] }),
+  );
 
   expect(findBody('2027-01-13')).toEqual({
     channel: 'reminders',

@@ -10,7 +10,7 @@ import type { Stores } from '@/stores/createStores';
 import { getDueItemLink } from '@/stores/schedule/dueItemLink';
 import { describeEvent } from './describeEvent';
 import { getReminderEvents } from './getReminderEvents';
-import { listLimitedReminders } from './reminderUsage';
+import { hasPushReminder } from './reminderUsage';
 
 /** What an expanded notification shows without being cut off. */
 const MAX_LISTED_EVENTS = 4;
@@ -44,13 +44,6 @@ function createDayBody(stores: Stores, { date, events }: ReminderDay): Notificat
     text: lines.join('\n'),
     url: createLink('Calendar'),
   };
-}
-
-function hasPushReminder(stores: Stores): boolean {
-  const { remindersByTargetId } = stores.reminders.getState();
-  return listLimitedReminders(stores).some(
-    ({ id, isDemo }) => !isDemo && remindersByTargetId.get(id)?.channels.includes('push'),
-  );
 }
 
 /** Returns the notifications from today on, in the device's time zone. A date keeps its id. */

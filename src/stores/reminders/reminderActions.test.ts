@@ -85,7 +85,9 @@ describe('Mark paid', () => {
     await markDueItemPaid(stores, 'card:visa:2026-12');
     await markDueItemPaid(stores, 'card:visa:2026-12');
 
-    expect(getCardSummaries(stores)).toMatchObject([{ balance: 0, payments: [{ amount: 125_000 }] }]);
+    expect(getCardSummaries(stores)).toMatchObject([
+      { balance: 0, payments: [{ amount: 125_000 }] },
+    ]);
     expect(stores.toasts.getState().toast?.message).toBe('This one is already paid');
   });
 

@@ -9,7 +9,7 @@ import {
 } from '@/domain/reminders/reminder';
 import type { Stores } from '@/stores/createStores';
 import { assertItemWritable } from '@/stores/tiers/tierGuards';
-import { getReminderUsage, listLimitedReminders } from './reminderUsage';
+import { getCountedReminders, getReminderUsage } from './reminderUsage';
 
 /** Returns the saved settings of `target`, or defaults that are on only within the tier's limit. */
 export function getReminderSettings(stores: Stores, target: ReminderTarget): ReminderSettings {
@@ -36,7 +36,7 @@ export async function saveReminder(
   const saved = stores.reminders.getState().remindersByTargetId.get(target.targetId);
   if (saved && areReminderSettingsEqual(saved, settings)) return;
   if (settings.enabled && !target.isDemo) {
-    assertItemWritable(stores, 'reminders', listLimitedReminders(stores), target.targetId);
+    assertItemWritable(stores, 'reminders', getCountedReminders(stores), target.targetId);
   }
   const createdAt = saved?.enabled ? saved.createdAt : stores.services.clock.now().getTime();
   await upsertReminder(db, { ...settings, ...target, createdAt });
@@ -53,12 +53,10 @@ export function updateReminder(
 
 /** Returns the user's reminders that are on and editable, and send no email. */
 export function listRemindersWithoutEmail(stores: Stores): Reminder[] {
-  const { remindersByTargetId } = stores.reminders.getState();
   const { readOnlyIds } = getReminderUsage(stores);
-  return listLimitedReminders(stores)
-    .filter(({ id, isDemo }) => !isDemo && !readOnlyIds.has(id))
-    .flatMap(({ id }) => remindersByTargetId.get(id) ?? [])
-    .filter(({ channels }) => !channels.includes('email'));
+  return getCountedReminders(stores).filter(
+    ({ id, channels }) => !readOnlyIds.has(id) && !channels.includes('email'),
+  );
 }
 
 export function addEmailChannel(stores: Stores): Promise<void> {

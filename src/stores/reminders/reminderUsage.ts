@@ -1,20 +1,18 @@
-import { listReminderTargets } from '@/domain/reminders/reminderTargets';
-import { getLimitUsage, type LimitedItem, type LimitUsage } from '@/domain/tiers/tierLimits';
+import { listCountedReminders, type CountedReminder } from '@/domain/reminders/reminderTargets';
+import { getLimitUsage, type LimitUsage } from '@/domain/tiers/tierLimits';
 import type { Stores } from '@/stores/createStores';
 import { getScheduleSources } from '@/stores/schedule/scheduleSources';
 import { getTierLimit } from '@/stores/tiers/tierGuards';
 
-/** Returns the items whose reminder is on. */
-export function listLimitedReminders(stores: Stores): LimitedItem[] {
+export function getCountedReminders(stores: Stores): CountedReminder[] {
   const { remindersByTargetId } = stores.reminders.getState();
-  return listReminderTargets(getScheduleSources(stores)).flatMap(
-    ({ target: { targetId, isDemo } }) => {
-      const reminder = remindersByTargetId.get(targetId);
-      return reminder?.enabled ? [{ id: targetId, createdAt: reminder.createdAt, isDemo }] : [];
-    },
-  );
+  return listCountedReminders(getScheduleSources(stores), remindersByTargetId);
 }
 
 export function getReminderUsage(stores: Stores): LimitUsage {
-  return getLimitUsage(listLimitedReminders(stores), getTierLimit(stores, 'reminders'));
+  return getLimitUsage(getCountedReminders(stores), getTierLimit(stores, 'reminders'));
+}
+
+export function hasPushReminder(stores: Stores): boolean {
+  return getCountedReminders(stores).some(({ channels }) => channels.includes('push'));
 }

@@ -4,6 +4,7 @@ import type { Stores } from '@/stores/createStores';
 import { showToast } from '@/stores/toasts/toastStore';
 import { requestNotificationPermission } from './notificationPermission';
 import { reconcileNotifications } from './reconcileNotifications';
+import { hasPushReminder } from './reminderUsage';
 import { watchReminderInputs } from './watchReminderInputs';
 
 function configurePush({ services, i18n: { t } }: Stores): Promise<void> {
@@ -23,11 +24,8 @@ function showSyncError(stores: Stores): void {
 
 /** Asks for the permission when a save leaves a push reminder on, at most once per launch. */
 function promptAfterFirstSave(stores: Stores): () => void {
-  const unsubscribe = stores.reminders.subscribe(({ remindersByTargetId }) => {
-    const needsPermission = [...remindersByTargetId.values()].some(
-      ({ enabled, isDemo, channels }) => enabled && !isDemo && channels.includes('push'),
-    );
-    if (!needsPermission) return;
+  const unsubscribe = stores.reminders.subscribe(() => {
+    if (!hasPushReminder(stores)) return;
     unsubscribe();
     requestNotificationPermission(stores, 'reminders').catch(() => showSyncError(stores));
   });

@@ -5,8 +5,6 @@ export const es: Translation<typeof en> = {
   title: 'Recordatorios',
   off: 'Desactivados',
   onTheDay: 'El mismo día',
-  days_one: '{{count}} día',
-  days_other: '{{count}} días',
   daysBefore_one: '{{count}} día antes',
   daysBefore_other: '{{count}} días antes',
   everyDays_one: 'Se repite a diario',
@@ -31,7 +29,7 @@ export const es: Translation<typeof en> = {
       reward: 'A las {{time}}, antes de que caduquen los puntos',
     },
     demoHint: 'Los ejemplos no envían recordatorios',
-    offsets: 'Con cuánta antelación',
+    offsets: 'Días antes',
     repeat: 'Repetir cada (días)',
     noRepeat: 'Nunca',
     repeatHint: 'Desde el primer aviso, hasta que se pague o termine.',
@@ -61,7 +59,6 @@ export const es: Translation<typeof en> = {
     notAsked: 'Permite las notificaciones para recibir recordatorios en este teléfono.',
     turnOn: 'Permitir',
   },
-  days_many: '{{count}} días',
   daysBefore_many: '{{count}} días antes',
   everyDays_many: 'Se repite cada {{count}} días',
   when: {
@@ -80,6 +77,7 @@ export const es: Translation<typeof en> = {
     expiry: '{{points}} puntos caducan {{when}}',
     autopay: 'pago domiciliado',
     shifted: 'pasa al {{date}}',
+    ifUnpaid: 'Si siguen sin pagarse los {{amount}} del {{date}}',
   },
   notification: {
     groupTitle_one: '{{count}} recordatorio',

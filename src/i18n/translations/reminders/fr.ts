@@ -5,8 +5,6 @@ export const fr: Translation<typeof en> = {
   title: 'Rappels',
   off: 'Désactivés',
   onTheDay: 'Le jour même',
-  days_one: '{{count}} jour',
-  days_other: '{{count}} jours',
   daysBefore_one: '{{count}} jour avant',
   daysBefore_other: '{{count}} jours avant',
   everyDays_one: 'Répété chaque jour',
@@ -31,7 +29,7 @@ export const fr: Translation<typeof en> = {
       reward: 'À {{time}}, avant l’expiration des points',
     },
     demoHint: 'Les exemples n’envoient aucun rappel',
-    offsets: 'Combien de temps avant',
+    offsets: 'Jours avant',
     repeat: 'Répéter (jours)',
     noRepeat: 'Jamais',
     repeatHint: 'Dès le premier rappel, jusqu’au paiement ou à la fin.',
@@ -62,7 +60,6 @@ export const fr: Translation<typeof en> = {
     notAsked: 'Autorisez les notifications pour recevoir les rappels sur ce téléphone.',
     turnOn: 'Autoriser',
   },
-  days_many: '{{count}} jours',
   daysBefore_many: '{{count}} jours avant',
   everyDays_many: 'Répété tous les {{count}} jours',
   when: {
@@ -81,6 +78,7 @@ export const fr: Translation<typeof en> = {
     expiry: '{{points}} points expirent {{when}}',
     autopay: 'prélèvement automatique',
     shifted: 'reporté au {{date}}',
+    ifUnpaid: 'Si les {{amount}} dus le {{date}} restent impayés',
   },
   notification: {
     groupTitle_one: '{{count}} rappel',
