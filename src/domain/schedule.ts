@@ -72,6 +72,11 @@ export interface Milestone extends ScheduleEntry {
   currency: Currency | null;
 }
 
+/** Returns true for the end of a debt, of a trial or of a reward's points. */
+export function isEnding({ kind }: Milestone): boolean {
+  return kind === 'debtEnd' || kind === 'trialEnd' || kind === 'rewardExpiry';
+}
+
 export interface Schedule {
   dueItems: DueItem[];
   milestones: Milestone[];

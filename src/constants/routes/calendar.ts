@@ -1,3 +1,4 @@
 export type CalendarRoutes = {
   Calendar: { date?: string } | undefined;
+  EaseWeek: { cardId?: string } | undefined;
 };

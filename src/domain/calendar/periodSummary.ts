@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, type DateRange } from '@/domain/dates';
+import { DAYS_PER_WEEK, isDateInRange, type DateRange, type IsoDate } from '@/domain/dates';
 import { sumBy, type Currency, type MinorUnits } from '@/domain/money';
 import type { CalendarDay } from './calendarDays';
 
@@ -9,6 +9,8 @@ export interface PeriodTotals {
   paidTotal: MinorUnits;
   missingCurrencies: Currency[];
 }
+
+export type DayTotal = Pick<CalendarDay, 'date' | 'outstandingTotal'>;
 
 export interface WeekTotal extends DateRange {
   total: MinorUnits;
@@ -39,8 +41,20 @@ export function findBusiestDay(days: readonly CalendarDay[]): CalendarDay | null
   return findLargest(days, (day) => day.outstandingTotal);
 }
 
+/** Prefers today, then the day with the most due. Paying an item does not change the result. */
+export function findInitialDay(
+  days: readonly CalendarDay[],
+  today: IsoDate,
+): CalendarDay | undefined {
+  return (
+    days.find((day) => day.date === today) ??
+    findLargest(days, (day) => day.outstandingTotal + day.paidTotal) ??
+    days[0]
+  );
+}
+
 /** Returns the outstanding total of the seven days that start on each of the consecutive `days`. */
-export function listWeekTotals(days: readonly CalendarDay[]): WeekTotal[] {
+export function listWeekTotals(days: readonly DayTotal[]): WeekTotal[] {
   return days.map((firstDay, index) => {
     const weekDays = days.slice(index, index + DAYS_PER_WEEK);
     return {
@@ -52,7 +66,18 @@ export function listWeekTotals(days: readonly CalendarDay[]): WeekTotal[] {
 }
 
 /** A week is any seven days that start with a payment: a Saturday and a Monday hurt together. */
-export function findBusiestWeek(days: readonly CalendarDay[]): WeekTotal | null {
+export function findBusiestWeek(days: readonly DayTotal[]): WeekTotal | null {
   const weeks = listWeekTotals(days).filter((_, index) => days[index]?.outstandingTotal !== 0);
   return findLargest(weeks, (week) => week.total);
+}
+
+/** Returns the card with the largest remainder in `week`. */
+export function findLargestCardId(
+  days: readonly CalendarDay[],
+  week: DateRange,
+): string | undefined {
+  const cardItems = days
+    .filter(({ date }) => isDateInRange(date, week))
+    .flatMap(({ dueItems }) => dueItems.filter(({ kind }) => kind === 'card'));
+  return findLargest(cardItems, (item) => item.remainingAmount)?.targetId;
 }

@@ -1,4 +1,5 @@
 import { getPeakDayTotal, isOverdue } from '@/domain/calendar/dueAmounts';
+import { getMonthSpan } from '@/domain/calendar/monthSpan';
 import { getCardSchedule } from '@/domain/cards/cardSchedule';
 import {
   addMonths,
@@ -51,11 +52,7 @@ export function getSchedule(stores: Stores, range: DateRange): Schedule {
 
 /** Returns the twelve months that start with the month of `today`. */
 export function getOutlookRange(today: IsoDate): DateRange {
-  const firstMonth = getYearMonth(today);
-  return {
-    startDate: getMonthRange(firstMonth).startDate,
-    endDate: getMonthRange(addMonths(firstMonth, MONTHS_PER_YEAR - 1)).endDate,
-  };
+  return getMonthSpan(getYearMonth(today), MONTHS_PER_YEAR);
 }
 
 export const getOutlook = memoizeBySources((sources) =>

@@ -214,11 +214,9 @@ export const de: Translation<typeof en> = {
     unchanged: 'Deine teuerste Woche bleibt gleich.',
     dueDay: 'Fälligkeitstag',
     day: 'Tag {{day}}',
-    current: 'Aktuell',
     suggested: 'Vorschlag: am {{day}}.',
     noSuggestion: 'Kein anderer Tag für diese Karte entlastet deine teuerste Woche.',
-    note: 'Das ist nur eine Vorschau. Viele Banken ändern den Fälligkeitstag auf Wunsch, per App oder Telefon.',
-    previewMonth: '{{month}}, sobald die Änderung gilt',
+    note: 'Eine Vorschau der ersten vollen Monate nach der Änderung, mit geschätzten Kartenbeträgen. Viele Banken ändern den Tag auf Wunsch.',
     apply: 'Meine Bank hat es geändert',
     confirmTitle: 'Hat die Bank den Tag geändert?',
     confirmMessage:
@@ -226,5 +224,9 @@ export const de: Translation<typeof en> = {
     confirm: 'Ja, neuen Tag verwenden',
     notYet: 'Noch nicht',
     changed: '{{name}} ist jetzt am {{day}}. fällig',
+    card: 'Karte',
+    earlier: 'Einen Tag früher',
+    later: 'Einen Tag später',
+    statementDayNote: 'Hat sich auch der Abrechnungstag geändert, passe ihn in der Karte an.',
   },
 };

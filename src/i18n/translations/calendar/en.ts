@@ -210,11 +210,9 @@ export const en = {
     unchanged: 'Your busiest week stays the same.',
     dueDay: 'Due day',
     day: 'Day {{day}}',
-    current: 'Current',
     suggested: 'Suggested: day {{day}}',
     noSuggestion: 'No other day for this card makes your busiest week lighter.',
-    note: 'This is only a preview. Most issuers move a due day on request, in their app or by phone.',
-    previewMonth: '{{month}}, once the change applies',
+    note: 'A preview of the first full months after a change, with estimated card amounts. Most issuers move a due day on request.',
     apply: 'My issuer moved it',
     confirmTitle: 'Has the issuer moved it?',
     confirmMessage:
@@ -222,5 +220,9 @@ export const en = {
     confirm: 'Yes, use the new day',
     notYet: 'Not yet',
     changed: '{{name}} is now due on day {{day}}',
+    card: 'Card',
+    earlier: 'One day earlier',
+    later: 'One day later',
+    statementDayNote: 'If the statement day moved too, edit it on the card.',
   },
 };

@@ -216,11 +216,9 @@ export const es: Translation<typeof en> = {
     unchanged: 'Tu semana más cargada no cambia.',
     dueDay: 'Día de pago',
     day: 'Día {{day}}',
-    current: 'Actual',
     suggested: 'Sugerido: día {{day}}',
     noSuggestion: 'Ningún otro día para esta tarjeta alivia tu semana más cargada.',
-    note: 'Es solo una vista previa. La mayoría de los emisores cambian el día de pago si lo pides.',
-    previewMonth: '{{month}}, con el cambio aplicado',
+    note: 'Vista previa de los primeros meses completos tras el cambio, con importes de tarjeta estimados. La mayoría de los emisores cambian el día si lo pides.',
     apply: 'Mi emisor lo ha cambiado',
     confirmTitle: '¿Lo ha cambiado el emisor?',
     confirmMessage:
@@ -228,5 +226,9 @@ export const es: Translation<typeof en> = {
     confirm: 'Sí, usar el nuevo día',
     notYet: 'Aún no',
     changed: '{{name}} vence ahora el día {{day}}',
+    card: 'Tarjeta',
+    earlier: 'Un día antes',
+    later: 'Un día después',
+    statementDayNote: 'Si también cambió el día de cierre, edítalo en la tarjeta.',
   },
 };

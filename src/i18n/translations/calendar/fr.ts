@@ -216,11 +216,9 @@ export const fr: Translation<typeof en> = {
     unchanged: 'Votre semaine la plus chargée ne change pas.',
     dueDay: 'Jour d’échéance',
     day: 'Jour {{day}}',
-    current: 'Actuel',
     suggested: 'Suggestion : le {{day}}',
     noSuggestion: 'Aucun autre jour pour cette carte n’allège votre semaine la plus chargée.',
-    note: 'Ce n’est qu’un aperçu. La plupart des émetteurs changent le jour d’échéance sur demande.',
-    previewMonth: '{{month}}, une fois le changement appliqué',
+    note: 'Aperçu des premiers mois complets après le changement, avec des montants de carte estimés. La plupart des émetteurs changent le jour sur demande.',
     apply: 'Mon émetteur l’a changé',
     confirmTitle: 'L’émetteur l’a-t-il changé ?',
     confirmMessage:
@@ -228,5 +226,9 @@ export const fr: Translation<typeof en> = {
     confirm: 'Oui, utiliser ce jour',
     notYet: 'Pas encore',
     changed: '{{name}} : échéance le {{day}} désormais',
+    card: 'Carte',
+    earlier: 'Un jour plus tôt',
+    later: 'Un jour plus tard',
+    statementDayNote: 'Si le jour du relevé a aussi changé, modifiez-le sur la carte.',
   },
 };

@@ -213,11 +213,9 @@ export const tr: Translation<typeof en> = {
     unchanged: 'En yoğun haftan değişmez.',
     dueDay: 'Son ödeme günü',
     day: '{{day}}. gün',
-    current: 'Şimdiki',
     suggested: 'Öneri: {{day}}. gün',
     noSuggestion: 'Bu kart için başka hiçbir gün en yoğun haftanı hafifletmiyor.',
-    note: 'Bu yalnızca bir önizleme. Çoğu banka, uygulamadan veya telefonla istenince ödeme gününü değiştirir.',
-    previewMonth: '{{month}}, değişiklik sonrası',
+    note: 'Değişiklikten sonraki ilk tam ayların, tahmini kart tutarlarıyla önizlemesi. Çoğu banka istenince ödeme gününü değiştirir.',
     apply: 'Bankam değiştirdi',
     confirmTitle: 'Banka günü değiştirdi mi?',
     confirmMessage:
@@ -225,5 +223,9 @@ export const tr: Translation<typeof en> = {
     confirm: 'Evet, yeni günü kullan',
     notYet: 'Henüz değil',
     changed: '{{name}} artık ayın {{day}}. günü ödenecek',
+    card: 'Kart',
+    earlier: 'Bir gün önce',
+    later: 'Bir gün sonra',
+    statementDayNote: 'Hesap kesim günü de değiştiyse karttan düzenle.',
   },
 };

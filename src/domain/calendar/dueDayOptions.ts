@@ -1,0 +1,95 @@
+import type { Region } from '@duemap/contracts';
+import type { CardRecord } from '@/domain/cards/card';
+import { getScheduleWithDueDay } from '@/domain/cards/cardSchedule';
+import { MAX_DUE_MONTH_OFFSET } from '@/domain/cards/cycleDates';
+import { groupBy } from '@/domain/collections';
+import { addMonths, type DateRange, type IsoDate } from '@/domain/dates';
+import { sumBy, type MinorUnits } from '@/domain/money';
+import type { DueItem } from '@/domain/schedule';
+import { buildCalendarDays, type CalendarDay, type CalendarOptions } from './calendarDays';
+import { getOutstandingAmount, sumCashItems } from './dueAmounts';
+import { getMonthSpan } from './monthSpan';
+import { findBusiestWeek, listWeekTotals } from './periodSummary';
+
+export const MAX_DUE_DAY = 31;
+/** Issuers offer only the days that every month has. */
+const MAX_SUGGESTED_DUE_DAY = 28;
+const PREVIEW_MONTH_COUNT = 3;
+
+export interface DueDayContext extends CalendarOptions {
+  record: CardRecord;
+  /** Everything in `range` but the card's own payments. */
+  otherItems: DueItem[];
+  range: DateRange;
+  today: IsoDate;
+  region: Region;
+}
+
+export interface DueDayOption {
+  dueDay: number;
+  busiestWeekTotal: MinorUnits;
+  /** The sum of the squared week totals, which is lower when payments are spread more evenly. */
+  concentration: number;
+}
+
+/** Starts after the changeover, so that each month holds one payment of the card on any due day. */
+export function getPreviewRange({ card }: CardRecord): DateRange {
+  return getMonthSpan(addMonths(card.openCycleKey, MAX_DUE_MONTH_OFFSET), PREVIEW_MONTH_COUNT);
+}
+
+function listCardItems(context: DueDayContext, dueDay: number): DueItem[] {
+  const { dueItems } = getScheduleWithDueDay(context.record, dueDay, context);
+  // A changeover payment can shift into the range, and would count against that one due day.
+  return dueItems.filter(({ nominalDate }) => nominalDate >= context.range.startDate);
+}
+
+function buildDays(context: DueDayContext, dueItems: DueItem[]): CalendarDay[] {
+  return buildCalendarDays({ dueItems, milestones: [] }, context.range, context);
+}
+
+export function previewDueDay(context: DueDayContext, dueDay: number): CalendarDay[] {
+  return buildDays(context, [...context.otherItems, ...listCardItems(context, dueDay)]);
+}
+
+/** Returns the outcome of each due day from 1 to 31. */
+export function listDueDayOptions(context: DueDayContext): DueDayOption[] {
+  const { rates, amountMode } = context;
+  const otherDays = buildDays(context, context.otherItems);
+
+  return Array.from({ length: MAX_DUE_DAY }, (_, index) => {
+    const dueDay = index + 1;
+    const cardItemsByDate = groupBy(listCardItems(context, dueDay), (item) => item.date);
+    const days = otherDays.map((day) => {
+      const cardItems = cardItemsByDate.get(day.date);
+      if (!cardItems) return day;
+      const { total } = sumCashItems(cardItems, rates, (item) =>
+        getOutstandingAmount(item, amountMode),
+      );
+      return { date: day.date, outstandingTotal: day.outstandingTotal + total };
+    });
+    return {
+      dueDay,
+      busiestWeekTotal: findBusiestWeek(days)?.total ?? 0,
+      concentration: sumBy(listWeekTotals(days), ({ total }) => total ** 2),
+    };
+  });
+}
+
+/** Returns the day with the lightest busiest week, or `null` when none beats `currentDueDay`. */
+export function suggestDueDay(
+  options: readonly DueDayOption[],
+  currentDueDay: number,
+): number | null {
+  const currentTotal =
+    options.find(({ dueDay }) => dueDay === currentDueDay)?.busiestWeekTotal ?? 0;
+  const [bestOption] = options
+    .filter((option) => option.dueDay <= MAX_SUGGESTED_DUE_DAY)
+    .filter((option) => option.busiestWeekTotal < currentTotal)
+    .sort(
+      (left, right) =>
+        left.busiestWeekTotal - right.busiestWeekTotal ||
+        left.concentration - right.concentration ||
+        Math.abs(left.dueDay - currentDueDay) - Math.abs(right.dueDay - currentDueDay),
+    );
+  return bestOption?.dueDay ?? null;
+}

@@ -1,0 +1,69 @@
+import Share from 'lucide-react-native/icons/share';
+import { memo, useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '@/components/ui/HeaderScreens';
+import { IconButton } from '@/components/ui/IconButton';
+import type { RootScreenProps } from '@/constants/routes';
+import { getYearMonth, isValidDate, type IsoDate, type YearMonth } from '@/domain/dates';
+import type { DueItem } from '@/domain/schedule';
+import { useToday } from '@/hooks/useStores';
+import { AgendaView } from './AgendaView';
+import { CalendarToolbar, type CalendarView } from './CalendarToolbar';
+import { DueItemSheet } from './DueItemSheet';
+import { ExportSheet } from './ExportSheet';
+import { MonthView, type MonthPosition } from './MonthView';
+import { useCashOutlook } from './useCalendarData';
+import { YearView } from './YearView';
+
+const CalendarContent = memo(function CalendarContent({ initialDate }: { initialDate: IsoDate }) {
+  const cash = useCashOutlook();
+  const [view, setView] = useState<CalendarView>('month');
+  const [position, setPosition] = useState<MonthPosition>({
+    month: getYearMonth(initialDate),
+    date: initialDate,
+  });
+  const [openItem, setOpenItem] = useState<DueItem | null>(null);
+
+  const showMonth = useCallback((month: YearMonth) => {
+    setPosition({ month, date: null });
+    setView('month');
+  }, []);
+  const showDate = useCallback((date: IsoDate) => {
+    setPosition({ month: getYearMonth(date), date });
+    setView('month');
+  }, []);
+  const viewProps = { cash, onShowDate: showDate, onOpenItem: setOpenItem };
+
+  return (
+    <>
+      <CalendarToolbar view={view} onChangeView={setView} />
+      {view === 'month' && <MonthView {...viewProps} position={position} onShowMonth={showMonth} />}
+      {view === 'agenda' && <AgendaView {...viewProps} />}
+      {view === 'year' && <YearView initialMonth={position.month} onShowMonth={showMonth} />}
+      {openItem && <DueItemSheet item={openItem} onClose={() => setOpenItem(null)} />}
+    </>
+  );
+});
+
+export function CalendarScreen({ route }: RootScreenProps<'Calendar'>): ReactElement {
+  const { t } = useTranslation('calendar');
+  const today = useToday();
+  const [isExporting, setIsExporting] = useState(false);
+  const linkedDate = route.params?.date;
+
+  return (
+    <StackScreen
+      title={t('title')}
+      isScrollable={false}
+      actions={
+        <IconButton icon={Share} label={t('export.title')} onPress={() => setIsExporting(true)} />
+      }
+    >
+      <CalendarContent
+        key={linkedDate}
+        initialDate={linkedDate && isValidDate(linkedDate) ? linkedDate : today}
+      />
+      {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
+    </StackScreen>
+  );
+}

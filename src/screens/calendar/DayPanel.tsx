@@ -1,0 +1,111 @@
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DueItemRow, useHasRoomForIcon } from '@/components/schedule/DueItemRow';
+import { Amount } from '@/components/ui/Amount';
+import { Badge } from '@/components/ui/Badge';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Footnote } from '@/components/ui/Section';
+import { HStack, VStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import type { CalendarDay } from '@/domain/calendar/calendarDays';
+import { findHoliday } from '@/domain/dueDates/holidays';
+import type { MinorUnits } from '@/domain/money';
+import { useHolidayName } from '@/hooks/useShiftReason';
+import { useFormat, useSetting } from '@/hooks/useStores';
+import type { CalendarViewProps } from './CalendarAlerts';
+import { CollapsibleRows } from './CollapsibleRows';
+import { MilestoneRow } from './MilestoneRow';
+
+interface DayPanelProps extends Pick<CalendarViewProps, 'onShowDate' | 'onOpenItem'> {
+  day: CalendarDay;
+  isBusiest: boolean;
+  nextDueDay: CalendarDay | undefined;
+  cashBalance: MinorUnits | undefined;
+}
+
+function DayFigure({ label, amount }: { label: string; amount: MinorUnits }): ReactElement {
+  const currency = useSetting('homeCurrency');
+  return (
+    <HStack accessible style={styles.line}>
+      <Text variant="subtitle" color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+      <Amount amount={amount} currency={currency} color={amount < 0 ? 'negative' : 'text'} />
+    </HStack>
+  );
+}
+
+export function DayPanel(props: DayPanelProps): ReactElement {
+  const { day, isBusiest, nextDueDay, cashBalance, onShowDate, onOpenItem } = props;
+  const { t } = useTranslation('calendar');
+  const format = useFormat();
+  const amountMode = useSetting('calendarAmountMode');
+  const holiday = findHoliday(day.date, useSetting('region'));
+  const getHolidayName = useHolidayName();
+  const hasRoomForIcon = useHasRoomForIcon();
+
+  const rows = [
+    ...day.dueItems.map((item) => (
+      <DueItemRow
+        key={item.id}
+        item={item}
+        amountMode={amountMode}
+        isUnderDate
+        onPress={onOpenItem}
+      />
+    )),
+    ...day.shiftedItems.map((item) => (
+      <Row
+        key={item.id}
+        icon={hasRoomForIcon ? CornerDownRight : undefined}
+        iconColor="gray"
+        title={item.name}
+        subtitle={t('day.movedTo', { date: format.shortWeekdayDate(item.date) })}
+        showsChevron
+        onPress={() => onShowDate(item.date)}
+      />
+    )),
+    ...day.milestones.map((milestone) => <MilestoneRow key={milestone.id} milestone={milestone} />),
+  ];
+
+  return (
+    <VStack style={styles.panel}>
+      <HStack style={[styles.line, styles.heading]}>
+        <Text role="heading" weight="medium" style={styles.label}>
+          {format.weekdayDate(day.date)}
+        </Text>
+        {isBusiest && <Badge label={t('summary.busiestDay')} />}
+      </HStack>
+      {holiday && <Footnote>{t('day.holiday', { name: getHolidayName(holiday) })}</Footnote>}
+      {rows.length > 0 ? (
+        <CollapsibleRows rows={rows} />
+      ) : (
+        <RowGroup>
+          <Row
+            title={t('day.nothingDue')}
+            subtitle={
+              nextDueDay && t('day.nextPayment', { date: format.weekdayDate(nextDueDay.date) })
+            }
+            showsChevron={nextDueDay !== undefined}
+            onPress={nextDueDay && (() => onShowDate(nextDueDay.date))}
+          />
+        </RowGroup>
+      )}
+      {day.dueItems.length > 1 && day.outstandingTotal > 0 && (
+        <DayFigure label={t('day.total')} amount={day.outstandingTotal} />
+      )}
+      {cashBalance !== undefined && <DayFigure label={t('cash.after')} amount={cashBalance} />}
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingTop: SPACING.xs },
+  line: { paddingHorizontal: SPACING.xs },
+  heading: { minHeight: 28 },
+  label: { flex: 1 },
+});

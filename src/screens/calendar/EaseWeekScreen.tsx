@@ -1,0 +1,124 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { ReadOnlyBanner } from '@/components/notices/ItemNotices';
+import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { NotFoundScreen, StackScreen } from '@/components/ui/HeaderScreens';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Footnote } from '@/components/ui/Section';
+import { SelectRow } from '@/components/ui/SelectRow';
+import type { RootScreenProps } from '@/constants/routes';
+import { sumDays } from '@/domain/calendar/periodSummary';
+import type { CardRecord } from '@/domain/cards/card';
+import type { MinorUnits } from '@/domain/money';
+import { useLimitUsage } from '@/hooks/useLimitUsage';
+import { useFormat, useSetting, useStores } from '@/hooks/useStores';
+import { DueDayConfirmSheet } from './DueDayConfirmSheet';
+import { DueDayPreview } from './DueDayPreview';
+import { DueDayStepper } from './DueDayStepper';
+import { useDueDayComparison } from './useDueDayComparison';
+
+interface VerdictProps {
+  busiestWeekChange: MinorUnits;
+  dueDay: number;
+  suggestedDueDay: number | null;
+  onUseSuggestion: () => void;
+}
+
+function Verdict(props: VerdictProps): ReactElement {
+  const { busiestWeekChange, dueDay, suggestedDueDay, onUseSuggestion } = props;
+  const { t } = useTranslation('calendar');
+  const amount = useFormat().amount(Math.abs(busiestWeekChange), useSetting('homeCurrency'));
+  const suggestion = t('ease.suggested', { day: suggestedDueDay });
+  const lighter = { color: 'positive', message: t('ease.lighter', { amount }) } as const;
+  if (dueDay === suggestedDueDay) return <Banner {...lighter} icon={Sparkles} title={suggestion} />;
+
+  const action =
+    suggestedDueDay === null ? undefined : { label: suggestion, onPress: onUseSuggestion };
+  if (busiestWeekChange < 0) return <Banner {...lighter} icon={TrendingDown} action={action} />;
+  if (busiestWeekChange > 0) {
+    const message = t('ease.heavier', { amount });
+    return <Banner color="warning" icon={TrendingUp} message={message} action={action} />;
+  }
+  return (
+    <Banner
+      color="gray"
+      message={t(action ? 'ease.unchanged' : 'ease.noSuggestion')}
+      action={action}
+    />
+  );
+}
+
+interface DueDayPlannerProps {
+  records: readonly CardRecord[];
+  record: CardRecord;
+  onChangeCard: (cardId: string) => void;
+}
+
+function DueDayPlanner({ records, record, onChangeCard }: DueDayPlannerProps): ReactElement {
+  const { t } = useTranslation('calendar');
+  const { card } = record;
+  const cards = records.map((otherRecord) => otherRecord.card);
+  const isReadOnly = useLimitUsage('cards', cards).readOnlyIds.has(card.id);
+  const [chosenDueDay, setChosenDueDay] = useState<number | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const comparison = useDueDayComparison(record, chosenDueDay);
+  const { dueDay, options, daysBefore, daysAfter } = comparison;
+
+  function changeCard(cardId: string): void {
+    setChosenDueDay(null);
+    onChangeCard(cardId);
+  }
+
+  return (
+    <StackScreen
+      title={t('ease.title')}
+      footer={
+        <Button
+          label={t('ease.apply')}
+          isDisabled={isReadOnly || dueDay === card.dueDay}
+          onPress={() => setIsConfirming(true)}
+        />
+      }
+    >
+      {isReadOnly && <ReadOnlyBanner />}
+      <RowGroup>
+        <SelectRow
+          title={t('ease.card')}
+          options={cards.map(({ id, name, dueDay: day }) => ({
+            value: id,
+            label: name,
+            subtitle: t('ease.before', { day }),
+          }))}
+          value={card.id}
+          onChange={changeCard}
+        />
+        <DueDayStepper dueDay={dueDay} options={options} onChange={setChosenDueDay} />
+      </RowGroup>
+      <Verdict {...comparison} onUseSuggestion={() => setChosenDueDay(null)} />
+      <Card>
+        <DueDayPreview title={t('ease.before', { day: card.dueDay })} days={daysBefore} />
+        <DueDayPreview title={t('ease.after', { day: dueDay })} days={daysAfter} />
+      </Card>
+      <MissingRateBanner currencies={sumDays(daysAfter).missingCurrencies} />
+      <Footnote>{t('ease.note')}</Footnote>
+      {isConfirming && (
+        <DueDayConfirmSheet card={card} dueDay={dueDay} onClose={() => setIsConfirming(false)} />
+      )}
+    </StackScreen>
+  );
+}
+
+export function EaseWeekScreen({ route }: RootScreenProps<'EaseWeek'>): ReactElement {
+  const records = useStore(useStores().cards, (state) => state.records);
+  const [cardId, setCardId] = useState(route.params?.cardId ?? records[0]?.card.id);
+  const record = records.find(({ card }) => card.id === cardId);
+  if (!record) return <NotFoundScreen />;
+  return <DueDayPlanner records={records} record={record} onChangeCard={setCardId} />;
+}

@@ -1,0 +1,130 @@
+import { createContext, memo, useCallback, useContext, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Calendar, type DateData } from 'react-native-calendars';
+import { DayTile } from '@/components/schedule/DayTile';
+import type { DayCell } from '@/components/schedule/useDayCells';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SPACING } from '@/constants/theme';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getMonthRange,
+  getWeekStart,
+  listDates,
+  type IsoDate,
+  type YearMonth,
+} from '@/domain/dates';
+import { REGION_PROFILES } from '@/domain/regions';
+import { useFormat, useSetting, useToday } from '@/hooks/useStores';
+import { createStyleHook } from '@/hooks/useTheme';
+import { playSelectionHaptic } from '@/services/haptics';
+
+const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+const GRID_STYLE = { paddingLeft: 0, paddingRight: 0 };
+const RING_WIDTH = 2;
+
+// Cell contents bypass `markedDates`, which react-native-calendars deep-compares on every render.
+// It then holds only the selection, and a tap redraws two cells.
+const MonthCellsContext = createContext<readonly DayCell[]>([]);
+
+interface GridDayProps {
+  date?: DateData;
+  marking?: { selected?: boolean };
+  onPress?: (date: DateData) => void;
+}
+
+function GridDay({ date, marking, onPress }: GridDayProps): ReactElement | null {
+  const styles = useStyles();
+  const cells = useContext(MonthCellsContext);
+  const cell = date && cells[date.day - 1];
+  if (!cell) return null;
+  const isSelected = marking?.selected === true;
+  return (
+    <Touchable
+      role="radio"
+      aria-label={cell.spokenLabel}
+      aria-checked={isSelected}
+      onPress={() => onPress?.(date)}
+      style={styles.day}
+    >
+      {isSelected && <View style={styles.ring} />}
+      <DayTile marks={cell.marks} />
+    </Touchable>
+  );
+}
+
+function WeekdayNames(): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const startDate = getWeekStart(useToday(), REGION_PROFILES[useSetting('region')].firstWeekday);
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {listDates({ startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) }).map((date) => (
+        <Text key={date} variant="caption" color="textSecondary" isCentered style={styles.weekday}>
+          {format.narrowWeekday(date)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+interface MonthGridProps {
+  month: YearMonth;
+  /** One for each day of `month`. */
+  cells: readonly DayCell[];
+  selectedDate: IsoDate | undefined;
+  onSelectDate: (date: IsoDate) => void;
+}
+
+export const MonthGrid = memo(function MonthGrid({
+  month,
+  cells,
+  selectedDate,
+  onSelectDate,
+}: MonthGridProps) {
+  const { firstWeekday } = REGION_PROFILES[useSetting('region')];
+  const markedDates = useMemo(
+    () => (selectedDate ? { [selectedDate]: { selected: true } } : {}),
+    [selectedDate],
+  );
+  const selectDay = useCallback(
+    ({ dateString }: DateData) => {
+      playSelectionHaptic();
+      onSelectDate(dateString);
+    },
+    [onSelectDate],
+  );
+
+  return (
+    <MonthCellsContext value={cells}>
+      <Calendar
+        // A mounted Calendar follows a new date one render late, and announces it in English.
+        key={month}
+        current={getMonthRange(month).startDate}
+        firstDay={firstWeekday}
+        hideExtraDays
+        disableMonthChange
+        customHeader={WeekdayNames}
+        dayComponent={GridDay}
+        markedDates={markedDates}
+        onDayPress={selectDay}
+        theme={GRID_THEME}
+        style={GRID_STYLE}
+      />
+    </MonthCellsContext>
+  );
+});
+
+const useStyles = createStyleHook(({ colors }) => ({
+  weekdays: { flexDirection: 'row', paddingVertical: SPACING.xs },
+  weekday: { flex: 1 },
+  day: { alignSelf: 'stretch', padding: RING_WIDTH },
+  ring: {
+    position: 'absolute',
+    inset: -1,
+    borderRadius: RADII.tile + RING_WIDTH + 1,
+    borderWidth: RING_WIDTH,
+    borderColor: colors.text,
+  },
+}));

@@ -1,0 +1,74 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { HStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING, TOUCH_TARGET } from '@/constants/theme';
+import type { PeriodTotals } from '@/domain/calendar/periodSummary';
+import { addMonths, type YearMonth } from '@/domain/dates';
+import { useFormat, useSetting } from '@/hooks/useStores';
+import { MonthPickerSheet } from './MonthPickerSheet';
+import { PeriodArrows } from './PeriodArrows';
+
+interface MonthHeaderProps {
+  month: YearMonth;
+  totals: PeriodTotals;
+  onShowMonth: (month: YearMonth) => void;
+}
+
+export const MonthHeader = memo(function MonthHeader({
+  month,
+  totals,
+  onShowMonth,
+}: MonthHeaderProps) {
+  const { t } = useTranslation('calendar');
+  const format = useFormat();
+  const currency = useSetting('homeCurrency');
+  const [isPicking, setIsPicking] = useState(false);
+
+  function describeTotals(): string {
+    const left = format.amount(totals.outstandingTotal, currency);
+    if (totals.paidTotal > 0) {
+      return t('month.totals', { left, paid: format.amount(totals.paidTotal, currency) });
+    }
+    const isFree = totals.dueTotal === 0 && totals.missingCurrencies.length === 0;
+    return isFree ? t('month.nothingDue') : t('month.left', { amount: left });
+  }
+
+  return (
+    <HStack gap="xs" style={styles.header}>
+      <Touchable
+        accessibilityHint={t('month.jump')}
+        onPress={() => setIsPicking(true)}
+        style={styles.title}
+      >
+        <HStack gap="xs">
+          <Text variant="title" aria-live="polite" style={styles.monthName}>
+            {format.monthYear(month)}
+          </Text>
+          <Icon icon={ChevronDown} color="textSecondary" size={16} />
+        </HStack>
+        <Text variant="subtitle" color="textSecondary">
+          {describeTotals()}
+        </Text>
+      </Touchable>
+      <PeriodArrows unit="Month" onStep={(step) => onShowMonth(addMonths(month, step))} />
+      {isPicking && (
+        <MonthPickerSheet
+          month={month}
+          onChange={onShowMonth}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </HStack>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { paddingStart: SPACING.md, paddingEnd: SPACING.xs, paddingVertical: SPACING.xs },
+  title: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  monthName: { flexShrink: 1 },
+});
