@@ -1,7 +1,7 @@
 import type { Currency, MinorUnits } from '@duemap/contracts';
 
 export type DecisionRoutes = {
-  WhichCard: { amount?: MinorUnits; currency?: Currency } | undefined;
+  WhichCard: { amount?: MinorUnits; currency?: Currency; categoryId?: string } | undefined;
   Simulator: undefined;
   PayoffPlan: undefined;
 };

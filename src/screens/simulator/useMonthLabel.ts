@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { getSimulatedDate } from '@/domain/decisions/simulation';
+import { useFormat, useToday } from '@/hooks/useStores';
+
+/** Returns a function that names a simulated month by its last day, and month 0 "Today". */
+export function useMonthLabel(): (monthNumber: number) => string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  return (monthNumber) =>
+    monthNumber === 0 ? t('relative.today') : format.monthDay(getSimulatedDate(today, monthNumber));
+}
+
+/** Returns a function that says when a planned entry happens: "Month 1, to Feb 12" or "Every month". */
+export function useTimingLabel(): (monthNumber: number | null) => string {
+  const { t } = useTranslation('decisions');
+  const getMonthLabel = useMonthLabel();
+  return (monthNumber) =>
+    monthNumber === null
+      ? t('simulator.everyMonth')
+      : t('simulator.inMonth', { number: monthNumber, date: getMonthLabel(monthNumber) });
+}

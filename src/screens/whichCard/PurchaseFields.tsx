@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useExpenseCategoryOptions } from '@/components/cards/useExpenseCategoryOptions';
+import { SelectField } from '@/components/form/SelectField';
+import { AmountField } from '@/components/form/TextField';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
+import type { PurchaseForm } from './usePurchaseForm';
+
+export function PurchaseFields({ form }: { form: PurchaseForm }): ReactElement {
+  const { t } = useTranslation(['decisions', 'common']);
+  const { control } = form;
+  const categoryOptions = useExpenseCategoryOptions();
+  return (
+    <RowGroup>
+      <AmountField
+        control={control}
+        name="amount"
+        label={t('common:fields.amount')}
+        currency={useWatch({ control, name: 'currency' })}
+        autoFocus={form.formState.defaultValues?.amount === ''}
+        onChangeText={() => void form.trigger('amount')}
+      />
+      <SelectField
+        control={control}
+        name="currency"
+        label={t('common:fields.currency')}
+        options={useCurrencyOptions()}
+      />
+      <SelectField
+        control={control}
+        name="categoryId"
+        label={t('whichCard.category')}
+        options={[{ value: null, label: t('common:fields.none') }, ...categoryOptions]}
+      />
+    </RowGroup>
+  );
+}
