@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PaymentSheet } from '@/components/payments/PaymentSheet';
@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { HStack } from '@/components/ui/Stack';
 import { getMissingAmount } from '@/domain/cards/cardPayments';
 import { useCardSummary } from '@/hooks/useCardSummaries';
+import { useFormId } from '@/hooks/useFormId';
 import { useFormat, useStores, useToday } from '@/hooks/useStores';
 import { logCardPayment } from '@/stores/cards/cardPaymentActions';
 
@@ -21,7 +22,7 @@ export function CardPaymentSheet({ cardId, onClose }: CardPaymentSheetProps): Re
   const format = useFormat();
   const today = useToday();
   const summary = useCardSummary(cardId);
-  const [id] = useState(() => stores.services.crypto.createId());
+  const id = useFormId();
   if (!summary) return null;
 
   const { card, currentCycle, balance } = summary;

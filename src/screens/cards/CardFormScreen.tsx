@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form/FormScreen';
 import { DemoItemBanner, ReadOnlyBanner } from '@/components/notices/ItemNotices';
@@ -7,6 +7,7 @@ import { NotFoundScreen } from '@/components/ui/HeaderScreens';
 import type { RootScreenProps } from '@/constants/routes';
 import type { CardSummary } from '@/domain/cards/cardSummary';
 import { useCardLimitUsage, useCardSummary } from '@/hooks/useCardSummaries';
+import { useFormId } from '@/hooks/useFormId';
 import { useStores } from '@/hooks/useStores';
 import { getCardReminderTarget, saveCard } from '@/stores/cards/cardActions';
 import { CardDateFields } from './CardDateFields';
@@ -25,7 +26,7 @@ export function CardFormScreen({ route }: RootScreenProps<'CardForm'>): ReactEle
 function CardEditor({ summary }: { summary: CardSummary | undefined }): ReactElement {
   const { t } = useTranslation('cards');
   const stores = useStores();
-  const [id] = useState(() => summary?.card.id ?? stores.services.crypto.createId());
+  const id = useFormId(summary?.card.id);
   const isDemo = summary?.card.isDemo ?? false;
   const isReadOnly = useCardLimitUsage().readOnlyIds.has(id);
   const reminderTarget = getCardReminderTarget({ id, isDemo });

@@ -2,8 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useExpenseCategoryOptions } from '@/components/cards/useExpenseCategoryOptions';
 import { TextField } from '@/components/form/TextField';
+import { useCategoryOptions } from '@/components/ledger/useCategoryOptions';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -16,7 +16,7 @@ export function CashBackFields({ form }: { form: CardForm }): ReactElement {
   const getCategoryName = useCategoryName();
   const { fields, append } = useFieldArray({ control: form.control, name: 'cashBackRates' });
   const [isChoosing, setIsChoosing] = useState(false);
-  const unusedOptions = useExpenseCategoryOptions().filter(({ value }) =>
+  const unusedOptions = useCategoryOptions('expense').filter(({ value }) =>
     fields.every(({ categoryId }) => categoryId !== value),
   );
 

@@ -8,6 +8,7 @@ import { TabScreen } from '@/components/ui/HeaderScreens';
 import type { TabRoutes } from '@/constants/routes';
 import { DEBT_SEGMENTS } from '@/constants/routes/loans';
 import { SPACING } from '@/constants/theme';
+import { CardsSegment } from './CardsSegment';
 import { LoansSegment } from './LoansSegment';
 import { RewardsSegment } from './RewardsSegment';
 import { SubscriptionsSegment } from './SubscriptionsSegment';
@@ -24,7 +25,7 @@ export function DebtsScreen({
 
   function renderSegment(): ReactElement {
     const props = { header: <ToolTiles />, onAdd: addItem };
-    if (segment === 'cards') return props.header;
+    if (segment === 'cards') return <CardsSegment {...props} />;
     if (segment === 'subscriptions') return <SubscriptionsSegment {...props} />;
     if (segment === 'rewards') return <RewardsSegment {...props} />;
     return <LoansSegment {...props} key={segment} kind={segment} />;

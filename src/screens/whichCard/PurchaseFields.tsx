@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useExpenseCategoryOptions } from '@/components/cards/useExpenseCategoryOptions';
 import { SelectField } from '@/components/form/SelectField';
 import { AmountField } from '@/components/form/TextField';
+import { useCategoryOptions } from '@/components/ledger/useCategoryOptions';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
 import type { PurchaseForm } from './usePurchaseForm';
@@ -11,7 +11,7 @@ import type { PurchaseForm } from './usePurchaseForm';
 export function PurchaseFields({ form }: { form: PurchaseForm }): ReactElement {
   const { t } = useTranslation(['decisions', 'common']);
   const { control } = form;
-  const categoryOptions = useExpenseCategoryOptions();
+  const categoryOptions = useCategoryOptions('expense');
   return (
     <RowGroup>
       <AmountField

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,6 +18,7 @@ import type { RankedCard } from '@/domain/decisions/cardRanking';
 import { useAction } from '@/hooks/useAction';
 import { useCardRanking } from '@/hooks/useCardRanking';
 import { useCardSummaries, useDateContext } from '@/hooks/useCardSummaries';
+import { useFormId } from '@/hooks/useFormId';
 import { useFormat, useStores } from '@/hooks/useStores';
 import { playSuccessHaptic } from '@/services/haptics';
 import { saveTransaction } from '@/stores/ledger/transactionActions';
@@ -46,7 +47,7 @@ function RankingList({ route, navigation }: RootScreenProps<'WhichCard'>): React
   const { run } = useAction();
   const contentPadding = useContentPadding();
   const form = usePurchaseForm(route.params);
-  const [transactionId] = useState(() => stores.services.crypto.createId());
+  const transactionId = useFormId();
   const [amountText, currency, categoryId] = useWatch({
     control: form.control,
     name: ['amount', 'currency', 'categoryId'],

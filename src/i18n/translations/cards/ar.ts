@@ -79,10 +79,8 @@ export const ar: Translation<typeof en> = {
     balanceUpdated: 'تم تحديث الرصيد',
     purchases: 'عرض المشتريات',
     delete: 'حذف البطاقة',
-    deleteTitle: 'حذف {{name}}؟',
     deleteMessage:
       'ستُحذف كشوفها ودفعاتها ومشترياتها وتذكيراتها نهائيًا. لن تتغير أرصدة حساباتك الأخرى.',
-    deleted: 'تم حذف {{name}}',
   },
   status: {
     label: 'حالة السداد',

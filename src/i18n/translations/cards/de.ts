@@ -80,10 +80,8 @@ export const de: Translation<typeof en> = {
     balanceUpdated: 'Saldo geändert',
     purchases: 'Umsätze ansehen',
     delete: 'Karte löschen',
-    deleteTitle: '{{name}} löschen?',
     deleteMessage:
       'Abrechnungen, Zahlungen, Umsätze und Erinnerungen werden endgültig gelöscht. Deine anderen Konten behalten ihren Stand.',
-    deleted: '{{name}} gelöscht',
   },
   status: {
     label: 'Zahlungsstatus',

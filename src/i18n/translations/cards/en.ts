@@ -77,10 +77,8 @@ export const en = {
     balanceUpdated: 'Balance updated',
     purchases: 'Purchases in the Ledger',
     delete: 'Delete card',
-    deleteTitle: 'Delete {{name}}?',
     deleteMessage:
       'Its statements, payments, purchases and reminders are deleted for good. Your other accounts keep their balances.',
-    deleted: '{{name}} deleted',
   },
   status: {
     label: 'Payment status',

@@ -79,10 +79,8 @@ export const es: Translation<typeof en> = {
     balanceUpdated: 'Saldo actualizado',
     purchases: 'Ver las compras',
     delete: 'Eliminar tarjeta',
-    deleteTitle: '¿Eliminar {{name}}?',
     deleteMessage:
       'Sus extractos, pagos, compras y recordatorios se eliminan para siempre. Tus otras cuentas conservan su saldo.',
-    deleted: '{{name}} eliminada',
   },
   status: {
     label: 'Estado del pago',

@@ -80,10 +80,8 @@ export const fr: Translation<typeof en> = {
     balanceUpdated: 'Solde mis à jour',
     purchases: 'Voir les achats',
     delete: 'Supprimer la carte',
-    deleteTitle: 'Supprimer {{name}} ?',
     deleteMessage:
       'Ses relevés, paiements, achats et rappels seront supprimés définitivement. Vos autres comptes gardent leur solde.',
-    deleted: '{{name}} supprimée',
   },
   status: {
     label: 'État du paiement',

@@ -79,10 +79,8 @@ export const tr: Translation<typeof en> = {
     balanceUpdated: 'Borç güncellendi',
     purchases: 'Defterdeki harcamalar',
     delete: 'Kartı sil',
-    deleteTitle: '{{name}} silinsin mi?',
     deleteMessage:
       'Ekstreleri, ödemeleri, harcamaları ve hatırlatıcıları kalıcı olarak silinir. Diğer hesaplarının bakiyesi değişmez.',
-    deleted: '{{name}} silindi',
   },
   status: {
     label: 'Ödeme durumu',
