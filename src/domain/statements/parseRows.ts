@@ -3,6 +3,7 @@ import type { IsoDate } from '@/domain/dates';
 import { sumBy } from '@/domain/money';
 import type { AmountCell } from './amountCells';
 import { parseDateCell } from './dateCells';
+import { memoize } from './memoize';
 import { countMatches, findBest } from './ranking';
 import { isBalanceLabel, isTotalLabel, parseUnsettledStatus } from './rowTerms';
 import { createAmountSigner, readAmountCells, type Rejection } from './signAmounts';
@@ -22,15 +23,6 @@ interface ValidRow {
   date: IsoDate;
   description: string;
   amountCells: AmountCell[];
-}
-
-/** Statements repeat their dates, statuses and merchants many times. */
-function memoize<Result>(compute: (text: string) => Result): (text: string) => Result {
-  const cache = new Map<string, Result>();
-  return (text) => {
-    if (!cache.has(text)) cache.set(text, compute(text));
-    return cache.get(text) as Result;
-  };
 }
 
 function readDescription(row: TableRow, columns: ColumnIndexes): string {

@@ -81,3 +81,13 @@ export function isRefundLabel(text: string): boolean {
 export function isCardPaymentLabel(text: string): boolean {
   return CARD_PAYMENT.test(toWords(text)) && !isRefundLabel(text);
 }
+
+const TRANSFER = matchWhole(
+  '(internal )?transfers?|credit card payments?|umbuchung(en)?|virements? internes?|traspasos?',
+  'virman|تحويل داخلي',
+);
+
+/** Whether a file's category names a move between the user's own accounts. QIF writes `[Savings]`. */
+export function isTransferLabel(text: string): boolean {
+  return /^\[.+\]$/.test(text) || TRANSFER.test(toWords(text));
+}

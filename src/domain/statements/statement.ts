@@ -116,7 +116,10 @@ export function countColumns({ headers, rows }: Pick<Statement, 'headers' | 'row
 /** Collapses whitespace, and removes control characters and direction marks. */
 export function cleanCell(text: string): string {
   return text
-    .replace(/[\u0000-\u0008\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '')
+    .replace(
+      /[\u0000-\u0008\u000e-\u001f\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g,
+      '',
+    )
     .replace(/\s+/g, ' ')
     .trim();
 }

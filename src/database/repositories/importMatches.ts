@@ -1,0 +1,83 @@
+import { and, eq, max, sql } from 'drizzle-orm';
+import type { Sql } from '@/database/database';
+import { transactions } from '@/database/schema';
+import type { DateRange, IsoDate } from '@/domain/dates';
+import type { Account } from '@/domain/ledger/accounts';
+import type { CategorizedNote } from '@/domain/statements/categorize';
+import type { RecordedEntry } from '@/domain/statements/duplicates';
+
+/** Bounds the work of learning categories in a very large ledger. */
+const MAX_LEARNED_NOTE_COUNT = 10_000;
+
+type EntryRow = [IsoDate, number, RecordedEntry['kind']];
+
+function toEntries(rows: readonly EntryRow[]): RecordedEntry[] {
+  return rows.map(([date, amount, kind]) => ({ date, amount, kind }));
+}
+
+/** Returns how many transactions of the account have each of `hashes`. */
+export async function countImportedHashes(
+  db: Sql,
+  accountId: string,
+  hashes: readonly string[],
+): Promise<Map<string, number>> {
+  const rows = await db.values<[string, number]>(sql`
+    select import_hash, count(*) from transactions
+    where account_id = ${accountId}
+      and import_hash in (select value from json_each(${JSON.stringify(hashes)}))
+    group by import_hash`);
+  return new Map(rows);
+}
+
+/** Lists the account's own entries, the transfers into it and, for a card, its payments. */
+export async function listRecordedEntries(
+  db: Sql,
+  accountId: string,
+  { startDate, endDate }: DateRange,
+): Promise<RecordedEntry[]> {
+  const isInRange = sql`date between ${startDate} and ${endDate}`;
+  const rows = await db.values<EntryRow>(sql`
+    select date, amount,
+      case when payment_id is not null then 'payment' when type = 'transfer' then type else 'other' end
+    from transactions
+    where account_id = ${accountId} and ${isInRange} and import_hash is null and type <> 'adjustment'
+    union all
+    select date, to_amount, 'transfer' from transactions
+    where to_account_id = ${accountId} and ${isInRange} and payment_id is null
+    union all
+    select date, amount, 'payment' from payments where target_id = ${accountId} and ${isInRange}`);
+  return toEntries(rows);
+}
+
+/** Lists, as debits, the card and loan payments that no account of the ledger has paid. */
+export async function listUnsourcedPayments(
+  db: Sql,
+  { startDate, endDate }: DateRange,
+): Promise<RecordedEntry[]> {
+  const isInRange = sql`date between ${startDate} and ${endDate}`;
+  const rows = await db.values<EntryRow>(sql`
+    select date, -amount, 'payment' from payments
+    where ${isInRange} and not exists (select 1 from transactions where payment_id = payments.id)
+    union all
+    select date, -amount, 'payment' from cards cross join transactions on account_id = cards.id
+    where ${isInRange} and type = 'transfer' and amount > 0 and import_id is not null`);
+  return toEntries(rows);
+}
+
+/** Returns each note with the category of its latest categorized transaction. */
+export async function listCategorizedNotes(db: Sql): Promise<CategorizedNote[]> {
+  // SQLite takes a bare column from the row that holds the group's maximum.
+  const rows = await db.values<[string, string]>(sql`
+    select search_text, category_id, max(date) as last_date from transactions
+    where category_id is not null and search_text <> ''
+    group by search_text order by last_date desc limit ${MAX_LEARNED_NOTE_COUNT}`);
+  return rows.map(([searchText, categoryId]) => ({ searchText, categoryId }));
+}
+
+export async function findLastAdjustmentDate(db: Sql, account: Account): Promise<IsoDate | null> {
+  const [row] = await db
+    .select({ date: max(transactions.date) })
+    .from(transactions)
+    .where(and(eq(transactions.accountId, account.id), eq(transactions.type, 'adjustment')));
+  return row?.date ?? null;
+}

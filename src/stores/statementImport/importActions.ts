@@ -1,0 +1,147 @@
+import type { LiveQuery, Sql } from '@/database/database';
+import { insertRows } from '@/database/insertRows';
+import {
+  deleteImport,
+  findImport,
+  getImportedRowId,
+  insertImport,
+  listImports,
+  saveMapping,
+  type ImportRecord,
+} from '@/database/repositories/imports';
+import { createTransactionRecord } from '@/database/repositories/transactions';
+import { accounts, categories, imports, payments, transactions } from '@/database/schema';
+import type { Category } from '@/domain/ledger/categories';
+import type { Payment } from '@/domain/payments';
+import { getLayoutKey } from '@/domain/statements/accountMapping';
+import {
+  planImport,
+  selectRows,
+  splitByBalanceDate,
+  type PlannedRow,
+} from '@/domain/statements/planImport';
+import type { Stores } from '@/stores/createStores';
+import { requireAccount } from '@/stores/ledger/ledgerSelectors';
+import { getDateRange, loadLedgerContext } from './ledgerContext';
+import type { ImportPreview, ProgressListener } from './previewImport';
+
+export interface ImportOptions {
+  /** The indexes of the duplicates to import anyway. */
+  forcedIndexes?: ReadonlySet<number>;
+  /** Whether an ordinary account keeps the balance that the user entered. A card always does. */
+  keepsBalance?: boolean;
+  /** Whether the preview's `unknownLabels` become categories. */
+  addsCategories?: boolean;
+  onProgress?: ProgressListener;
+}
+
+export const IMPORTS_QUERY: LiveQuery<ImportRecord[]> = {
+  tables: [imports, accounts],
+  load: listImports,
+};
+
+function createCategories(stores: Stores, { rows, unknownLabels }: ImportPreview): Category[] {
+  return unknownLabels.map((name, index) => {
+    const isIncome = rows.every((row) => row.category !== name || row.type === 'income');
+    const id = stores.services.crypto.createId();
+    return { id, name, kind: isIncome ? 'income' : 'expense', icon: 'shapes', colorIndex: index };
+  });
+}
+
+function createPayment(record: ImportRecord, { index, date, amount }: PlannedRow): Payment {
+  return {
+    id: getImportedRowId(record.id, index),
+    targetType: 'card',
+    targetId: record.accountId,
+    date,
+    amount,
+    kind: 'other',
+    cycleKey: null,
+    isAutomatic: false,
+    createdAt: record.createdAt,
+    isDemo: record.isDemo,
+  };
+}
+
+async function insertTransactions(
+  db: Sql,
+  record: ImportRecord,
+  rows: readonly PlannedRow[],
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const { id: importId, accountId, createdAt, isDemo } = record;
+  const records = rows.map(({ index, date, amount, type, categoryId, description, hash }) =>
+    createTransactionRecord({
+      id: getImportedRowId(importId, index),
+      accountId,
+      date,
+      amount,
+      type,
+      categoryId,
+      note: description,
+      importId,
+      importHash: hash,
+      createdAt,
+      isDemo,
+    }),
+  );
+  await insertRows(db, transactions, records, (rowCount) => onProgress?.(rowCount / rows.length));
+}
+
+/** Imports a preview in one transaction. Resolves to `null` when no row is new. */
+export function commitImport(
+  stores: Stores,
+  preview: ImportPreview,
+  {
+    forcedIndexes = new Set(),
+    keepsBalance = true,
+    addsCategories,
+    onProgress,
+  }: ImportOptions = {},
+): Promise<ImportRecord | null> {
+  const { file, accountId, mapping, balanceDate } = preview;
+  return stores.database.write(async (db) => {
+    if (preview.rows.length === 0 || (await findImport(db, file.importId))) return null;
+    const account = requireAccount(stores, accountId);
+    const { isDemo } = account;
+    const isCard = account.type === 'card';
+    if (addsCategories) await insertRows(db, categories, createCategories(stores, preview));
+    await saveMapping(db, { accountId, layoutKey: getLayoutKey(file.statement), isDemo }, mapping);
+
+    // The ledger may have changed since the preview.
+    const context = await loadLedgerContext(db, stores, account, preview.rows);
+    const rows = selectRows(planImport(preview.rows, context), forcedIndexes);
+    if (rows.length === 0) return null;
+
+    const { pastAmount } = splitByBalanceDate(rows, balanceDate);
+    const record: ImportRecord = {
+      id: file.importId,
+      accountId,
+      fileName: file.name,
+      rowCount: rows.length,
+      ...getDateRange(rows),
+      balanceOffset: keepsBalance && !isCard ? 0 - pastAmount : 0,
+      createdAt: stores.services.clock.now().getTime(),
+      isDemo,
+    };
+    await insertImport(db, record);
+
+    // A card payment after the entered balance counts toward its statement, as a logged one does.
+    const { today } = stores.today.getState();
+    const isNewPayment = ({ type, date }: PlannedRow): boolean =>
+      isCard && type === 'transfer' && date > balanceDate && date <= today;
+    const newPayments = rows.filter(isNewPayment).map((row) => createPayment(record, row));
+    await insertRows(db, payments, newPayments);
+    const ledgerRows = rows.filter((row) => !isNewPayment(row));
+    await insertTransactions(db, record, ledgerRows, onProgress);
+    return record;
+  });
+}
+
+/** Removes what an import added, including rows that were edited since. Categories stay. */
+export function undoImport(stores: Stores, importId: string): Promise<void> {
+  return stores.database.write(async (db) => {
+    const record = await findImport(db, importId);
+    if (record) await deleteImport(db, record);
+  });
+}
