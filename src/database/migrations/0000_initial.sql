@@ -129,6 +129,36 @@ CREATE TABLE `demo_sessions` (
 	`is_demo` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `import_mappings` (
+	`account_id` text NOT NULL,
+	`layout_key` text NOT NULL,
+	`mapping` text NOT NULL,
+	`is_demo` integer NOT NULL,
+	PRIMARY KEY(`account_id`, `layout_key`),
+	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `imports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`account_id` text NOT NULL,
+	`file_name` text NOT NULL,
+	`row_count` integer NOT NULL,
+	`start_date` text NOT NULL,
+	`end_date` text NOT NULL,
+	`balance_offset` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`is_demo` integer NOT NULL,
+	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `net_worth_snapshots` (
+	`month` text NOT NULL,
+	`value` integer NOT NULL,
+	`currency` text NOT NULL,
+	`is_demo` integer NOT NULL,
+	PRIMARY KEY(`month`, `is_demo`)
+);
+--> statement-breakpoint
 CREATE TABLE `accounts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
