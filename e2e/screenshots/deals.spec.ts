@@ -72,7 +72,7 @@ defineScene('deals', {}, async (scene) => {
   await capture('products');
   await page.getByRole('button', { name: t('deals:sort.title') }).click();
   await capture('sort');
-  await page.getByRole('radio', { name: t('deals:sort.price.ranked') }).click();
+  await page.getByRole('radio', { name: t('deals:sort.price.hint') }).click();
   await capture('by-price');
   await page.getByRole('checkbox', { name: t('deals:filters.lows') }).click();
   await capture('low-filter');
