@@ -1,4 +1,4 @@
 export type InsightRoutes = {
   Import: { accountId?: string } | undefined;
-  Insights: undefined;
+  Insights: { month?: string } | undefined;
 };

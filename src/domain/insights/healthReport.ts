@@ -23,7 +23,7 @@ const ON_TIME_MONTH_COUNT = 6;
 /** Amounts are in the home currency. */
 export interface HealthFacts {
   cardTotals: Pick<CardTotals, 'balance' | 'creditLimit'>;
-  /** The payments that fell due in `getOnTimeRange`. */
+  /** Of the last six months. */
   outcomes: readonly PaymentOutcome[];
   /** Of the current month. */
   cashFlow: Pick<CashFlow, 'income' | 'expense' | 'savingsRate'>;

@@ -3,10 +3,9 @@ import { isDateCell } from './dateCells';
 import type { Table } from './findTable';
 import { scoreHeader, type NamedRole } from './headerTerms';
 import { findBest, getMatchRatio } from './ranking';
-import { countColumns, getCell } from './statement';
+import { countColumns, getCell, MAX_COLUMN_COUNT } from './statement';
 
 const SAMPLE_ROW_COUNT = 100;
-const MAX_COLUMN_COUNT = 100;
 
 /** A column keeps its kind although some of its cells are invalid. */
 export const MIN_KIND_RATIO = 0.5;

@@ -3,7 +3,13 @@ import { REGION_PROFILES } from '@/domain/regions';
 import { findDecimalSeparator } from './amountCells';
 import { guessDateOrder } from './dateCells';
 import { isBalanceHeader } from './headerTerms';
-import { listValues, type ColumnIndexes, type Statement, type StatementMapping } from './statement';
+import {
+  listValues,
+  type ColumnIndexes,
+  type ColumnRole,
+  type Statement,
+  type StatementMapping,
+} from './statement';
 
 /** Enough amounts to outvote a few mistyped ones. */
 const SEPARATOR_SAMPLE_SIZE = 200;
@@ -56,4 +62,28 @@ export function guessMapping(statement: Statement, region: Region): StatementMap
     REGION_PROFILES[region],
   );
   return { columns, dateOrder, decimalSeparator, invertsSigns: false };
+}
+
+/** One amount column excludes a debit and a credit column, and the reverse. */
+const CONFLICTING_ROLES: Partial<Record<ColumnRole, ColumnRole[]>> = {
+  amount: ['debit', 'credit'],
+  debit: ['amount', 'direction'],
+  credit: ['amount', 'direction'],
+};
+
+/** Gives `role` the column at `index`, or none, and guesses the notation of a new column. */
+export function assignColumn(
+  statement: Statement,
+  mapping: StatementMapping,
+  role: ColumnRole,
+  index: number | null,
+): StatementMapping {
+  const columns = { ...mapping.columns, [role]: index ?? undefined };
+  if (index === null) return { ...mapping, columns };
+  const conflictingRoles = CONFLICTING_ROLES[role];
+  for (const conflictingRole of conflictingRoles ?? []) delete columns[conflictingRole];
+
+  const { dateOrder, decimalSeparator } = guessNotation(statement, columns, mapping);
+  if (role === 'date') return { ...mapping, columns, dateOrder };
+  return conflictingRoles ? { ...mapping, columns, decimalSeparator } : { ...mapping, columns };
 }

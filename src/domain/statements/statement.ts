@@ -4,6 +4,7 @@ import type { MinorUnits } from '@/domain/money';
 import { UserError } from '@/domain/userError';
 
 export const MAX_ROW_COUNT = 5000;
+export const MAX_COLUMN_COUNT = 100;
 export const MAX_BYTE_COUNT = 5 * 1024 * 1024;
 
 export const DATE_ORDERS = ['DMY', 'MDY', 'YMD'] as const;
