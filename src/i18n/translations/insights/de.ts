@@ -2,7 +2,7 @@ import type { Translation } from '@/i18n/translation';
 import type { en } from './en';
 
 export const de: Translation<typeof en> = {
-  title: 'Analyse',
+  title: 'Analysen',
   health: {
     title: 'Score',
     summary: 'Finanz-Score: {{score}} von 100',

@@ -2,7 +2,7 @@ import type { Translation } from '@/i18n/translation';
 import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
-  title: 'Analyse',
+  title: 'Analyses',
   health: {
     title: 'Santé',
     summary: 'Score de santé financière : {{score}} sur 100',

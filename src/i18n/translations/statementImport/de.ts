@@ -129,7 +129,7 @@ export const de: Translation<typeof en> = {
     title_one: '{{count}} Umsatz importiert',
     title_other: '{{count}} Umsätze importiert',
     toast: 'Auszug importiert',
-    openInsights: 'Zur Analyse',
+    openInsights: 'Zu den Analysen',
     openLedger: 'Zu den Umsätzen',
   },
   history: {

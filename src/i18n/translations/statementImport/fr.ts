@@ -132,7 +132,7 @@ export const fr: Translation<typeof en> = {
     title_one: '{{count}} opération importée',
     title_other: '{{count}} opérations importées',
     toast: 'Relevé importé',
-    openInsights: 'Voir l’analyse',
+    openInsights: 'Voir les analyses',
     openLedger: 'Voir les opérations',
     title_many: '{{count}} opérations importées',
   },
