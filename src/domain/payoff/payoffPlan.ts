@@ -29,7 +29,6 @@ export interface PlannedDebt<Debt extends PayoffDebt = PayoffDebt> {
   debt: Debt;
   /** The month of the last payment, counted from 1. `null` when the plan does not end the debt. */
   monthCount: number | null;
-  totalInterest: MinorUnits;
 }
 
 export interface PayoffPlan<Debt extends PayoffDebt = PayoffDebt> {
@@ -61,7 +60,6 @@ function simulateMonth(states: DebtState<PayoffDebt>[], budget: MinorUnits): Pay
     const interest = calculateInterest(state.balance, annualRatePercent, MONTHS_PER_YEAR);
     const payment = Math.min(minimumPayment, state.balance + interest);
     state.balance += interest - payment;
-    state.totalInterest += interest;
     surplus -= payment;
     month.interest += interest;
     month.payments.push(payment);
@@ -80,9 +78,11 @@ function simulatePlan<Debt extends PayoffDebt>(
   orderedDebts: readonly Debt[],
   budget: MinorUnits,
 ): PayoffPlan<Debt> {
-  const states = orderedDebts.map((debt): DebtState<Debt> => {
-    return { debt, balance: debt.balance, monthCount: null, totalInterest: 0 };
-  });
+  const states = orderedDebts.map((debt): DebtState<Debt> => ({
+    debt,
+    balance: debt.balance,
+    monthCount: null,
+  }));
   const months: PayoffMonth[] = [];
   let balance = sumBy(states, (state) => state.balance);
   // A balance that compounds past the safe integers can no longer be counted, let alone repaid.
@@ -96,12 +96,8 @@ function simulatePlan<Debt extends PayoffDebt>(
   }
   return {
     monthCount: balance === 0 ? months.length : null,
-    totalInterest: sumBy(states, ({ totalInterest }) => totalInterest),
-    debts: states.map(({ debt, monthCount, totalInterest }) => ({
-      debt,
-      monthCount,
-      totalInterest,
-    })),
+    totalInterest: sumBy(months, ({ interest }) => interest),
+    debts: states.map(({ debt, monthCount }) => ({ debt, monthCount })),
     months,
   };
 }
@@ -127,9 +123,15 @@ export function calculatePayoffPlan<Debt extends PayoffDebt>({
   return simulatePlan(orderedDebts, minimumTotal + extraPayment);
 }
 
-/** Pays each debt its own minimum until it ends. */
+/** Pays each debt its own minimum until it ends, and orders the debts by when they end. */
 export function calculateMinimumsPlan<Debt extends PayoffDebt>(
   debts: readonly Debt[],
 ): PayoffPlan<Debt> {
-  return simulatePlan(listOpenDebts(debts), 0);
+  const endedDebts = simulatePlan(listOpenDebts(debts), 0).debts.sort(
+    (left, right) => (left.monthCount ?? MAX_MONTH_COUNT) - (right.monthCount ?? MAX_MONTH_COUNT),
+  );
+  return simulatePlan(
+    endedDebts.map(({ debt }) => debt),
+    0,
+  );
 }

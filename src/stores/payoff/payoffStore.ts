@@ -1,6 +1,27 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { CoreStores } from '@/stores/createStores';
+import type { StoreApi } from 'zustand/vanilla';
+import { findPayoffChoice, replacePayoffChoice } from '@/database/repositories/payoff';
+import { payoffChoices } from '@/database/schema';
+import type { PayoffChoice } from '@/domain/payoff/payoffChoice';
+import type { CoreStores, Stores } from '@/stores/createStores';
+import { createQueryStore } from '@/stores/queryStore';
 
-export async function createPayoffStore(_core: CoreStores): Promise<StoreApi<object>> {
-  return createStore(() => ({}));
+interface PayoffState {
+  choice: PayoffChoice | null;
+}
+
+export function createPayoffStore({ database }: CoreStores): Promise<StoreApi<PayoffState>> {
+  return createQueryStore<PayoffState>(database, {
+    tables: [payoffChoices],
+    load: async (db) => ({ choice: await findPayoffChoice(db) }),
+  });
+}
+
+/** `null` stops following a plan. Returns the undo. */
+export async function setPayoffChoice(
+  stores: Stores,
+  choice: PayoffChoice | null,
+): Promise<() => Promise<void>> {
+  const previous = stores.payoff.getState().choice;
+  await stores.database.write((db) => replacePayoffChoice(db, choice));
+  return () => stores.database.write((db) => replacePayoffChoice(db, previous));
 }
