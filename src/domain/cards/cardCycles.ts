@@ -78,7 +78,7 @@ interface StatementInput {
   statement: Statement;
   nextStatement: Statement | undefined;
   overlap: Overlap;
-  /** The card's current balance, or 0 when it is in credit. No cycle asks for more. */
+  /** The part of the card's balance that no earlier cycle asks for. This cycle asks for no more. */
   owed: MinorUnits;
 }
 
@@ -152,7 +152,8 @@ export function listCardCycles(record: CardRecord, context: DateContext): CardCy
   let overlap = NO_OVERLAP;
   return record.statements.map((statement, index) => {
     const nextStatement = record.statements[index + 1];
-    const cycle = createIssuedCycle(record, { statement, nextStatement, overlap, owed }, context);
+    const input = { statement, nextStatement, overlap, owed: owed - overlap.remainingAmount };
+    const cycle = createIssuedCycle(record, input, context);
     if (nextStatement) overlap = getOverlap(cycle, statement, nextStatement);
     return cycle;
   });

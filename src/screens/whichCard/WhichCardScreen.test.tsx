@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+import { addCard } from '@test/fixtures/cards';
+import { fillField, openLink, renderApp } from '@test/renderApp';
+
+async function openWhichCard(query = '') {
+  const services = await renderApp({
+    async seed(stores) {
+      await addCard(stores, { cashBackRates: [{ categoryId: 'food', percent: 3 }] });
+      await addCard(stores, { name: 'Northline Store', creditLimit: 1500_00 });
+    },
+  });
+  await openLink(services, `WhichCard${query}`);
+}
+
+it('lists a card that lacks the credit, with the reason', async () => {
+  await openWhichCard();
+
+  await fillField('Amount', '300');
+
+  expect(screen.getByRole('button', { name: /Northline Store/ })).toHaveTextContent(
+    /Only \$250\.00 available/,
+  );
+});
+
+it('shows a card’s cash back in the chosen category', async () => {
+  await openWhichCard('?amount=20000&categoryId=food');
+
+  expect(screen.getByText('3% cash back: $6.00')).toBeOnTheScreen();
+});
+
+it('asks for an amount above zero', async () => {
+  await openWhichCard();
+
+  await fillField('Amount', '0');
+
+  expect(screen.getByText(/Enter an amount above zero/)).toBeOnTheScreen();
+});
