@@ -12,7 +12,7 @@ const CARD_FIELDS = {
 
 test('a card that is added and paid is still paid after a restart', async ({ page }) => {
   const tile = page.getByRole('button', { name: /Summit Visa.*available/ });
-  await launchApp(page, { seed: async (stores) => stores.services.push.requestPermission() });
+  await launchApp(page);
   await page.getByRole('tab', { name: 'Debts' }).click();
 
   await page.getByRole('button', { name: 'Add card' }).click();
