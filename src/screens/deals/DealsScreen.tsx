@@ -36,15 +36,13 @@ export function DealsScreen({
     if (isSelected) void refreshFeed(stores);
   }, [isSelected, stores]);
 
-  const actions = (
+  const actions = segment === 'products' && (
     <>
-      {segment === 'products' && (
-        <IconButton
-          icon={ArrowDownUp}
-          label={t('sort.title')}
-          onPress={() => setIsSortSheetOpen(true)}
-        />
-      )}
+      <IconButton
+        icon={ArrowDownUp}
+        label={t('sort.title')}
+        onPress={() => setIsSortSheetOpen(true)}
+      />
       <AddButton
         accessibilityLabel={t('own.add')}
         onPress={() => rootNavigation.navigate('ProductForm')}

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/components/ui/Row';
+import { StyleSheet } from 'react-native';
+import { IconTile } from '@/components/ui/Icon';
+import { HStack, VStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
 import { countDaysBetween } from '@/domain/dates';
 import type { Offer } from '@/domain/deals/offer';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -33,15 +38,39 @@ export function OfferRow({ offer }: { offer: Offer }): ReactElement {
   const { icon, color } = OFFER_APPEARANCES[offer.kind];
   const isActive = offer.status === 'active';
   return (
-    <Row
-      title={offer.title}
-      titleColor={isActive ? 'text' : 'textSecondary'}
-      subtitle={`${joinLabels([offer.isDemo && t('sample'), offer.merchant])}\n${validity.label}`}
-      subtitleColor={validity.color}
-      icon={icon}
-      iconColor={isActive ? color : 'gray'}
-      control={<OfferStar offer={offer} variant="plain" />}
-      onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
-    />
+    <HStack gap="none">
+      <Touchable
+        onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
+        style={styles.main}
+      >
+        <IconTile icon={icon} color={isActive ? color : 'gray'} size={48} />
+        <VStack gap="none" isFlexible>
+          <Text weight="medium" color={isActive ? 'text' : 'textSecondary'} numberOfLines={2}>
+            {offer.title}
+          </Text>
+          <HStack wraps style={styles.details}>
+            <Text variant="subtitle" color="textSecondary">
+              {joinLabels([offer.isDemo && t('sample'), offer.merchant])}
+            </Text>
+            <Text variant="subtitle" weight="medium" color={validity.color}>
+              {validity.label}
+            </Text>
+          </HStack>
+        </VStack>
+      </Touchable>
+      <OfferStar offer={offer} variant="plain" />
+    </HStack>
   );
 }
+
+const styles = StyleSheet.create({
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    paddingEnd: 0,
+  },
+  details: { rowGap: 0, justifyContent: 'space-between', paddingTop: 2 },
+});

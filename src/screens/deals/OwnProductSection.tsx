@@ -14,12 +14,11 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat, useStores } from '@/hooks/useStores';
 import { deleteLoggedPrice, deleteOwnProduct } from '@/stores/deals/ownProductActions';
 import { showToast } from '@/stores/toasts/toastStore';
-import { MerchantButton } from './MerchantButton';
 
 const INITIAL_ROW_COUNT = 4;
 const PAGE_ROW_COUNT = 20;
 
-/** The price log of a product that is tracked by hand, with its link, Edit and Delete. */
+/** The price log of a product that is tracked by hand, with Edit and Delete. */
 export function OwnProductSection({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation(['deals', 'common']);
   const stores = useStores();
@@ -68,9 +67,6 @@ export function OwnProductSection({ product }: { product: Product }): ReactEleme
           />
         ))}
       </RowGroup>
-      {product.url !== null && (
-        <MerchantButton merchant={product.merchant} url={product.url} variant="secondary" />
-      )}
       <Button
         label={t('common:actions.edit')}
         variant="secondary"

@@ -51,10 +51,10 @@ export function PriceEvidence({ product, verdict }: PriceEvidenceProps): ReactEl
           <Stat label={t('evidence.lowest')}>
             <Amount amount={verdict.lowestPrice} currency={currency} />
           </Stat>
-          <Stat label={t('evidence.median')} align="center">
+          <Stat label={t('evidence.median')}>
             <Amount amount={verdict.medianPrice} currency={currency} />
           </Stat>
-          <Stat label={t('evidence.highest')} align="flex-end">
+          <Stat label={t('evidence.highest')}>
             <Amount amount={verdict.highestPrice} currency={currency} />
           </Stat>
         </StatRow>

@@ -7,21 +7,23 @@ import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/theme';
 import type { Product } from '@/domain/deals/product';
 import { getWindowLow } from '@/domain/prices/priceLow';
-import { PRICE_WINDOWS } from '@/domain/prices/priceTimeline';
+import { PRICE_WINDOWS, YEAR_WINDOW_DAYS } from '@/domain/prices/priceTimeline';
 import { useFormat } from '@/hooks/useStores';
 import { createStyleHook } from '@/hooks/useTheme';
-import { formatLowName } from './productLabels';
+import { formatLowName, joinLabels } from './productLabels';
 
 /** Four tiles share a row when the screen, the labels and the amount all leave room for it. */
 const SINGLE_ROW_LIMITS = { minWidth: 375, maxLabelLength: 10, maxAmountLength: 8 };
 
 export function PriceLows({ product }: { product: Product }): ReactElement {
   const { price, currency, timeline } = product;
+  const { trackedDayCount } = timeline;
   const styles = useStyles();
   const { t } = useTranslation('deals');
   const format = useFormat();
   const { width, fontScale } = useWindowDimensions();
   const fitsSingleRow =
+    trackedDayCount >= YEAR_WINDOW_DAYS &&
     width / fontScale >= SINGLE_ROW_LIMITS.minWidth &&
     formatLowName(t, 30).length <= SINGLE_ROW_LIMITS.maxLabelLength &&
     format.amount(price, currency).length <= SINGLE_ROW_LIMITS.maxAmountLength;
@@ -42,13 +44,11 @@ export function PriceLows({ product }: { product: Product }): ReactElement {
             </Text>
             <Amount amount={low.price} currency={currency} weight="semibold" />
             <Text variant="caption" color={isCurrent ? 'positive' : 'textSecondary'}>
-              {isCurrent ? t('lows.now') : format.monthDay(low.date)}
+              {joinLabels([
+                isCurrent ? t('lows.now') : format.monthDay(low.date),
+                trackedDayCount < windowDays && t('lows.tracked', { count: trackedDayCount }),
+              ])}
             </Text>
-            {timeline.trackedDayCount < windowDays && (
-              <Text variant="caption" color="textSecondary">
-                {t('lows.tracked', { count: timeline.trackedDayCount })}
-              </Text>
-            )}
           </View>
         );
       })}

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeed } from '@/components/deals/useFeed';
+import { BestCardRow } from '@/components/decisions/BestCardRow';
 import { DemoItemBanner } from '@/components/notices/ItemNotices';
 import { PermissionBanner } from '@/components/reminders/PermissionBanner';
 import { Banner } from '@/components/ui/Banner';
@@ -20,6 +21,7 @@ import { PriceChart } from './PriceChart';
 import { PriceEvidence } from './PriceEvidence';
 import { PriceLows } from './PriceLows';
 import { ProductHeader } from './ProductHeader';
+import { joinLabels } from './productLabels';
 import { ProductStar } from './StarButtons';
 import { TargetRow } from './TargetRow';
 import { useFindProduct, useProductWatch } from './useProducts';
@@ -28,8 +30,9 @@ import { VerdictSummary } from './VerdictSummary';
 export function ProductDetailScreen({ route }: RootScreenProps<'ProductDetail'>): ReactElement {
   const { t } = useTranslation();
   const product = useFindProduct()(route.params.productId);
-  const hasCatalog = useFeed((state) => state.catalog !== null);
-  const isLoading = useFeed((state) => state.isRefreshing) && !hasCatalog;
+  const isLoading = useFeed(
+    ({ isCacheLoaded, isRefreshing, catalog }) => !isCacheLoaded || (isRefreshing && !catalog),
+  );
   if (product) return <ProductDetail key={product.id} product={product} />;
   // A link can launch the app before the cache has loaded.
   if (!isLoading) return <NotFoundScreen />;
@@ -41,7 +44,7 @@ export function ProductDetailScreen({ route }: RootScreenProps<'ProductDetail'>)
 }
 
 function ProductDetail({ product }: { product: Product }): ReactElement {
-  const { source, merchant, url, timeline } = product;
+  const { source, merchant, price, currency, url, timeline } = product;
   const { t } = useTranslation('deals');
   const format = useFormat();
   const watch = useProductWatch(product.id);
@@ -49,15 +52,12 @@ function ProductDetail({ product }: { product: Product }): ReactElement {
   const verdict = useMemo(() => getPriceVerdict(timeline), [timeline]);
   const date = format.date(fromEpochDay(timeline.currentStep.endDay));
 
-  const merchantButton = url !== null && <MerchantButton merchant={merchant} url={url} />;
   return (
     <StackScreen
-      title={merchant ?? t(`categories.${product.category}`)}
+      title={joinLabels([product.isDemo && t('sample'), merchant]) || t('product.title')}
       actions={<ProductStar product={product} variant="header" />}
-      footer={source === 'own' ? <LogPriceButton product={product} /> : merchantButton}
     >
       <ProductHeader product={product} />
-      {product.isDemo && <DemoItemBanner />}
       {hasPriceHistory(product) ? (
         <>
           <VerdictSummary product={product} verdict={verdict} />
@@ -74,11 +74,23 @@ function ProductDetail({ product }: { product: Product }): ReactElement {
       )}
       <RowGroup>
         <TargetRow product={product} targetPrice={targetPrice} />
+        {hasPriceHistory(product) && (
+          <BestCardRow price={{ amount: price, currency }} merchant={merchant} />
+        )}
       </RowGroup>
+      {source === 'own' && <LogPriceButton product={product} />}
+      {url !== null && (
+        <MerchantButton
+          merchant={merchant}
+          url={url}
+          variant={source === 'own' ? 'secondary' : 'primary'}
+        />
+      )}
       {watch && !product.isDemo && <PermissionBanner reason="prices" />}
       {verdict && <PriceEvidence product={product} verdict={verdict} />}
       {source === 'feed' && <Footnote>{t('product.asOf', { date })}</Footnote>}
       {source === 'own' && <OwnProductSection product={product} />}
+      {product.isDemo && <DemoItemBanner />}
     </StackScreen>
   );
 }

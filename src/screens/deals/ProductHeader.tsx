@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { Badge } from '@/components/ui/Badge';
 import { HStack, VStack } from '@/components/ui/Stack';
@@ -21,11 +22,11 @@ export function ProductHeader({ product }: { product: Product }): ReactElement {
   return (
     <HStack gap="lg">
       <ProductImage product={product} size={72} />
-      <VStack gap="none" isFlexible>
+      <VStack gap="xs" isFlexible>
         <Text role="heading" variant="title">
           {product.title}
         </Text>
-        <HStack wraps style={{ rowGap: 0 }}>
+        <HStack wraps style={styles.price}>
           <Amount amount={product.price} currency={product.currency} variant="hero" />
           {badgeLabel !== '' && <Badge label={badgeLabel} color={badge?.color ?? 'positive'} />}
         </HStack>
@@ -38,3 +39,5 @@ export function ProductHeader({ product }: { product: Product }): ReactElement {
     </HStack>
   );
 }
+
+const styles = StyleSheet.create({ price: { rowGap: 2 } });

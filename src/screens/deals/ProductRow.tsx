@@ -65,7 +65,7 @@ export const ProductRow = memo(function ProductRow({ product }: { product: Produ
             </View>
           )}
         </View>
-        <VStack gap="xs" isFlexible>
+        <VStack isFlexible style={styles.details}>
           <Text weight="medium" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
@@ -121,6 +121,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.surface,
     backgroundColor: colors.positive,
   },
+  details: { gap: 5 },
   title: { marginEnd: 28 },
   prices: { maxWidth: '100%', columnGap: 6, rowGap: 0 },
   referencePrice: { textDecorationLine: 'line-through' },

@@ -8,7 +8,7 @@ import { getWindowSteps, type PriceTimeline } from '@/domain/prices/priceTimelin
 import { useTheme } from '@/hooks/useTheme';
 
 const WIDTH = 64;
-const HEIGHT = 22;
+const HEIGHT = 18;
 const STROKE_WIDTH = 1.75;
 const WINDOW_DAYS = 90;
 /** Keeps a price that began today visible. */
@@ -22,11 +22,11 @@ interface SparklineProps {
 /** The last 90 days of a price. It is decorative: the row's text states what it shows. */
 export const Sparkline = memo(function Sparkline({ timeline, color }: SparklineProps) {
   const { colors, isRightToLeft } = useTheme();
-  const { currentStep } = timeline;
+  const { currentStep, trackedDayCount } = timeline;
   const steps = getWindowSteps(timeline, WINDOW_DAYS);
   const prices = steps.map((step) => step.price);
   const xScale = scaleLinear(
-    [currentStep.endDay - WINDOW_DAYS + 1, currentStep.endDay],
+    [currentStep.endDay - Math.min(WINDOW_DAYS, trackedDayCount) + 1, currentStep.endDay],
     [STROKE_WIDTH, WIDTH - STROKE_WIDTH - CURRENT_STEP_WIDTH],
   );
   const yScale = scaleLinear(

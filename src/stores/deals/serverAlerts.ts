@@ -94,4 +94,6 @@ export async function enableServerAlerts(stores: Stores): Promise<void> {
     throw new UserError('deals:serverAlerts.unavailable');
   }
   await stores.settings.update({ serverPriceAlerts: true });
+  stores.deals.upload.setState({ isPending: true });
+  await syncServerAlerts(stores);
 }

@@ -164,6 +164,7 @@ export const ar: Translation<typeof en> = {
     snapshotNotice: 'هذا السعر بتاريخ {{date}}. يعود سجله بعد تحميل العروض.',
     viewAt: 'عرض لدى {{merchant}}',
     openLink: 'عرض في المتجر',
+    title: 'المنتج',
   },
   target: {
     title: 'السعر المستهدف',
@@ -255,7 +256,7 @@ export const ar: Translation<typeof en> = {
     },
     on: {
       synced: 'يراقب الخادم أسعارك المستهدفة',
-      pending: 'تُرسل التغييرات عند عودة الاتصال',
+      pending: 'في انتظار الخادم',
     },
     uploaded:
       'لهذا يرسل Duemap إلى خادمه أسعارك المستهدفة ومنتجاتها، ورمز إشعارات هذا الهاتف، ولغتك ومنطقتك، وحالة وضع الخصوصية. لا حاجة إلى تسجيل الدخول.',

@@ -156,6 +156,7 @@ export const de: Translation<typeof en> = {
       'Dieser Preis ist vom {{date}}. Der Verlauf erscheint, sobald die Deals geladen sind.',
     viewAt: 'Bei {{merchant}} ansehen',
     openLink: 'Im Shop ansehen',
+    title: 'Produkt',
   },
   target: {
     title: 'Wunschpreis',
@@ -242,7 +243,7 @@ export const de: Translation<typeof en> = {
     },
     on: {
       synced: 'Der Server prüft deine Wunschpreise',
-      pending: 'Änderungen werden gesendet, sobald du online bist',
+      pending: 'Warte auf den Server',
     },
     uploaded:
       'Dafür sendet Duemap an seinen Server: deine Wunschpreise mit den Produkten, das Mitteilungs-Token dieses Handys, Sprache, Region und ob der Privatmodus an ist. Du musst dich nicht anmelden.',

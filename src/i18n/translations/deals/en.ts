@@ -151,6 +151,7 @@ export const en = {
     snapshotNotice: 'This price is from {{date}}. Its history returns once deals have loaded.',
     viewAt: 'View at {{merchant}}',
     openLink: 'View at the store',
+    title: 'Product',
   },
   target: {
     title: 'Target price',
@@ -234,7 +235,7 @@ export const en = {
     },
     on: {
       synced: 'The server watches your targets',
-      pending: 'Changes are sent once you are online',
+      pending: 'Waiting to reach the server',
     },
     uploaded:
       'To do this, Duemap sends its server your target prices and the products they are for, this phone’s notification token, your language and region, and whether Privacy Mode is on. You don’t need to sign in.',

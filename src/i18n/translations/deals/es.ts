@@ -158,6 +158,7 @@ export const es: Translation<typeof en> = {
     snapshotNotice: 'Este precio es del {{date}}. Su historial volverá al cargar las ofertas.',
     viewAt: 'Ver en {{merchant}}',
     openLink: 'Ver en la tienda',
+    title: 'Producto',
   },
   target: {
     title: 'Precio objetivo',
@@ -245,7 +246,7 @@ export const es: Translation<typeof en> = {
     },
     on: {
       synced: 'El servidor vigila tus objetivos',
-      pending: 'Los cambios se enviarán al conectarte',
+      pending: 'Esperando al servidor',
     },
     uploaded:
       'Para ello, Duemap envía a su servidor tus precios objetivo y sus productos, el token de notificaciones de este teléfono, tu idioma y región, y si el modo privado está activo. No hace falta iniciar sesión.',

@@ -161,6 +161,7 @@ export const fr: Translation<typeof en> = {
       'Ce prix date du {{date}}. Son historique reviendra une fois les bons plans chargés.',
     viewAt: 'Voir chez {{merchant}}',
     openLink: 'Voir en magasin',
+    title: 'Produit',
   },
   target: {
     title: 'Prix cible',
@@ -248,7 +249,7 @@ export const fr: Translation<typeof en> = {
     },
     on: {
       synced: 'Le serveur surveille vos prix cibles',
-      pending: 'Les changements seront envoyés une fois en ligne',
+      pending: 'En attente du serveur',
     },
     uploaded:
       'Pour cela, Duemap envoie à son serveur vos prix cibles et leurs produits, le jeton de notification de ce téléphone, votre langue, votre région et l’état du mode discret. Aucune connexion à un compte n’est requise.',

@@ -155,6 +155,7 @@ export const tr: Translation<typeof en> = {
     snapshotNotice: 'Bu fiyat {{date}} tarihli. Fırsatlar yüklenince geçmişi görünür.',
     viewAt: '{{merchant}} sitesinde gör',
     openLink: 'Mağazada gör',
+    title: 'Ürün',
   },
   target: {
     title: 'Hedef fiyat',
@@ -240,7 +241,7 @@ export const tr: Translation<typeof en> = {
     },
     on: {
       synced: 'Hedeflerini sunucu izliyor',
-      pending: 'Değişiklikler çevrimiçi olunca gönderilir',
+      pending: 'Sunucu bekleniyor',
     },
     uploaded:
       'Bunun için Duemap sunucusuna hedef fiyatlarını ve ait oldukları ürünleri, bu telefonun bildirim kimliğini, dilini, bölgeni ve Gizlilik Modu’nun açık olup olmadığını gönderir. Giriş yapman gerekmez.',
