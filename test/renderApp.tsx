@@ -12,10 +12,13 @@ interface RenderOptions extends TestOptions {
   seed?: (stores: TestStores) => Promise<unknown>;
 }
 
+/** The tab navigator detaches the previous screen 32 ms after a change. */
+const TAB_TRANSITION_MS = 40;
+
 /** Lets pending reads and writes finish, and then the timers that their renders start. */
 export async function flushUpdates(): Promise<void> {
   await act(() => setTimeout(0));
-  await act(() => setTimeout(0));
+  await act(() => setTimeout(TAB_TRANSITION_MS));
 }
 
 /** Launches the whole app on `services`. After an earlier launch, this is a restart. */

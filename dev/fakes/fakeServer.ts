@@ -30,7 +30,7 @@ import {
 import type { Clock } from '@/services/system';
 import { parseSandboxReceipt } from './sandboxReceipt';
 
-interface FakeFeed extends Pick<RateFeed, 'base' | 'rates'> {
+export interface FakeFeed extends Pick<RateFeed, 'base' | 'rates'> {
   asOfDate: IsoDate;
   products: FeedProduct[];
   offers: FeedOffer[];

@@ -4,6 +4,7 @@ import { startBudgetAlerts } from './budgets/startBudgetAlerts';
 import type { Stores } from './createStores';
 import { startPendingDeletion } from './deletion/accountDeletion';
 import { startFeedSync } from './deals/startFeedSync';
+import { startNetWorthRecording } from './insights/recordNetWorth';
 import { startAppLock } from './lock/startAppLock';
 import { processElapsedDays } from './processElapsedDays';
 import { startReminderSync } from './reminders/startReminderSync';
@@ -46,6 +47,7 @@ export function startBackgroundWork(stores: Stores): () => void {
     startPendingDeletion(stores),
     startReminderSync(stores),
     startBudgetAlerts(stores),
+    startNetWorthRecording(stores),
     startFeedSync(stores),
     startAccountSync(stores),
   ];

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { NoCardsState } from '@/components/cards/NoCardsState';
 import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
 import { PrivacyModeButton } from '@/components/notices/PrivacyModeButton';
+import { DebtFreeRow } from '@/components/payoff/DebtFreeRow';
 import { DueItemRow } from '@/components/schedule/DueItemRow';
 import { OverdueItems } from '@/components/schedule/OverdueItems';
 import { WeekHeatStrip } from '@/components/schedule/WeekHeatStrip';
@@ -85,6 +86,7 @@ export function HomeScreen(): ReactElement {
           </Section>
         </>
       )}
+      <DebtFreeRow />
       {hasCards ? (
         <Section title={t('cards.title')} action={seeAllAction}>
           <CardStack summaries={summaries} />
