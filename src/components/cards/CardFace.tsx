@@ -39,7 +39,7 @@ export function CardFace({ card, balance, badge, caption, onPress }: CardFacePro
             {card.name}
           </Text>
           {card.last4 !== null && (
-            <Text variant="subtitle" color="textSecondary">
+            <Text variant="subtitle" color="textSecondary" style={styles.fixed}>
               ·· {card.last4}
             </Text>
           )}
@@ -81,5 +81,6 @@ export function CardFace({ card, balance, badge, caption, onPress }: CardFacePro
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.lg },
   line: { rowGap: 0 },
+  fixed: { flexShrink: 0 },
   shrinking: { flexShrink: 1 },
 });

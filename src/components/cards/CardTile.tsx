@@ -20,13 +20,13 @@ export function CardTile({ summary, isReadOnly = false }: CardTileProps): ReactE
   const navigation = useAppNavigation();
   const format = useFormat();
   const today = useToday();
-  const { card, status, overdueCycle, openCycle, nextDueDate } = summary;
+  const { card, currentCycle, overdueCycle, openCycle, nextDueDate } = summary;
 
   function getCaption(): string {
     if (overdueCycle && overdueCycle.dueDate.date < today) {
       return t('tile.wasDue', { date: format.monthDay(overdueCycle.dueDate.date) });
     }
-    return status === 'paid'
+    return currentCycle.remainingAmount === 0
       ? t('tile.closes', { date: format.monthDay(openCycle.closingDate) })
       : t('tile.due', { date: format.monthDay(nextDueDate.date) });
   }

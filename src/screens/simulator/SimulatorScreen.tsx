@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,6 +75,7 @@ export function SimulatorScreen(): ReactElement {
           <Chip
             key={card.id}
             label={card.name}
+            icon={hiddenIds.includes(card.id) ? undefined : Check}
             selectionRole="checkbox"
             isSelected={!hiddenIds.includes(card.id)}
             onPress={() => toggleCard(card.id)}

@@ -59,7 +59,7 @@ export const en = {
   cashBack: {
     title: 'Cash back',
     add: 'Add a category',
-    hint: 'Optional. Which card shows these rates. Clear a rate to remove it.',
+    hint: 'Optional. “Which card” shows these rates. Clear a rate to remove it.',
   },
   dates: {
     title: 'Dates',

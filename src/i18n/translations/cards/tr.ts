@@ -62,7 +62,7 @@ export const tr: Translation<typeof en> = {
   cashBack: {
     title: 'Nakit iade',
     add: 'Kategori ekle',
-    hint: 'İsteğe bağlı. Hangi kart bu oranları gösterir. Kaldırmak için oranı sil.',
+    hint: 'İsteğe bağlı. “Hangi kart” bu oranları gösterir. Kaldırmak için oranı sil.',
   },
   dates: {
     title: 'Tarihler',
