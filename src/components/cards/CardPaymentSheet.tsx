@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PaymentSheet } from '@/components/payments/PaymentSheet';
 import { Chip } from '@/components/ui/Chip';
+import { Footnote } from '@/components/ui/Section';
 import { HStack } from '@/components/ui/Stack';
 import { getMissingAmount } from '@/domain/cards/cardPayments';
 import { useCardSummary } from '@/hooks/useCardSummaries';
@@ -55,6 +56,17 @@ export function CardPaymentSheet({ cardId, onClose }: CardPaymentSheetProps): Re
           ))}
         </HStack>
       )}
+      renderPreview={({ amount, date }) =>
+        amount !== null && (
+          <Footnote>
+            {date < card.balanceDate
+              ? t('payments.beforeBalanceEntry', { date: format.monthDay(card.balanceDate) })
+              : t('statement.balanceAfter', {
+                  amount: format.amount(balance - amount, card.currency),
+                })}
+          </Footnote>
+        )
+      }
       onSave={(values) => logCardPayment(stores, { ...values, id, cardId })}
       onClose={onClose}
     />

@@ -22,12 +22,14 @@ export function PaymentLog({ payments, currency, onSelect }: PaymentLogProps): R
 
   function renderPayment(payment: Payment): ReactElement {
     const date = format.date(payment.date);
+    // "Paid in full" on one installment would read as if the loan were paid off.
+    const kind = payment.targetType === 'loan' && payment.kind === 'full' ? 'other' : payment.kind;
     return (
       <Row
         key={payment.id}
         icon={payment.isAutomatic ? RefreshCw : Check}
         iconColor="positive"
-        title={t(`payments.kinds.${payment.kind}`)}
+        title={t(`payments.kinds.${kind}`)}
         subtitle={payment.isAutomatic ? t('payments.automatic', { date }) : date}
         trailing={<Amount amount={payment.amount} currency={currency} />}
         onPress={() => onSelect(payment)}

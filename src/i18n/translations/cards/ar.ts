@@ -135,6 +135,7 @@ export const ar: Translation<typeof en> = {
     delete: 'حذف الدفعة',
     saved: 'حُفظت دفعة بقيمة {{amount}}',
     deleted: 'تم حذف الدفعة',
+    beforeBalanceEntry: 'الرصيد الذي أدخلته بتاريخ {{date}} يشمل هذه الدفعة، فلن يتغير.',
   },
   errors: {
     last4: 'أدخل أربعة أرقام',

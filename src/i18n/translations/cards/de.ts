@@ -136,6 +136,7 @@ export const de: Translation<typeof en> = {
     delete: 'Zahlung löschen',
     saved: 'Zahlung über {{amount}} gespeichert',
     deleted: 'Zahlung gelöscht',
+    beforeBalanceEntry: 'Dein Saldo vom {{date}} enthält diese Zahlung schon und bleibt gleich.',
   },
   errors: {
     last4: 'Gib genau vier Ziffern ein',

@@ -133,6 +133,8 @@ export const en = {
     delete: 'Delete payment',
     saved: 'Payment of {{amount}} saved',
     deleted: 'Payment deleted',
+    beforeBalanceEntry:
+      'The balance you entered for {{date}} already includes this payment, so it stays.',
   },
   errors: {
     last4: 'Enter exactly four digits',

@@ -135,6 +135,7 @@ export const es: Translation<typeof en> = {
     delete: 'Eliminar pago',
     saved: 'Pago de {{amount}} guardado',
     deleted: 'Pago eliminado',
+    beforeBalanceEntry: 'El saldo que indicaste para el {{date}} ya incluye este pago y no cambia.',
   },
   errors: {
     last4: 'Escribe cuatro dígitos',

@@ -136,6 +136,8 @@ export const fr: Translation<typeof en> = {
     delete: 'Supprimer le paiement',
     saved: 'Paiement de {{amount}} enregistré',
     deleted: 'Paiement supprimé',
+    beforeBalanceEntry:
+      'Le solde saisi pour le {{date}} inclut déjà ce paiement : il ne change pas.',
   },
   errors: {
     last4: 'Saisissez quatre chiffres',

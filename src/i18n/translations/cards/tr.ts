@@ -135,6 +135,7 @@ export const tr: Translation<typeof en> = {
     delete: 'Ödemeyi sil',
     saved: '{{amount}} ödeme kaydedildi',
     deleted: 'Ödeme silindi',
+    beforeBalanceEntry: '{{date}} için girdiğin borç bu ödemeyi zaten içeriyor; değişmez.',
   },
   errors: {
     last4: 'Tam dört rakam gir',
