@@ -1,9 +1,17 @@
-import { buildLoanInput, buildPlanInput, buildRewardInput, buildSubscriptionInput } from '@test/fixtures/loans';
+import {
+  buildLoanInput,
+  buildPlanInput,
+  buildRewardInput,
+  buildSubscriptionInput,
+} from '@test/fixtures/loans';
 import type { TestStores } from '@test/createTestStores';
 import { startDemo } from '@/stores/demo/demoActions';
 import { saveLoan } from '@/stores/loans/loanActions';
 import { saveReward } from '@/stores/rewards/rewardActions';
-import { saveSubscription, setSubscriptionPaused } from '@/stores/subscriptions/subscriptionActions';
+import {
+  saveSubscription,
+  setSubscriptionPaused,
+} from '@/stores/subscriptions/subscriptionActions';
 import { openLink } from '../support/app';
 import { defineScene, type Scene } from '../support/screenshots';
 
@@ -119,8 +127,12 @@ defineScene('debts-edge', { seed: seedEdgeCases }, async (scene) => {
   await capture('delete');
 });
 
-defineScene('debts-private', { seed: startDemo, settings: { privacyMode: true } }, async (scene) => {
-  await captureSegments(scene, ['subscriptions', 'rewards']);
-  await openLink(scene.page, 'loan/demo-loan-car');
-  await scene.capture('loan');
-});
+defineScene(
+  'debts-private',
+  { seed: startDemo, settings: { privacyMode: true } },
+  async (scene) => {
+    await captureSegments(scene, ['subscriptions', 'rewards']);
+    await openLink(scene.page, 'loan/demo-loan-car');
+    await scene.capture('loan');
+  },
+);

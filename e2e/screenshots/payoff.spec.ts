@@ -10,10 +10,16 @@ defineScene('payoff', { seed: startDemo }, async ({ page, t, capture }) => {
   await capture('top');
   await page.getByRole('radio', { name: t('payoff:methods.snowball.name') }).click();
   await capture('plan', { isFullHeight: true });
-  await page.getByRole('button', { name: t('payoff:monthly.ends', { names: '' }) }).first().click();
+  await page
+    .getByRole('button', { name: t('payoff:monthly.ends', { names: '' }) })
+    .first()
+    .click();
   await capture('month');
   await page.getByRole('button', { name: t('actions.close') }).click();
-  await page.getByRole('button', { name: t('actions.hideAmounts') }).last().click();
+  await page
+    .getByRole('button', { name: t('actions.hideAmounts') })
+    .last()
+    .click();
   await page.getByText(t('payoff:debtFree'), { exact: true }).scrollIntoViewIfNeeded();
   await capture('private');
 });
@@ -21,7 +27,10 @@ defineScene('payoff', { seed: startDemo }, async ({ page, t, capture }) => {
 async function seedUnpayableDebts(stores: TestStores) {
   const { homeCurrency: currency } = stores.settings.getState();
   await saveLoan(stores, buildLoanInput({ currency, annualRatePercent: 29 }));
-  await saveLoan(stores, buildLoanInput({ id: 'loan-2', name: 'Family loan', annualRatePercent: null }));
+  await saveLoan(
+    stores,
+    buildLoanInput({ id: 'loan-2', name: 'Family loan', annualRatePercent: null }),
+  );
   await saveLoan(stores, buildLoanInput({ id: 'loan-3', name: 'Flat in İzmir', currency: 'TRY' }));
   stores.services.server.failure = 'unreachable';
 }

@@ -7,6 +7,7 @@ import type { LoanStatus } from '@/domain/loans/loanSummary';
 const STATUS_COLORS: Record<LoanStatus, ColorName> = {
   current: 'positive',
   overdue: 'negative',
+  endless: 'warning',
   finished: 'info',
   unused: 'gray',
 };

@@ -30,8 +30,9 @@ export function DeleteButton({
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function deleteItem(): Promise<void> {
-    await onDelete();
+    // Leaving first keeps the screen from showing its not-found state.
     navigation.goBack();
+    await onDelete();
     showToast(stores, { message: t('delete.done', { name }) });
   }
 

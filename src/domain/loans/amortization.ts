@@ -116,9 +116,10 @@ export function buildAmortizationSchedule(input: AmortizationInput): Amortizatio
   return { outcome: 'paidOff', rows, totalInterest, requiredPayment: null };
 }
 
+/** The amount is not rounded, so that a total rounds once. */
 export function getMonthlyPayment({
   paymentAmount,
   frequency,
-}: Omit<RepaymentTerms, 'annualRatePercent'>): MinorUnits {
-  return roundAmount((paymentAmount * PERIODS_PER_YEAR[frequency]) / MONTHS_PER_YEAR);
+}: Omit<RepaymentTerms, 'annualRatePercent'>): number {
+  return (paymentAmount * PERIODS_PER_YEAR[frequency]) / MONTHS_PER_YEAR;
 }

@@ -1,7 +1,7 @@
 import type { Region } from '@duemap/contracts';
 import { addDays, type IsoDate } from '@/domain/dates';
 import { shiftDueDate } from '@/domain/dueDates/dueDate';
-import { sumBy, type MinorUnits } from '@/domain/money';
+import { roundAmount, sumBy, type MinorUnits } from '@/domain/money';
 import type { DueDate } from '@/domain/schedule';
 import { getMonthlyPayment } from './amortization';
 import { findInstallment, findOpenInstallment, getEndIndex } from './installments';
@@ -15,7 +15,7 @@ export interface DayContext {
 export interface DatedInstallment extends Installment, DueDate {}
 
 /** `unused`: a line with nothing drawn. A line never finishes, since it can be drawn on again. */
-export type LoanStatus = 'current' | 'overdue' | 'finished' | 'unused';
+export type LoanStatus = 'current' | 'overdue' | 'endless' | 'finished' | 'unused';
 
 export interface LoanSummary extends TrackedLoan {
   status: LoanStatus;
@@ -83,7 +83,8 @@ function getEndDate(tracked: TrackedLoan, endIndex: number, region: Region): Iso
 
 function getStatus(tracked: TrackedLoan, isOverdue: boolean): LoanStatus {
   if (tracked.balance === 0) return isLoanFinished(tracked) ? 'finished' : 'unused';
-  return isOverdue ? 'overdue' : 'current';
+  if (isOverdue) return 'overdue';
+  return tracked.projection.outcome === 'paidOff' ? 'current' : 'endless';
 }
 
 export function summarizeLoan(tracked: TrackedLoan, context: DayContext): LoanSummary {
@@ -100,7 +101,7 @@ export function summarizeLoan(tracked: TrackedLoan, context: DayContext): LoanSu
     nextInstallment: payableInstallments[0] ?? null,
     paymentCount: hasPaymentCount ? loan.priorPaymentCount + endIndex : null,
     endDate: getEndDate(tracked, endIndex, context.region),
-    monthlyPayment: tracked.balance === 0 ? 0 : getMonthlyPayment(tracked.terms),
+    monthlyPayment: tracked.balance === 0 ? 0 : roundAmount(getMonthlyPayment(tracked.terms)),
   };
 }
 

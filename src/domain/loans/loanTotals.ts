@@ -1,6 +1,7 @@
 import { compareDates } from '@/domain/dates';
 import { sumInHomeCurrency, type ExchangeRates, type HomeTotal } from '@/domain/exchangeRates';
 import type { MinorUnits } from '@/domain/money';
+import { getMonthlyPayment } from './amortization';
 import type { LoanSummary } from './loanSummary';
 
 /** Orders debts by their next due date, with those that owe nothing last. */
@@ -24,7 +25,9 @@ export function sumLoanTotals(
 
   return {
     balance: sumAmounts(({ balance }) => balance),
-    monthlyPayment: sumAmounts(({ monthlyPayment }) => monthlyPayment),
+    monthlyPayment: sumAmounts(({ balance, terms }) =>
+      balance > 0 ? getMonthlyPayment(terms) : 0,
+    ),
     availableCredit: sumAmounts(({ loan, balance }) =>
       loan.kind === 'line' ? Math.max(0, loan.principal - balance) : 0,
     ),

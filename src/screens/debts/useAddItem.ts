@@ -2,6 +2,7 @@ import type { LimitedResource } from '@duemap/contracts';
 import type { DebtSegment } from '@/constants/routes/loans';
 import { getLimitUsage, type LimitedItem } from '@/domain/tiers/tierLimits';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAddCard } from '@/hooks/useCardSummaries';
 import { useStores } from '@/hooks/useStores';
 import type { Stores } from '@/stores/createStores';
 import { listLimitedPlans } from '@/stores/loans/loanActions';
@@ -13,10 +14,6 @@ interface SegmentLimit {
 }
 
 const SEGMENT_LIMITS: Partial<Record<DebtSegment, SegmentLimit>> = {
-  cards: {
-    resource: 'cards',
-    listItems: ({ cards }) => cards.getState().records.map(({ card }) => card),
-  },
   plan: { resource: 'plans', listItems: ({ loans }) => listLimitedPlans(loans.getState().loans) },
   subscriptions: {
     resource: 'subscriptions',
@@ -32,12 +29,13 @@ function isLimitReached(stores: Stores, { resource, listItems }: SegmentLimit): 
 export function useAddItem(segment: DebtSegment): () => void {
   const stores = useStores();
   const navigation = useAppNavigation();
+  const addCard = useAddCard();
+  if (segment === 'cards') return addCard;
   return () => {
     const limit = SEGMENT_LIMITS[segment];
     if (limit && isLimitReached(stores, limit)) {
       navigation.navigate('Plans', { reachedLimit: limit.resource });
-    } else if (segment === 'cards') navigation.navigate('CardForm');
-    else if (segment === 'subscriptions') navigation.navigate('SubscriptionForm');
+    } else if (segment === 'subscriptions') navigation.navigate('SubscriptionForm');
     else if (segment === 'rewards') navigation.navigate('RewardForm');
     else navigation.navigate('LoanForm', { kind: segment });
   };

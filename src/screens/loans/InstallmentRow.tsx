@@ -28,7 +28,16 @@ export function InstallmentRow({ tracked, installment }: InstallmentRowProps): R
   );
   const status = getInstallmentStatus(installment, date, useToday());
   const amount = paidAmount + remainingAmount;
-  const hasInterest = Boolean(getTermsAt(tracked, index).annualRatePercent);
+
+  function describeSplit(): string {
+    const { annualRatePercent } = getTermsAt(tracked, index);
+    if (annualRatePercent === null) return t('schedule.interestUnknown');
+    if (annualRatePercent === 0) return t('interestFree');
+    return t('schedule.split', {
+      principal: format.amount(amount - interest, currency),
+      interest: format.amount(interest, currency),
+    });
+  }
 
   return (
     <VStack accessible gap="xs" style={styles.row}>
@@ -42,12 +51,7 @@ export function InstallmentRow({ tracked, installment }: InstallmentRowProps): R
       </HStack>
       <HStack justify="space-between" wraps style={styles.details}>
         <Text variant="caption" color="textSecondary">
-          {hasInterest
-            ? t('schedule.split', {
-                principal: format.amount(amount - interest, currency),
-                interest: format.amount(interest, currency),
-              })
-            : t('schedule.allPrincipal')}
+          {describeSplit()}
         </Text>
         <Text variant="caption" color="textSecondary">
           {t('schedule.left', { amount: format.amount(balance, currency) })}

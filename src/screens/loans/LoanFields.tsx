@@ -114,6 +114,14 @@ export function TermFields({
         onChangeText={() => form.setValue('paymentCount', '')}
       />
       {dateField}
+      {kind !== 'line' && !isNew && (
+        <TextField
+          control={control}
+          name="priorPaymentCount"
+          label={t('form.priorPayments')}
+          inputMode="numeric"
+        />
+      )}
     </RowGroup>
   );
 }

@@ -43,7 +43,10 @@ export function LoanPreview({ control, context }: LoanPreviewProps): ReactElemen
     }),
     describeShift(nextInstallment),
   ];
+  const lastAmount = projection.rows.at(-1)?.paymentAmount ?? 0;
   const lines = [
+    lastAmount !== nextInstallment.remainingAmount &&
+      t('preview.last', { amount: format.amount(lastAmount, currency) }),
     ...(values.nextDueDate === null ? [] : dateLines),
     projection.totalInterest > 0 && t('preview.interest', { amount: interest }),
     figures.annualRatePercent === 0 && t('interestFree'),

@@ -7,6 +7,7 @@ export const de: Translation<typeof en> = {
     overdue: 'Überfällig',
     finished: 'Abbezahlt',
     unused: 'Nichts offen',
+    endless: 'Endet nie',
   },
   used: '{{percent}} genutzt',
   repaid: '{{percent}} getilgt',
@@ -71,12 +72,12 @@ export const de: Translation<typeof en> = {
     title: 'Tilgungsplan',
     showAll: 'Alle Raten',
     split: '{{principal}} Tilgung, {{interest}} Zins',
-    allPrincipal: 'Nur Tilgung',
     left: 'Rest {{amount}}',
     totalLeft: 'Noch zu zahlen',
     chart: 'Restschuld nach jeder Rate, von heute {{amount}} bis null',
     notice:
       'Gilt bei pünktlichen Raten. Zeigt deine Bank eine andere Restschuld, pass sie hier an.',
+    interestUnknown: 'Zinsen unbekannt',
   },
   outcome: {
     neverEnds: 'Diese Schuld endet nie: Die Rate liegt nicht über den Zinsen',
@@ -87,8 +88,9 @@ export const de: Translation<typeof en> = {
   preview: {
     payments_one: '{{count}} Rate zu {{amount}}',
     payments_other: '{{count}} Raten zu {{amount}}',
-    dates: 'Nächste am {{next}}; letzte am {{last}}',
+    dates: 'Nächste am {{next}}; Ende am {{last}}',
     interest: 'Noch {{amount}} Zinsen',
+    last: 'Die letzte beträgt {{amount}}',
   },
   sheet: {
     mode: 'Art der Zahlung',
@@ -134,6 +136,7 @@ export const de: Translation<typeof en> = {
       'Der Saldo ergibt sich aus den gezahlten Raten. Weicht der deiner Bank ab, trag ihn ein.',
     paying: 'Zahlung',
     autopayHint: 'Erfasst jede Rate am Fälligkeitstag',
+    priorPayments: 'Raten vor Duemap',
   },
   delete: {
     installment: 'Kredit löschen',

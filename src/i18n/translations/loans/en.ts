@@ -4,6 +4,7 @@ export const en = {
     overdue: 'Overdue',
     finished: 'Paid off',
     unused: 'Nothing owed',
+    endless: 'Never ends',
   },
   used: '{{percent}} used',
   repaid: '{{percent}} repaid',
@@ -68,12 +69,12 @@ export const en = {
     title: 'Schedule',
     showAll: 'Full schedule',
     split: '{{principal}} principal, {{interest}} interest',
-    allPrincipal: 'All principal',
     left: '{{amount}} left',
     totalLeft: 'Left to pay',
     chart: 'Balance after each payment, from {{amount}} today down to zero',
     notice:
       'Assumes every payment is on time. If your lender shows another balance, edit it to match.',
+    interestUnknown: 'Interest unknown',
   },
   outcome: {
     neverEnds: 'This debt never ends: the payment does not exceed the interest',
@@ -84,8 +85,9 @@ export const en = {
   preview: {
     payments_one: '{{count}} payment of {{amount}}',
     payments_other: '{{count}} payments of {{amount}}',
-    dates: 'Next due {{next}}; last on {{last}}',
+    dates: 'Next due {{next}}; ends {{last}}',
     interest: '{{amount}} of interest to come',
+    last: 'The last one is {{amount}}',
   },
   sheet: {
     mode: 'Kind of payment',
@@ -130,6 +132,7 @@ export const en = {
     partWayHint: 'The payments made give the balance. Type your lender’s figure if it differs.',
     paying: 'Paying',
     autopayHint: 'Logs each payment on its due date',
+    priorPayments: 'Payments before Duemap',
   },
   delete: {
     installment: 'Delete loan',

@@ -7,6 +7,7 @@ export const es: Translation<typeof en> = {
     overdue: 'Vencido',
     finished: 'Liquidado',
     unused: 'Sin deuda',
+    endless: 'No termina',
   },
   used: '{{percent}} usado',
   repaid: '{{percent}} pagado',
@@ -72,11 +73,11 @@ export const es: Translation<typeof en> = {
     title: 'Cuadro de amortización',
     showAll: 'Ver todo',
     split: '{{principal}} de capital, {{interest}} de intereses',
-    allPrincipal: 'Solo capital',
     left: 'Quedan {{amount}}',
     totalLeft: 'Queda por pagar',
     chart: 'Saldo tras cada cuota, desde {{amount}} hoy hasta cero',
     notice: 'Supone que pagas a tiempo. Si tu entidad muestra otro saldo, corrígelo.',
+    interestUnknown: 'Interés desconocido',
   },
   outcome: {
     neverEnds: 'Esta deuda no termina nunca: la cuota no supera los intereses',
@@ -87,9 +88,10 @@ export const es: Translation<typeof en> = {
   preview: {
     payments_one: '{{count}} cuota de {{amount}}',
     payments_other: '{{count}} cuotas de {{amount}}',
-    dates: 'Próxima el {{next}}; última el {{last}}',
+    dates: 'Próxima el {{next}}; acaba el {{last}}',
     interest: '{{amount}} de intereses por pagar',
     payments_many: '{{count}} cuotas de {{amount}}',
+    last: 'La última es de {{amount}}',
   },
   sheet: {
     mode: 'Tipo de pago',
@@ -135,6 +137,7 @@ export const es: Translation<typeof en> = {
     partWayHint: 'El saldo sale de las cuotas pagadas. Escribe el de tu entidad si es distinto.',
     paying: 'Pago',
     autopayHint: 'Anota cada cuota el día que vence',
+    priorPayments: 'Cuotas antes de Duemap',
   },
   delete: {
     installment: 'Eliminar préstamo',

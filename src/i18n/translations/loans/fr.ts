@@ -7,6 +7,7 @@ export const fr: Translation<typeof en> = {
     overdue: 'En retard',
     finished: 'Remboursé',
     unused: 'Rien à payer',
+    endless: 'Sans fin',
   },
   used: '{{percent}} utilisé',
   repaid: '{{percent}} remboursé',
@@ -71,12 +72,12 @@ export const fr: Translation<typeof en> = {
     title: 'Tableau d’amortissement',
     showAll: 'Tout voir',
     split: '{{principal}} de capital, {{interest}} d’intérêts',
-    allPrincipal: 'Capital seul',
     left: 'Reste {{amount}}',
     totalLeft: 'Reste à payer',
     chart: 'Capital restant après chaque échéance, de {{amount}} aujourd’hui à zéro',
     notice:
       'Suppose des échéances payées à temps. Si votre prêteur affiche un autre solde, corrigez-le.',
+    interestUnknown: 'Intérêts inconnus',
   },
   outcome: {
     neverEnds: 'Cette dette ne finit jamais : l’échéance ne dépasse pas les intérêts',
@@ -87,9 +88,10 @@ export const fr: Translation<typeof en> = {
   preview: {
     payments_one: '{{count}} échéance de {{amount}}',
     payments_other: '{{count}} échéances de {{amount}}',
-    dates: 'Prochaine le {{next}} ; dernière le {{last}}',
+    dates: 'Prochaine le {{next}} ; fin le {{last}}',
     interest: '{{amount}} d’intérêts à venir',
     payments_many: '{{count}} échéances de {{amount}}',
+    last: 'La dernière est de {{amount}}',
   },
   sheet: {
     mode: 'Type de paiement',
@@ -135,6 +137,7 @@ export const fr: Translation<typeof en> = {
     partWayHint: 'Le solde découle des échéances payées. Saisissez celui du prêteur s’il diffère.',
     paying: 'Paiement',
     autopayHint: 'Enregistre chaque échéance à sa date',
+    priorPayments: 'Échéances avant Duemap',
   },
   delete: {
     installment: 'Supprimer le prêt',

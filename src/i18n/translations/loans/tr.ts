@@ -7,6 +7,7 @@ export const tr: Translation<typeof en> = {
     overdue: 'Gecikmiş',
     finished: 'Kapandı',
     unused: 'Borç yok',
+    endless: 'Bitmiyor',
   },
   used: '{{percent}} kullanıldı',
   repaid: '{{percent}} ödendi',
@@ -71,12 +72,12 @@ export const tr: Translation<typeof en> = {
     title: 'Ödeme planı',
     showAll: 'Tümü',
     split: '{{principal}} anapara, {{interest}} faiz',
-    allPrincipal: 'Tamamı anapara',
     left: '{{amount}} kalır',
     totalLeft: 'Ödenecek toplam',
     chart: 'Her taksitten sonraki borç: bugünkü {{amount}} tutarından sıfıra',
     notice:
       'Her taksitin zamanında ödendiği varsayılır. Bankanız farklı bir borç gösteriyorsa düzenleyin.',
+    interestUnknown: 'Faiz bilinmiyor',
   },
   outcome: {
     neverEnds: 'Bu borç hiç bitmez: taksit faizi aşmıyor',
@@ -86,8 +87,9 @@ export const tr: Translation<typeof en> = {
   preview: {
     payments_one: '{{count}} taksit × {{amount}}',
     payments_other: '{{count}} taksit × {{amount}}',
-    dates: 'Sıradaki {{next}}; sonuncusu {{last}}',
+    dates: 'Sıradaki {{next}}; bitiş {{last}}',
     interest: 'Toplam {{amount}} faiz',
+    last: 'Sonuncusu {{amount}}',
   },
   sheet: {
     mode: 'Ödeme türü',
@@ -132,6 +134,7 @@ export const tr: Translation<typeof en> = {
     partWayHint: 'Borç, ödenen taksitlerden hesaplanır. Bankanızınki farklıysa onu yazın.',
     paying: 'Ödeme',
     autopayHint: 'Her taksiti vadesinde kaydeder',
+    priorPayments: 'Duemap öncesi taksitler',
   },
   delete: {
     installment: 'Krediyi sil',
