@@ -9,13 +9,13 @@ import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { HStack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import type { RootScreenProps } from '@/constants/routes';
 import type { Offer } from '@/domain/deals/offer';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOffers } from '@/hooks/useOffers';
 import { useFormat } from '@/hooks/useStores';
 import { OFFER_APPEARANCES } from './dealAppearance';
+import { FeedText } from './FeedText';
 import { MerchantButton } from './MerchantButton';
 import { useOfferValidity } from './OfferRow';
 import { OfferStar } from './StarButtons';
@@ -45,10 +45,8 @@ function OfferDetail({ offer }: { offer: Offer }): ReactElement {
           <IconTile icon={OFFER_APPEARANCES[kind].icon} color={color} size={56} />
           <Badge {...validity} />
         </HStack>
-        <Text role="heading" variant="tabTitle">
-          {offer.title}
-        </Text>
-        {offer.description ? <Text color="textSecondary">{offer.description}</Text> : null}
+        <FeedText role="heading" variant="tabTitle" text={offer.title} />
+        {offer.description ? <FeedText color="textSecondary" text={offer.description} /> : null}
       </Card>
       <RowGroup>
         <Row title={t('offers.kind')} value={t(`offers.kinds.${kind}`)} />

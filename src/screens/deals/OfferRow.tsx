@@ -11,6 +11,7 @@ import type { Offer } from '@/domain/deals/offer';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat, useToday } from '@/hooks/useStores';
 import { OFFER_APPEARANCES } from './dealAppearance';
+import { FeedText } from './FeedText';
 import { joinLabels, type ColoredLabel } from './productLabels';
 import { OfferStar } from './StarButtons';
 
@@ -45,17 +46,19 @@ export function OfferRow({ offer }: { offer: Offer }): ReactElement {
       >
         <IconTile icon={icon} color={isActive ? color : 'gray'} size={48} />
         <VStack gap="none" isFlexible>
-          <Text weight="medium" color={isActive ? 'text' : 'textSecondary'} numberOfLines={2}>
-            {offer.title}
-          </Text>
-          <HStack wraps style={styles.details}>
-            <Text variant="subtitle" color="textSecondary">
-              {joinLabels([offer.isDemo && t('sample'), offer.merchant])}
-            </Text>
-            <Text variant="subtitle" weight="medium" color={validity.color}>
+          <FeedText
+            weight="medium"
+            color={isActive ? 'text' : 'textSecondary'}
+            numberOfLines={2}
+            text={offer.title}
+          />
+          <Text variant="subtitle" color="textSecondary">
+            {joinLabels([offer.isDemo && t('sample'), offer.merchant])}
+            {' · '}
+            <Text variant="subtitle" color={validity.color}>
               {validity.label}
             </Text>
-          </HStack>
+          </Text>
         </VStack>
       </Touchable>
       <OfferStar offer={offer} variant="plain" />
@@ -72,5 +75,4 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     paddingEnd: 0,
   },
-  details: { rowGap: 0, justifyContent: 'space-between', paddingTop: 2 },
 });

@@ -7,6 +7,7 @@ import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { Product } from '@/domain/deals/product';
 import { useFormat, useRates } from '@/hooks/useStores';
+import { FeedText } from './FeedText';
 import { ProductImage } from './ProductImage';
 import { formatDiscount, formatHomePrice, getProductBadge, joinLabels } from './productLabels';
 
@@ -23,9 +24,7 @@ export function ProductHeader({ product }: { product: Product }): ReactElement {
     <HStack gap="lg">
       <ProductImage product={product} size={72} />
       <VStack gap="xs" isFlexible>
-        <Text role="heading" variant="title">
-          {product.title}
-        </Text>
+        <FeedText role="heading" variant="title" text={product.title} />
         <HStack wraps style={styles.price}>
           <Amount amount={product.price} currency={product.currency} variant="hero" />
           {badgeLabel !== '' && <Badge label={badgeLabel} color={badge?.color ?? 'positive'} />}

@@ -13,6 +13,7 @@ import { isTargetMet } from '@/domain/deals/watch';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat, useRates, useStores } from '@/hooks/useStores';
 import { createStyleHook } from '@/hooks/useTheme';
+import { FeedText } from './FeedText';
 import { ProductImage } from './ProductImage';
 import { formatDiscount, formatHomePrice, getProductBadge, joinLabels } from './productLabels';
 import { Sparkline } from './Sparkline';
@@ -66,24 +67,25 @@ export const ProductRow = memo(function ProductRow({ product }: { product: Produ
           )}
         </View>
         <VStack isFlexible style={styles.details}>
-          <Text weight="medium" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
+          <FeedText weight="medium" numberOfLines={2} style={styles.title} text={title} />
           <HStack>
-            <VStack gap="none" isFlexible>
-              <Text variant="subtitle" color="textSecondary" numberOfLines={2}>
-                {subtitle}
-              </Text>
-              {target && (
-                <Text variant="subtitle" color={isMet ? 'positive' : 'info'}>
-                  {target}
-                </Text>
-              )}
-            </VStack>
+            <Text
+              variant="subtitle"
+              color="textSecondary"
+              numberOfLines={2}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </Text>
             {hasPriceHistory(product) && (
               <Sparkline timeline={product.timeline} color={badge?.color ?? 'gray'} />
             )}
           </HStack>
+          {target && (
+            <Text variant="subtitle" color={isMet ? 'positive' : 'info'}>
+              {target}
+            </Text>
+          )}
           <HStack gap="xs" justify="space-between" wraps>
             <HStack align="baseline" wraps style={styles.prices}>
               <Amount amount={price} currency={currency} variant="title" />
@@ -123,6 +125,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   details: { gap: 5 },
   title: { marginEnd: 28 },
+  subtitle: { flex: 1 },
   prices: { maxWidth: '100%', columnGap: 6, rowGap: 0 },
   referencePrice: { textDecorationLine: 'line-through' },
   star: { position: 'absolute', top: -1, end: 0 },

@@ -166,7 +166,7 @@ export const de: Translation<typeof en> = {
     reachedCount: 'Wunschpreise erreicht: {{targetCount}}',
     distance: 'Noch {{amount}}',
     reachedOn: 'Erreicht am {{date}}',
-    field: 'Melden ab',
+    field: 'Alarm bei',
     currentPrice: 'Der Preis liegt jetzt bei {{price}}.',
     alreadyMet: 'Schon erreicht: Der Preis liegt jetzt bei {{price}}.',
     neverReached: 'Im letzten Jahr nicht gesehen',
@@ -236,7 +236,7 @@ export const de: Translation<typeof en> = {
     browse: 'Produkte ansehen',
   },
   serverAlerts: {
-    title: 'Auch bei geschlossener App',
+    title: 'Alarm bei geschlossener App',
     off: {
       synced: 'Preise werden beim Öffnen geprüft',
       pending: 'Deine Wunschpreise werden gelöscht, sobald du online bist',
