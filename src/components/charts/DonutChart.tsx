@@ -1,6 +1,7 @@
 import { arc, pie } from 'd3-shape';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -45,11 +46,14 @@ export function DonutChart({
     .padAngle(slices.length > 1 ? PAD_ANGLE : 0)(slices.filter((slice) => slice.value > 0));
   const buildPath = arc().cornerRadius(isGauge ? thickness / 2 : 3);
 
-  function pressSlice({ nativeEvent }: GestureResponderEvent): void {
-    const angle = Math.atan2(nativeEvent.locationX - radius, radius - nativeEvent.locationY);
-    const clockwiseAngle = (angle + FULL_TURN) % FULL_TURN;
-    arcs.find(({ endAngle }) => clockwiseAngle <= endAngle)?.data.onPress?.();
-  }
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(thickness)
+    .onEnd(({ x, y }) => {
+      const isOnRing = Math.hypot(x - radius, y - radius) >= radius - 1.5 * thickness;
+      const angle = (Math.atan2(x - radius, radius - y) + FULL_TURN) % FULL_TURN;
+      if (isOnRing) arcs.find(({ endAngle }) => angle <= endAngle)?.data.onPress?.();
+    });
 
   return (
     <View accessible role="img" aria-label={summary} style={{ width: size, height: size }}>
@@ -74,12 +78,9 @@ export function DonutChart({
         {children}
       </View>
       {slices.some((slice) => slice.onPress) && (
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={pressSlice}
-          style={StyleSheet.absoluteFill}
-        />
+        <GestureDetector gesture={tap} touchAction="pan-y">
+          <View style={StyleSheet.absoluteFill} />
+        </GestureDetector>
       )}
     </View>
   );

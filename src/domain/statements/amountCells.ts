@@ -10,7 +10,7 @@ const MAX_CELL_LENGTH = 40;
 /** The text before the number, the number, and the text after it. */
 const AMOUNT_PARTS = /^(\D*?)([.,]?\d(?:[\d.,'’ ]*\d)?)(?:[.,](?:--?)?(?= |$))?(\D*)$/;
 const CURRENCY_SIGN =
-  /(?:US|CA|AU|[ACR])?\$|[€£₺¥₹]|د\.? ?إ\.?|درهم|\b(?:USD|EUR|GBP|TRY|AED|TL|Dhs?|CAD|AUD|CHF|SAR|euros?)\b\.?/gi;
+  /(?:US|CA|AU)?\$|[€£₺¥₹]|د\.? ?إ\.?|درهم|(?:euros?|USD|EUR|GBP|TRY|AED|TL|Dhs?|CAD|AUD|CHF|SAR)(?![a-z])\.?/gi;
 const MINUS_SIGN = /[-−–—]/;
 
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {

@@ -1,10 +1,9 @@
 import { normalizeDigits } from '@/domain/amountInput';
-import { addDays, createDate, isValidDate, type IsoDate } from '@/domain/dates';
+import { addDays, createDate, getYear, isValidDate, type IsoDate } from '@/domain/dates';
 import type { DateOrder } from '@/domain/regions';
 import { findMonth } from './monthNames';
 import { countMatches, findBest } from './ranking';
 import { DATE_ORDERS } from './statement';
-import { toWords } from './terms';
 
 const MAX_CELL_LENGTH = 48;
 const MIN_YEAR = 1970;
@@ -12,9 +11,12 @@ const MAX_YEAR = 2099;
 const SPREADSHEET_EPOCH = '1899-12-30';
 
 const TIME_SUFFIX = /(?:[\s,T-]+|\sat\s)\d{1,2}:\d{2}(?::\d{2}(?:[.,]\d+)?)?[\w\s:+.صم-]{0,12}$/;
-const NUMERIC_DATE = /^(?:[^\d\s]{2,10} )?(\d{1,4}) ?[./-] ?(\d{1,2}) ?[./'-] ?(\d{1,4})\.?$/;
+const WEEKDAY_AFFIX = /^[^\d\s]{2,10} | [^\d\s]{2,10}$/;
+const NUMERIC_DATE = /^(\d{1,4})(?: ?[./-] ?| )(\d{1,2})(?: ?[./'-] ?| )(\d{1,4})\.?$/;
 const COMPACT_DATE = /^(\d{8})(?:\d{4}|\d{6})?(?:\.\d+)?(?: ?\[.*\])?$/;
+const SIX_DIGIT_DATE = /^(\d\d)(\d\d)(\d\d)$/;
 const SPREADSHEET_SERIAL = /^[3-6]\d{4}(?:[.,]\d+)?$/;
+const SHORT_NUMBER = /^\d{5,6}(?:[.,]\d+)?$/;
 
 function buildDate(yearText: string, month: string | number, day: string): IsoDate | null {
   let year = Number(yearText);
@@ -40,10 +42,8 @@ function parseCompactDate(digits: string, order: DateOrder): IsoDate | null {
 function parseNamedMonthDate(text: string): IsoDate | null {
   const [first, second, ...otherNumbers] = text.match(/\d+/g) ?? [];
   if (!first || !second || otherNumbers.length > 0) return null;
-  const words = toWords(text).split(' ');
-  // The last match wins, because a leading weekday such as `mar.` can look like a month.
-  const month = words.flatMap((word) => findMonth(word) ?? []).at(-1);
-  if (month === undefined || words.length > 4) return null;
+  const month = findMonth(text);
+  if (month === undefined) return null;
   return first.length === 4 ? buildDate(first, month, second) : buildDate(second, month, first);
 }
 
@@ -51,7 +51,8 @@ function parseNamedMonthDate(text: string): IsoDate | null {
 export function parseDateCell(cell: string, order: DateOrder): IsoDate | null {
   if (cell.length > MAX_CELL_LENGTH) return null;
   const text = normalizeDigits(cell).replace(TIME_SUFFIX, '');
-  const numericMatch = NUMERIC_DATE.exec(text);
+  const numericMatch =
+    NUMERIC_DATE.exec(text.replace(WEEKDAY_AFFIX, '')) ?? SIX_DIGIT_DATE.exec(text);
   if (numericMatch) return buildOrderedDate(numericMatch.slice(1), order);
   const compactDigits = COMPACT_DATE.exec(text)?.[1];
   if (compactDigits) return parseCompactDate(compactDigits, order);
@@ -63,9 +64,13 @@ export function isDateInAnyOrder(cell: string): boolean {
   return DATE_ORDERS.some((order) => parseDateCell(cell, order) !== null);
 }
 
-/** Leaves out spreadsheet serial numbers, which only a header can tell from amounts. */
+/** Leaves out serial numbers and six-digit dates, which only a header can tell from amounts. */
 export function isDateCell(cell: string): boolean {
-  return !SPREADSHEET_SERIAL.test(cell) && isDateInAnyOrder(cell);
+  return !SHORT_NUMBER.test(cell) && isDateInAnyOrder(cell);
+}
+
+function countYears(dates: readonly (IsoDate | null)[]): number {
+  return new Set(dates.flatMap((date) => (date ? [getYear(date)] : []))).size;
 }
 
 export interface DateOrderGuess {
@@ -83,8 +88,14 @@ export function guessDateOrder(cells: readonly string[], fallbackOrder: DateOrde
   const countDates = (order: DateOrder): number => countMatches(dates[order], Boolean);
 
   const preferredOrder = findConventionalOrder(distinctCells[0] ?? '') ?? fallbackOrder;
+  const dateOrder = findBest([preferredOrder, 'DMY', 'MDY'] as const, countDates) ?? preferredOrder;
+  // With two-digit years `27-01-15` is valid either way, but only one reading stays within a year.
+  const isYearFirst =
+    countDates('YMD') >= countDates(dateOrder) &&
+    countYears(dates.YMD) <= 2 &&
+    countYears(dates[dateOrder]) > 2;
   return {
-    dateOrder: findBest([preferredOrder, ...DATE_ORDERS], countDates) ?? preferredOrder,
+    dateOrder: isYearFirst ? 'YMD' : dateOrder,
     isAmbiguous:
       countDates('DMY') === countDates('MDY') &&
       dates.DMY.some((date, index) => date !== dates.MDY[index]),

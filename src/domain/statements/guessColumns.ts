@@ -11,6 +11,10 @@ import { guessAmountColumns } from './guessAmountColumns';
 import { findBest, getMatchRatio } from './ranking';
 import { parseDirection, parseUnsettledStatus } from './rowTerms';
 import type { ColumnIndexes } from './statement';
+import { matchAnywhere, toWords } from './terms';
+
+/** A status such as `C` for cleared, or a one-letter name, is not a debit or credit mark. */
+const NON_DIRECTION_HEADER = matchAnywhere('descri|payee|status|statut|estado|durum|cleared');
 
 function findDateColumn(columns: readonly ColumnProfile[]): ColumnProfile | undefined {
   const dateColumns = columns.filter(({ kind }) => kind === 'date');
@@ -36,7 +40,8 @@ function findDirectionColumn(
 ): ColumnProfile | undefined {
   if (!amountColumn) return undefined;
   const hasNegativeAmounts = amountColumn.values.some(isNegative);
-  return findBest(columns, ({ cells }) => {
+  return findBest(columns, ({ header, cells }) => {
+    if (NON_DIRECTION_HEADER.test(toWords(header))) return 0;
     const marks = cells.filter(Boolean);
     const markRatio = getMatchRatio(marks, (cell) => parseDirection(cell) !== null);
     if (markRatio < MIN_KIND_RATIO) return 0;

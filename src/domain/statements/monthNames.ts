@@ -10,6 +10,13 @@ import { toWords } from './terms';
 
 const MIN_ABBREVIATION_LENGTH = 3;
 
+/** A weekday, a month, and fillers such as `de` or `th`. */
+const MAX_WORD_COUNT = 4;
+
+/** The Arabic names of the Levant, which date-fns lacks. Names of two words are joined. */
+const LEVANTINE_NAMES =
+  'كانونالثاني شباط آذار نيسان أيار حزيران تموز آب أيلول تشرينالأول تشرينالثاني كانونالأول';
+
 function buildMonthsByName(): Map<string, number> {
   const monthsByName = new Map([['mrz', 3]]);
   for (const locale of [enUS, tr, de, fr, es, ar]) {
@@ -20,6 +27,9 @@ function buildMonthsByName(): Map<string, number> {
       }
     }
   }
+  toWords(LEVANTINE_NAMES)
+    .split(' ')
+    .forEach((name, monthIndex) => monthsByName.set(name, monthIndex + 1));
   // French for both June and July.
   monthsByName.delete('jui');
   return monthsByName;
@@ -27,8 +37,13 @@ function buildMonthsByName(): Map<string, number> {
 
 let monthsByName: Map<string, number> | undefined;
 
-/** Returns 1 to 12 for a normalized month name or abbreviation in any of the app's languages. */
-export function findMonth(word: string): number | undefined {
-  monthsByName ??= buildMonthsByName();
-  return monthsByName.get(word);
+/** Returns 1 to 12 for the month that a date names or abbreviates, in any of the app's languages. */
+export function findMonth(dateText: string): number | undefined {
+  const months = (monthsByName ??= buildMonthsByName());
+  const words = toWords(dateText)
+    .replace(/(كانون|تشرين) /, '$1')
+    .split(' ');
+  if (words.length > MAX_WORD_COUNT) return undefined;
+  // The last match wins, because a leading weekday such as `mar.` can look like a month.
+  return words.flatMap((word) => months.get(word) ?? []).at(-1);
 }

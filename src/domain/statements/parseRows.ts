@@ -6,9 +6,15 @@ import { parseDateCell } from './dateCells';
 import { memoize } from './memoize';
 import { countMatches, findBest } from './ranking';
 import { isBalanceLabel, isTotalLabel, parseUnsettledStatus } from './rowTerms';
-import { createAmountSigner, readAmountCells, type Rejection } from './signAmounts';
+import {
+  createAmountSigner,
+  createMarkParser,
+  readAmountCells,
+  type Rejection,
+} from './signAmounts';
 import {
   getCell,
+  listValues,
   type ColumnIndexes,
   type ParsedStatement,
   type Statement,
@@ -56,6 +62,7 @@ function createRowReader(
   const parseDate = memoize((cell) => parseDateCell(cell, dateOrder));
   const parseStatus = memoize(parseUnsettledStatus);
   const isBalance = memoize(isBalanceLabel);
+  const parseMark = createMarkParser(listValues(statement.rows, columns.direction));
   const maxCellCount = getMaxCellCount(statement);
 
   return (row) => {
@@ -73,7 +80,7 @@ function createRowReader(
     if (row.cells.length > maxCellCount || hasSplitAmount(row, statement.headers.length, columns)) {
       return { reason: 'extraColumns', value: description };
     }
-    const amountCells = readAmountCells(row, mapping);
+    const amountCells = readAmountCells(row, mapping, parseMark);
     if (!Array.isArray(amountCells)) {
       return { ...amountCells, value: amountCells.value || description };
     }

@@ -35,6 +35,14 @@ function assertTextFile(bytes: Uint8Array): void {
   }
 }
 
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return legacyHookDecode(bytes, detect(bytes) ?? undefined);
+  } catch {
+    throw createRefusal('encoding');
+  }
+}
+
 function readText(text: string): Statement {
   const start = text.slice(0, SIGNATURE_LENGTH).trimStart();
   if (/^OFXHEADER|<\??OFX[\s>]/i.test(start)) return readOfx(text);
@@ -55,8 +63,7 @@ function exceedsRowLimit({ rows, columns }: Statement): boolean {
 export function readStatement(bytes: Uint8Array): Statement {
   assertByteCount(bytes.length);
   assertTextFile(bytes);
-  const text = legacyHookDecode(bytes, detect(bytes) ?? undefined);
-  const statement = readText(text.replace(/\r\n?/g, '\n'));
+  const statement = readText(decodeText(bytes).replace(/\r\n?/g, '\n'));
   if (statement.rows.length === 0) throw createRefusal('noTransactions');
   if (exceedsRowLimit(statement)) throw createRefusal('tooManyRows');
   return statement;

@@ -1,15 +1,25 @@
 import type { MinorUnits } from '@/domain/money';
 import { isBlankAmount, parseAmountCell, type AmountCell } from './amountCells';
+import { memoize } from './memoize';
 import { countMatches } from './ranking';
 import { parseDirection, type Direction } from './rowTerms';
 import { getCell, type RejectedRow, type StatementMapping, type TableRow } from './statement';
 
 export type Rejection = Omit<RejectedRow, 'lineNumber'>;
 
+type MarkParser = (mark: string) => Direction | null;
+
+/** Beside `A` for abono, `C` is the Spanish cargo and not a credit. */
+export function createMarkParser(marks: readonly string[]): MarkParser {
+  const hasAbono = marks.some((mark) => /^a$/i.test(mark));
+  return memoize((mark) => (hasAbono && /^c$/i.test(mark) ? 'debit' : parseDirection(mark)));
+}
+
 /** Reads the row's one amount, or its debit and its credit. */
 export function readAmountCells(
   row: TableRow,
   { columns, decimalSeparator }: StatementMapping,
+  parseMark: MarkParser,
 ): AmountCell[] | Rejection {
   const sources: [string, Direction | null][] =
     columns.amount === undefined
@@ -25,7 +35,7 @@ export function readAmountCells(
     if (isBlankAmount(text)) continue;
     const cell = parseAmountCell(text, decimalSeparator);
     if (!cell) return { reason: 'invalidAmount', value: text };
-    const direction = side ?? (mark === '' ? cell.direction : parseDirection(mark));
+    const direction = side ?? (mark === '' ? cell.direction : parseMark(mark));
     if (direction === null && mark !== '' && cell.value > 0) {
       return { reason: 'unknownDirection', value: mark };
     }

@@ -92,6 +92,7 @@ type RefusalCause =
   | 'pdf'
   | 'workbook'
   | 'otherFile'
+  | 'encoding'
   | 'noTransactions'
   | 'unclosedQuote'
   | 'truncated';

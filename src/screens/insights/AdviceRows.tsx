@@ -2,7 +2,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
@@ -26,6 +26,11 @@ export function AdviceRows({ advice }: Pick<HealthReport, 'advice'>): ReactEleme
   const navigation = useAppNavigation();
   const format = useFormat();
   const currency = useSetting('homeCurrency');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const toggle = {
+    label: isExpanded ? t('advice.showLess') : t('advice.showAll', { total: advice.length }),
+    onPress: () => setIsExpanded(!isExpanded),
+  };
 
   function describeAdvice(item: HealthAdvice): string {
     return 'amount' in item
@@ -40,9 +45,9 @@ export function AdviceRows({ advice }: Pick<HealthReport, 'advice'>): ReactEleme
   }
 
   return (
-    <Section title={t('advice.title')}>
+    <Section title={t('advice.title')} action={advice.length > 1 ? toggle : undefined}>
       <RowGroup>
-        {advice.map((item) => (
+        {(isExpanded ? advice : advice.slice(0, 1)).map((item) => (
           <Row
             key={item.kind}
             {...APPEARANCES[item.kind]}

@@ -6,11 +6,11 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import type { HealthReport } from '@/domain/insights/healthReport';
 import { MAX_SCORE, type HealthFactor, type HealthScore } from '@/domain/insights/healthScore';
 import { useFormat } from '@/hooks/useStores';
 import { AdviceRows } from './AdviceRows';
 import { ChartPair } from './ChartPair';
-import { useHealthReport } from './useHealthReport';
 
 const MIN_GOOD_RATIO = 0.6;
 
@@ -81,9 +81,7 @@ function HealthCard({ score, factors, earnedPoints, availablePoints }: HealthSco
   );
 }
 
-export const HealthSection = memo(function HealthSection() {
-  const report = useHealthReport();
-  if (!report) return null;
+export const HealthSection = memo(function HealthSection({ report }: { report: HealthReport }) {
   return (
     <>
       <HealthCard {...report} />

@@ -14,9 +14,11 @@ import { HealthSection } from './HealthSection';
 import { NetWorthSection } from './NetWorthSection';
 import { SavingsSection } from './SavingsSection';
 import { SpendingSection } from './SpendingSection';
+import { useHealthReport } from './useHealthReport';
 
 export function InsightsScreen({ route }: RootScreenProps<'Insights'>): ReactElement {
   const { t } = useTranslation('insights');
+  const report = useHealthReport();
   const rates = useRates();
   const { accounts } = useLedger();
   const loans = useLoanSummaries();
@@ -32,11 +34,16 @@ export function InsightsScreen({ route }: RootScreenProps<'Insights'>): ReactEle
   return (
     <StackScreen title={t('title')} actions={<PrivacyModeButton />}>
       <MissingRateBanner currencies={missingCurrencies} />
-      <HealthSection />
-      <SpendingSection month={month} maxMonth={currentMonth} onMonthChange={setMonth} />
-      <CashFlowSection month={month} />
-      <NetWorthSection />
-      <SavingsSection month={month} />
+      {/* The rest waits for the top card, which would otherwise push it down. */}
+      {report && (
+        <>
+          <HealthSection report={report} />
+          <SpendingSection month={month} maxMonth={currentMonth} onMonthChange={setMonth} />
+          <CashFlowSection month={month} />
+          <NetWorthSection />
+          <SavingsSection month={month} />
+        </>
+      )}
     </StackScreen>
   );
 }

@@ -14,7 +14,7 @@ import { useFormat, useSetting } from '@/hooks/useStores';
 import { ChartPair } from './ChartPair';
 
 /** The longest total that fits in the donut's hole. */
-const MAX_TOTAL_LENGTH = 11;
+const MAX_TOTAL_LENGTH = 10;
 
 export interface SpendingSlice extends SpendingShare {
   label: string;

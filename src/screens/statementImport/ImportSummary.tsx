@@ -3,10 +3,11 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DemoItemBanner } from '@/components/notices/ItemNotices';
 import { Amount } from '@/components/ui/Amount';
+import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { VStack } from '@/components/ui/Stack';
+import { HStack, VStack } from '@/components/ui/Stack';
 import { Stat, StatRow } from '@/components/ui/Stat';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
@@ -49,7 +50,8 @@ export function ImportSummary({
   const asset = useLedger().assetAccounts.find(({ id }) => id === account.id);
   const card = useCardSummaries().find((summary) => summary.card.id === account.id);
   const { currency } = account;
-  const { file, fileAccount, balanceDate, unknownLabels } = preview;
+  const { file, fileAccount, balanceDate, rejectedRows, unknownLabels } = preview;
+  const skippedCount = preview.rows.length - selectedRows.length;
   const otherCurrencies = useMemo(
     () => listFileCurrencies(file.statement, fileAccount).filter((code) => code !== currency),
     [file, fileAccount, currency],
@@ -106,6 +108,19 @@ export function ImportSummary({
               <Amount amount={balance} currency={currency} />
             </Stat>
           </StatRow>
+        )}
+        {skippedCount + rejectedRows.length > 0 && (
+          <HStack wraps>
+            {skippedCount > 0 && (
+              <Badge label={t('summary.duplicates', { total: skippedCount })} color="warning" />
+            )}
+            {rejectedRows.length > 0 && (
+              <Badge
+                label={t('summary.rejected', { total: rejectedRows.length })}
+                color="negative"
+              />
+            )}
+          </HStack>
         )}
         {card && pastAmount !== 0 && (
           <Text variant="subtitle" color="textSecondary">

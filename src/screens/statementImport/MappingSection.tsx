@@ -78,6 +78,7 @@ export function MappingSection({
       role === 'description' ||
       (role === 'amount' && !hasAmounts),
   );
+  const assumedProps = { subtitle: t('mapping.assumed'), subtitleColor: 'warning' } as const;
   const toggleRoles = {
     label: t(showsAllRoles ? 'mapping.fewer' : 'mapping.more'),
     onPress: () => setShowsAllRoles(!showsAllRoles),
@@ -102,7 +103,7 @@ export function MappingSection({
         {statement.format !== 'ofx' && (
           <SelectRow
             title={t('mapping.dateOrder')}
-            subtitle={guess.isDateOrderAssumed ? t('mapping.assumed') : undefined}
+            {...(guess.isDateOrderAssumed && assumedProps)}
             options={DATE_ORDERS.map((value) => ({ value, label: t(`dateOrders.${value}`) }))}
             value={mapping.dateOrder}
             onChange={(dateOrder) => onChange({ ...mapping, dateOrder })}
@@ -110,7 +111,7 @@ export function MappingSection({
         )}
         <SelectRow
           title={t('mapping.decimalSeparator')}
-          subtitle={guess.isDecimalSeparatorAssumed ? t('mapping.assumed') : undefined}
+          {...(guess.isDecimalSeparatorAssumed && assumedProps)}
           options={DECIMAL_SEPARATORS.map((value) => ({
             value,
             label: t(value === '.' ? 'mapping.point' : 'mapping.comma'),

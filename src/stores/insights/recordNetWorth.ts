@@ -11,20 +11,25 @@ function serializeSnapshots(snapshots: readonly NetWorthSnapshot[]): string {
   return JSON.stringify(snapshots, ['value', 'currency', 'isDemo']);
 }
 
+function getCurrentSnapshots(stores: Stores, month: YearMonth): NetWorthSnapshot[] {
+  const holdings = listHoldings(
+    stores.ledger.getState().assetAccounts,
+    getCardSummaries(stores),
+    stores.loans.getState().loans,
+  );
+  return createSnapshots(month, holdings, stores.rates.getState());
+}
+
 /** Brings the current month's snapshot up to date from balances that are already in memory. */
-export function recordNetWorth(stores: Stores): Promise<void> {
-  return stores.database.write(async (db) => {
-    const month = getYearMonth(stores.today.getState().today);
-    const holdings = listHoldings(
-      stores.ledger.getState().assetAccounts,
-      getCardSummaries(stores),
-      stores.loans.getState().loans,
-    );
-    const snapshots = createSnapshots(month, holdings, stores.rates.getState());
-    const storedSnapshots = await listSnapshots(db, month, month);
-    if (serializeSnapshots(snapshots) === serializeSnapshots(storedSnapshots)) return;
-    await replaceSnapshots(db, month, snapshots);
-  });
+export async function recordNetWorth(stores: Stores): Promise<void> {
+  const month = getYearMonth(stores.today.getState().today);
+  const storedSnapshots = await stores.database.read((db) => listSnapshots(db, month, month));
+  const currentSnapshots = getCurrentSnapshots(stores, month);
+  if (serializeSnapshots(currentSnapshots) === serializeSnapshots(storedSnapshots)) return;
+  // Another write, such as Clear demo, can commit before this one starts.
+  await stores.database.write((db) =>
+    replaceSnapshots(db, month, getCurrentSnapshots(stores, month)),
+  );
 }
 
 /** Records on leaving the app, so that a month's snapshot includes its last edits. */

@@ -40,6 +40,8 @@ export const ar: Translation<typeof en> = {
       title: 'واظب على السداد في الموعد',
       detail: 'مرات التأخر في 6 أشهر: {{total}}',
     },
+    showAll: 'عرض الكل: {{total}}',
+    showLess: 'عرض أقل',
   },
   spending: {
     title: 'المصروفات',

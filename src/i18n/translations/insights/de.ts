@@ -41,6 +41,8 @@ export const de: Translation<typeof en> = {
       title: 'Pünktlich zahlen',
       detail: 'Verspätet in 6 Monaten: {{total}}',
     },
+    showAll: 'Alle {{total}}',
+    showLess: 'Weniger',
   },
   spending: {
     title: 'Ausgaben',

@@ -37,6 +37,8 @@ export const en = {
       title: 'Keep paying on time',
       detail: 'Late in the last 6 months: {{total}}',
     },
+    showAll: 'Show all {{total}}',
+    showLess: 'Show less',
   },
   spending: {
     title: 'Spending',

@@ -40,6 +40,8 @@ export const es: Translation<typeof en> = {
       title: 'Paga a tiempo',
       detail: 'Retrasos en 6 meses: {{total}}',
     },
+    showAll: 'Ver los {{total}}',
+    showLess: 'Ver menos',
   },
   spending: {
     title: 'Gastos',

@@ -40,6 +40,8 @@ export const fr: Translation<typeof en> = {
       title: 'Payer à temps',
       detail: 'Retards sur 6 mois : {{total}}',
     },
+    showAll: 'Voir les {{total}}',
+    showLess: 'Réduire',
   },
   spending: {
     title: 'Dépenses',

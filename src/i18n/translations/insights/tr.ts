@@ -40,6 +40,8 @@ export const tr: Translation<typeof en> = {
       title: 'Zamanında ödeyin',
       detail: 'Son 6 ayda geciken: {{total}}',
     },
+    showAll: 'Tümü: {{total}}',
+    showLess: 'Daha az',
   },
   spending: {
     title: 'Harcamalar',

@@ -12,6 +12,7 @@ export const ar: Translation<typeof en> = {
       'لا يحتوي الملف على صفوف فيها تاريخ ومبلغ. تحقق من الفترة وصدّره مجددًا بصيغة CSV أو OFX أو QFX أو QIF.',
     unclosedQuote: 'علامة اقتباس في السطر {{lineNumber}} غير مغلقة. صحّح السطر أو نزّل الملف مجددًا.',
     truncated: 'ينتهي الملف في منتصف معاملة. نزّله مجددًا.',
+    encoding: 'ترميز نص هذا الملف غير مدعوم. افتحه في برنامج جداول واحفظه بصيغة «CSV UTF-8».',
   },
   rejections: {
     missingDate: 'لا يوجد تاريخ',
@@ -74,6 +75,8 @@ export const ar: Translation<typeof en> = {
     addCategories: 'إضافة فئات الملف ({{total}})',
     otherCurrency:
       'في الملف مبالغ بعملة {{codes}}، لكن هذا الحساب بعملة {{currency}}. لن يتم تحويلها.',
+    duplicates: 'مكررة تم تخطيها: {{total}}',
+    rejected: 'مرفوضة: {{total}}',
   },
   columns: {
     date: 'التاريخ',

@@ -17,6 +17,8 @@ export const de: Translation<typeof en> = {
     unclosedQuote:
       'Ein Anführungszeichen in Zeile {{lineNumber}} wird nicht geschlossen. Korrigiere die Zeile oder lade die Datei erneut herunter.',
     truncated: 'Die Datei endet mitten in einem Umsatz. Lade sie erneut herunter.',
+    encoding:
+      'Die Zeichenkodierung der Datei wird nicht unterstützt. Öffne sie in einer Tabellenkalkulation und speichere sie als „CSV UTF-8“.',
   },
   rejections: {
     missingDate: 'Kein Datum',
@@ -68,6 +70,8 @@ export const de: Translation<typeof en> = {
     addCategories: 'Kategorien übernehmen ({{total}})',
     otherCurrency:
       'Die Datei enthält Beträge in {{codes}}, das Konto läuft aber in {{currency}}. Sie werden nicht umgerechnet.',
+    duplicates: 'Duplikate übersprungen: {{total}}',
+    rejected: 'Abgelehnt: {{total}}',
   },
   columns: {
     date: 'Datum',

@@ -12,6 +12,8 @@ export const en = {
     unclosedQuote:
       'A quotation mark on line {{lineNumber}} is never closed. Fix that line or download the file again.',
     truncated: 'This file ends in the middle of a transaction. Download it again.',
+    encoding:
+      'This file’s text encoding is not supported. Open it in a spreadsheet and save it as “CSV UTF-8”.',
   },
   rejections: {
     missingDate: 'No date',
@@ -63,6 +65,8 @@ export const en = {
     addCategories: 'Add the file’s categories ({{total}})',
     otherCurrency:
       'The file has amounts in {{codes}}, but this account is in {{currency}}. They won’t be converted.',
+    duplicates: 'Duplicates skipped: {{total}}',
+    rejected: 'Rejected: {{total}}',
   },
   columns: {
     date: 'Date',

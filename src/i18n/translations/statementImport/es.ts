@@ -15,6 +15,8 @@ export const es: Translation<typeof en> = {
     unclosedQuote:
       'Hay unas comillas sin cerrar en la línea {{lineNumber}}. Corrígela o descarga el archivo de nuevo.',
     truncated: 'El archivo termina en mitad de un movimiento. Descárgalo de nuevo.',
+    encoding:
+      'La codificación del archivo no es compatible. Ábrelo en una hoja de cálculo y guárdalo como «CSV UTF-8».',
   },
   rejections: {
     missingDate: 'Sin fecha',
@@ -67,6 +69,8 @@ export const es: Translation<typeof en> = {
     otherCurrency:
       'El archivo tiene importes en {{codes}}, pero la cuenta está en {{currency}}. No se convertirán.',
     newCount_many: '{{count}} movimientos nuevos',
+    duplicates: 'Duplicados omitidos: {{total}}',
+    rejected: 'Rechazadas: {{total}}',
   },
   columns: {
     date: 'Fecha',

@@ -17,6 +17,8 @@ export const fr: Translation<typeof en> = {
     unclosedQuote:
       'Un guillemet n’est pas refermé à la ligne {{lineNumber}}. Corrigez-la ou téléchargez à nouveau le fichier.',
     truncated: 'Ce fichier s’arrête au milieu d’une opération. Téléchargez-le à nouveau.',
+    encoding:
+      'L’encodage de ce fichier n’est pas pris en charge. Ouvrez-le dans un tableur et enregistrez-le en « CSV UTF-8 ».',
   },
   rejections: {
     missingDate: 'Pas de date',
@@ -70,6 +72,8 @@ export const fr: Translation<typeof en> = {
     otherCurrency:
       'Le fichier contient des montants en {{codes}}, mais ce compte est en {{currency}}. Ils ne seront pas convertis.',
     newCount_many: '{{count}} nouvelles opérations',
+    duplicates: 'Doublons ignorés : {{total}}',
+    rejected: 'Rejetées : {{total}}',
   },
   columns: {
     date: 'Date',

@@ -15,6 +15,8 @@ export const tr: Translation<typeof en> = {
     unclosedQuote:
       '{{lineNumber}}. satırdaki tırnak işareti kapatılmamış. Satırı düzeltin veya dosyayı yeniden indirin.',
     truncated: 'Bu dosya bir işlemin ortasında bitiyor. Yeniden indirin.',
+    encoding:
+      'Bu dosyanın karakter kodlaması desteklenmiyor. Bir tablo programında açıp “CSV UTF-8” olarak kaydedin.',
   },
   rejections: {
     missingDate: 'Tarih yok',
@@ -64,6 +66,8 @@ export const tr: Translation<typeof en> = {
     changeBalanceHint: 'Her satır bakiyeyi değiştirir.',
     addCategories: 'Dosyadaki kategorileri ekle ({{total}})',
     otherCurrency: 'Dosyada {{codes}} tutarlar var ama bu hesap {{currency}}. Tutarlar çevrilmez.',
+    duplicates: 'Atlanan yinelenen: {{total}}',
+    rejected: 'Reddedilen: {{total}}',
   },
   columns: {
     date: 'Tarih',
