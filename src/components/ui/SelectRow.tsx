@@ -4,7 +4,9 @@ import { OptionSheet, type OptionListProps, type OptionValue } from './OptionShe
 import { Row, type RowProps } from './Row';
 
 export interface SelectRowProps<Value>
-  extends OptionListProps<Value>, Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'iconColor'> {
+  extends
+    OptionListProps<Value>,
+    Pick<RowProps, 'title' | 'subtitle' | 'subtitleColor' | 'icon' | 'iconColor'> {
   isDisabled?: boolean;
 }
 
