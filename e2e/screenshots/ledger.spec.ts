@@ -13,13 +13,27 @@ async function seedExtremes(stores: Stores) {
   await addAccount(stores, { id: 'wallet', name: 'London', type: 'cash', currency: 'GBP' });
   await addTransaction(stores, { id: 'large', note: LONG_NAME, amount: 123_456_789_12 });
   await addTransaction(stores, { accountId: 'wallet', categoryId: null });
-  await addTransaction(stores, { id: 'exchange', kind: 'transfer', destinationId: 'wallet', toAmount: 19_60 });
+  await addTransaction(stores, {
+    id: 'exchange',
+    kind: 'transfer',
+    destinationId: 'wallet',
+    toAmount: 19_60,
+  });
   await adjustBalance(stores, 'wallet', -12_00);
-  await addGoal(stores, { name: LONG_NAME, currency, target: 999_999_999_99, dueDate: '2026-12-01' });
+  await addGoal(stores, {
+    name: LONG_NAME,
+    currency,
+    target: 999_999_999_99,
+    dueDate: '2026-12-01',
+  });
   await addGoal(stores, { currency, initialAmount: 1200_00 });
 }
 
-function click({ page }: Scene, name: string, role: 'button' | 'tab' | 'radio' | 'checkbox' = 'button') {
+function click(
+  { page }: Scene,
+  name: string,
+  role: 'button' | 'tab' | 'radio' | 'checkbox' = 'button',
+) {
   return page.getByRole(role, { name }).first().click();
 }
 
@@ -42,7 +56,7 @@ defineScene('ledger', { seed: startDemo }, async (scene) => {
   await capture('no-match');
 
   await click(scene, t('ledger:entry.add'));
-  await page.getByLabel(t('fields.amount')).fill('24.50');
+  await page.getByRole('textbox', { name: t('fields.amount'), exact: true }).fill('24.50');
   await click(scene, t('ledger:categoryNames.food'), 'radio');
   await capture('expense', { isFullHeight: true });
   await click(scene, t('ledger:kinds.transfer'), 'radio');
@@ -66,7 +80,7 @@ defineScene('ledger-tools', { seed: startDemo }, async (scene) => {
   await click(scene, t('ledger:goals.contribute'));
   await capture('contribution');
   await click(scene, t('actions.close'));
-  await click(scene, t('ledger:goals.edit'));
+  await click(scene, t('actions.edit'));
   await capture('goal-form');
 
   await openLink(page, 'Categories');
@@ -107,7 +121,11 @@ defineScene('ledger-extremes', { seed: seedExtremes }, async (scene) => {
   await capture('account-delete');
 });
 
-defineScene('ledger-privacy', { seed: startDemo, settings: { privacyMode: true } }, async (scene) => {
-  await click(scene, scene.t('tabs.ledger'), 'tab');
-  await scene.capture('list');
-});
+defineScene(
+  'ledger-privacy',
+  { seed: startDemo, settings: { privacyMode: true } },
+  async (scene) => {
+    await click(scene, scene.t('tabs.ledger'), 'tab');
+    await scene.capture('list');
+  },
+);

@@ -4,6 +4,7 @@ import { recurringRules, transactions } from '@/database/schema';
 import type { IsoDate } from '@/domain/dates';
 import {
   getOccurrenceAfter,
+  getOccurrenceId,
   listElapsedDates,
   type RecurringRule,
 } from '@/domain/ledger/recurring';
@@ -15,8 +16,11 @@ export function listRecurringRules(db: Sql): Promise<RecurringRule[]> {
 }
 
 export function listPostedOccurrences(db: Sql): Promise<PostedOccurrence[]> {
-  const { recurringId, date, amount } = transactions;
-  return db.select({ recurringId, date, amount }).from(transactions).where(isNotNull(recurringId));
+  const { id, recurringId, accountId, date, amount } = transactions;
+  return db
+    .select({ id, recurringId, accountId, date, amount })
+    .from(transactions)
+    .where(isNotNull(recurringId));
 }
 
 /** Posts the occurrences of a stored `rule` up to `today`, and moves its next date past them. */
@@ -33,8 +37,7 @@ export async function postOccurrences(
   const { accountId, type, amount, categoryId, toAccountId, toAmount, note, isDemo } = rule;
   const template = { accountId, type, amount, categoryId, toAccountId, toAmount, note, isDemo };
   for (const date of dates) {
-    // The id names the occurrence, so an edit that moves the next date back cannot post it again.
-    const id = `${rule.id}:${date}`;
+    const id = getOccurrenceId(rule, date);
     await db
       .insert(transactions)
       .values(createTransactionRecord({ ...template, id, date, createdAt, recurringId: rule.id }))

@@ -25,6 +25,10 @@ export const CATEGORY_ICON_NAMES = [
   'trend',
   'coins',
   'laptop',
+  'music',
+  'book',
+  'wrench',
+  'scissors',
   'shapes',
 ] as const;
 export type CategoryIconName = (typeof CATEGORY_ICON_NAMES)[number];

@@ -61,6 +61,11 @@ export function getOccurrenceAfter(timing: RecurringTiming, date: IsoDate): IsoD
   return getNextOccurrenceDate(getRecurrence(timing), addDays(date, 1));
 }
 
+/** Also the id of the posted transaction, so that no occurrence can be posted twice. */
+export function getOccurrenceId(rule: RecurringRule, date: IsoDate): string {
+  return `${rule.id}:${date}`;
+}
+
 export function hasRuleEnded({ nextDate, endDate }: RecurringTiming): boolean {
   return endDate !== null && nextDate > endDate;
 }

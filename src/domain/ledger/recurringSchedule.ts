@@ -2,12 +2,14 @@ import { isDateInRange, type IsoDate } from '@/domain/dates';
 import type { MinorUnits } from '@/domain/money';
 import type { DueItem, Milestone, Schedule, ScheduleQuery } from '@/domain/schedule';
 import type { Account } from './accounts';
-import { listPendingDates, type RecurringRule } from './recurring';
+import { getOccurrenceId, listPendingDates, type RecurringRule } from './recurring';
 import { getEntryKind } from './transactions';
 
 /** A transaction that a rule posted, with any later edits. */
 export interface PostedOccurrence {
+  id: string;
   recurringId: string | null;
+  accountId: string;
   date: IsoDate;
   amount: MinorUnits;
 }
@@ -19,6 +21,7 @@ export interface RecurringState {
 }
 
 interface Occurrence {
+  id: string;
   rule: RecurringRule;
   account: Account;
   date: IsoDate;
@@ -30,24 +33,26 @@ interface Occurrence {
 function listOccurrences(state: RecurringState, { range }: ScheduleQuery): Occurrence[] {
   const postedInRange = state.postedOccurrences.filter(({ date }) => isDateInRange(date, range));
   return state.recurringRules.flatMap((rule) => {
-    const account = state.accounts.find(({ id }) => id === rule.accountId);
-    if (!account) return [];
     const posted = postedInRange
       .filter(({ recurringId }) => recurringId === rule.id)
-      .map(({ date, amount }) => ({ date, amount: Math.abs(amount), isPosted: true }));
+      .map((occurrence) => ({ ...occurrence, isPosted: true }));
     const pending = listPendingDates(rule, range).map((date) => ({
+      ...rule,
+      id: getOccurrenceId(rule, date),
       date,
-      amount: Math.abs(rule.amount),
       isPosted: false,
     }));
-    return [...posted, ...pending].map((occurrence) => ({ ...occurrence, rule, account }));
+    return [...posted, ...pending].flatMap(({ id, accountId, date, amount, isPosted }) => {
+      const account = state.accounts.find((item) => item.id === accountId);
+      return account ? { id, rule, account, date, amount: Math.abs(amount), isPosted } : [];
+    });
   });
 }
 
-function createBill({ rule, account, date, amount, isPosted }: Occurrence): DueItem {
+function createBill({ id, rule, account, date, amount, isPosted }: Occurrence): DueItem {
   const remainingAmount = isPosted ? 0 : amount;
   return {
-    id: `bill:${rule.id}:${date}`,
+    id: `bill:${id}`,
     kind: 'bill',
     targetId: rule.id,
     name: rule.note,
@@ -69,9 +74,9 @@ function createBill({ rule, account, date, amount, isPosted }: Occurrence): DueI
   };
 }
 
-function createPayday({ rule, account, date, amount }: Occurrence): Milestone {
+function createPayday({ id, rule, account, date, amount }: Occurrence): Milestone {
   return {
-    id: `payday:${rule.id}:${date}`,
+    id: `payday:${id}`,
     kind: 'payday',
     targetId: rule.id,
     name: rule.note,

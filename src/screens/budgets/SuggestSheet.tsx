@@ -3,19 +3,22 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getCategoryAppearance } from '@/components/ledger/categoryAppearance';
 import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
 import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Footnote } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { HStack } from '@/components/ui/Stack';
 import type { Budget } from '@/domain/budgets/budgets';
 import type { BudgetSuggestion } from '@/domain/budgets/suggestions';
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useCategoryName } from '@/hooks/useLedger';
+import { useCategoryName, useLedger } from '@/hooks/useLedger';
 import { useFormat } from '@/hooks/useStores';
 import { useSaveBudgets } from './useSaveBudgets';
 
@@ -30,6 +33,7 @@ export function SuggestSheet({ suggestions, budgets, onClose }: SuggestSheetProp
   const format = useFormat();
   const navigation = useAppNavigation();
   const getCategoryName = useCategoryName();
+  const { categories } = useLedger();
   const saveBudgets = useSaveBudgets();
   const { run, isRunning } = useAction();
   const [skippedIds, setSkippedIds] = useState<readonly string[]>([]);
@@ -53,15 +57,28 @@ export function SuggestSheet({ suggestions, budgets, onClose }: SuggestSheetProp
         key={categoryId}
         role="checkbox"
         aria-checked={isChosen}
-        icon={isChosen ? CircleCheck : Circle}
-        iconColor={isChosen ? 'accent' : 'gray'}
+        {...getCategoryAppearance(categories.find(({ id }) => id === categoryId))}
         title={getCategoryName(categoryId)}
         subtitle={
           budget
             ? t('suggest.replaces', { amount: format.amount(budget.monthlyLimit, budget.currency) })
             : t('suggest.mean', { amount: format.amount(monthlyMean, currency) })
         }
-        trailing={<Amount amount={monthlyLimit} currency={currency} hidesCents />}
+        trailing={
+          <HStack gap="md">
+            <Amount
+              amount={monthlyLimit}
+              currency={currency}
+              hidesCents
+              color={isChosen ? 'text' : 'textSecondary'}
+            />
+            <Icon
+              icon={isChosen ? CircleCheck : Circle}
+              color={isChosen ? 'accent' : 'textSecondary'}
+              size={22}
+            />
+          </HStack>
+        }
         onPress={() =>
           setSkippedIds(
             isChosen ? [...skippedIds, categoryId] : skippedIds.filter((id) => id !== categoryId),

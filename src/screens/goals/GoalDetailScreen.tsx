@@ -1,21 +1,19 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { DeleteButton } from '@/components/ledger/DeleteButton';
+import { UndoableDeleteButton } from '@/components/ledger/UndoableDeleteButton';
 import { DemoItemBanner } from '@/components/notices/ItemNotices';
 import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DeleteButton } from '@/components/ui/DeleteButton';
+import { EditButton } from '@/components/ui/EditButton';
 import { NotFoundScreen, StackScreen } from '@/components/ui/HeaderScreens';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Footnote, Section } from '@/components/ui/Section';
 import { HStack } from '@/components/ui/Stack';
 import type { RootScreenProps } from '@/constants/routes';
 import type { SavingsGoal } from '@/domain/ledger/goals';
-import { useAction } from '@/hooks/useAction';
 import { useLedger } from '@/hooks/useLedger';
 import { useFormat, useStores } from '@/hooks/useStores';
 import { deleteContribution, deleteGoal } from '@/stores/ledger/goalActions';
@@ -26,33 +24,17 @@ export function GoalDetailScreen({
   route,
   navigation,
 }: RootScreenProps<'GoalDetail'>): ReactElement {
-  const { t } = useTranslation(['ledger', 'common']);
+  const { t } = useTranslation('ledger');
   const stores = useStores();
-  const { run, isRunning } = useAction();
   const { goalId } = route.params;
-  const storedGoal = useLedger().goals.find(({ id }) => id === goalId);
-  // Keeps the screen's content while it slides away after a delete.
-  const [deletedGoal, setDeletedGoal] = useState<SavingsGoal>();
-  const [task, setTask] = useState<ContributionTask | 'delete' | null>(null);
-  const goal = storedGoal ?? deletedGoal;
+  const goal = useLedger().goals.find(({ id }) => id === goalId);
+  const [task, setTask] = useState<ContributionTask | null>(null);
   if (!goal) return <NotFoundScreen />;
-
-  async function deleteAndLeave(): Promise<void> {
-    setDeletedGoal(goal);
-    await deleteGoal(stores, goalId);
-    navigation.goBack();
-  }
 
   return (
     <StackScreen
       title={goal.name}
-      actions={
-        <IconButton
-          icon={Pencil}
-          label={t('goals.edit')}
-          onPress={() => navigation.navigate('GoalForm', { goalId })}
-        />
-      }
+      actions={<EditButton onPress={() => navigation.navigate('GoalForm', { goalId })} />}
     >
       {goal.isDemo && <DemoItemBanner />}
       <GoalSummary goal={goal} />
@@ -73,21 +55,13 @@ export function GoalDetailScreen({
       <Section title={t('goals.contributions')}>
         <ContributionList goal={goal} />
       </Section>
-      <Button label={t('goals.delete')} variant="destructive" onPress={() => setTask('delete')} />
-      {task === 'delete' && (
-        <ConfirmSheet
-          title={t('deleteTitle', { name: goal.name })}
-          message={t('goals.deleteMessage')}
-          confirmLabel={t('common:actions.delete')}
-          isDestructive
-          isBusy={isRunning}
-          onConfirm={() => void run(deleteAndLeave)}
-          onClose={() => setTask(null)}
-        />
-      )}
-      {task && task !== 'delete' && (
-        <ContributionSheet goal={goal} task={task} onClose={() => setTask(null)} />
-      )}
+      <DeleteButton
+        label={t('goals.delete')}
+        itemName={goal.name}
+        message={t('goals.deleteMessage')}
+        onDelete={() => deleteGoal(stores, goalId)}
+      />
+      {task && <ContributionSheet goal={goal} task={task} onClose={() => setTask(null)} />}
     </StackScreen>
   );
 }
@@ -115,7 +89,7 @@ function ContributionList({ goal }: { goal: SavingsGoal }): ReactElement {
               />
             }
             control={
-              <DeleteButton
+              <UndoableDeleteButton
                 variant="plain"
                 label={t('goals.deleteContribution', { date })}
                 message={t('goals.contributionDeleted')}

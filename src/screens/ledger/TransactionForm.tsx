@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { DeleteButton } from '@/components/ledger/DeleteButton';
+import { UndoableDeleteButton } from '@/components/ledger/UndoableDeleteButton';
 import { createAccountDestination, EntryFields } from '@/components/ledger/EntryFields';
 import { useLeaveForm } from '@/components/ledger/useLeaveForm';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -70,7 +70,7 @@ export function TransactionForm({
   }
 
   const deleteButton = (
-    <DeleteButton
+    <UndoableDeleteButton
       message={t('entry.deleted')}
       onDelete={() => deleteTransaction(stores, id)}
       onDeleted={leaveForm}

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteButton } from '@/components/ledger/DeleteButton';
+import { UndoableDeleteButton } from '@/components/ledger/UndoableDeleteButton';
 import { createBlankValues, createStoredValues } from '@/components/ledger/entryFormValues';
 import { NoAccountState } from '@/components/ledger/NoAccountState';
 import { NotFoundScreen, StackScreen } from '@/components/ui/HeaderScreens';
@@ -78,7 +78,7 @@ function BalanceEntry({ transaction }: { transaction: Transaction }): ReactEleme
   const format = useFormat();
   const navigation = useAppNavigation();
   const deleteButton = (
-    <DeleteButton
+    <UndoableDeleteButton
       message={t('entry.deleted')}
       onDelete={() => deleteTransaction(stores, transaction.id)}
       onDeleted={navigation.goBack}

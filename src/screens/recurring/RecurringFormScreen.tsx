@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form/FormScreen';
-import { DeleteButton } from '@/components/ledger/DeleteButton';
+import { UndoableDeleteButton } from '@/components/ledger/UndoableDeleteButton';
 import { createAccountDestination, EntryFields } from '@/components/ledger/EntryFields';
 import { createBlankValues, createStoredValues } from '@/components/ledger/entryFormValues';
 import { NoAccountState } from '@/components/ledger/NoAccountState';
@@ -71,7 +71,7 @@ function RecurringForm({ rule, accounts, defaultAccountId }: RecurringFormProps)
       onSubmit={(values) => saveRecurringRule(stores, { ...values, id })}
       actions={
         rule && (
-          <DeleteButton
+          <UndoableDeleteButton
             message={t('recurring.deleted')}
             onDelete={() => deleteRecurringRule(stores, id)}
             onDeleted={leaveForm}

@@ -9,7 +9,7 @@ import {
   type BudgetInput,
   type BudgetProgress,
 } from '@/domain/budgets/budgets';
-import { getYearMonth } from '@/domain/dates';
+import { getYearMonth, type YearMonth } from '@/domain/dates';
 import type { Stores } from '@/stores/createStores';
 
 function listBudgets(stores: Stores, categoryIds: readonly string[]): Budget[] {
@@ -18,13 +18,14 @@ function listBudgets(stores: Stores, categoryIds: readonly string[]): Budget[] {
     .budgets.filter(({ categoryId }) => categoryIds.includes(categoryId));
 }
 
-/** Measures `budgets` against this month's spending without the demo's, as alerts do. */
+/** Measures `budgets` against the spending in `month` without the demo's, as alerts do. */
 export async function loadOwnProgress(
   db: Sql,
   stores: Stores,
   budgets: readonly Budget[],
+  month: YearMonth,
 ): Promise<BudgetProgress[]> {
-  const sums = await sumCategories(db, [getYearMonth(stores.today.getState().today)]);
+  const sums = await sumCategories(db, [month]);
   const ownSums = sums.filter(({ isDemo }) => !isDemo);
   return budgets.map((budget) => getBudgetProgress(budget, ownSums, stores.rates.getState()));
 }
@@ -36,6 +37,7 @@ export async function saveBudgets(
 ): Promise<() => Promise<void>> {
   const categoryIds = inputs.map(({ categoryId }) => categoryId);
   const previousBudgets = await stores.database.write(async (db) => {
+    const month = getYearMonth(stores.today.getState().today);
     const existing = listBudgets(stores, categoryIds);
     const budgets = inputs.map((input) =>
       createBudget(
@@ -43,7 +45,7 @@ export async function saveBudgets(
         existing.find(({ categoryId }) => categoryId === input.categoryId),
       ),
     );
-    const rearmedBudgets = (await loadOwnProgress(db, stores, budgets)).map((progress) => ({
+    const rearmedBudgets = (await loadOwnProgress(db, stores, budgets, month)).map((progress) => ({
       ...progress.budget,
       alertedLevel: getRearmedLevel(progress),
     }));

@@ -14,7 +14,7 @@ import { loadOwnProgress } from './budgetActions';
 function claimDueAlerts(stores: Stores, month: YearMonth): Promise<BudgetProgress[]> {
   return stores.database.write(async (db) => {
     const ownBudgets = stores.budgets.getState().budgets.filter(({ isDemo }) => !isDemo);
-    const allProgress = await loadOwnProgress(db, stores, ownBudgets);
+    const allProgress = await loadOwnProgress(db, stores, ownBudgets, month);
     const alerts = allProgress.filter((progress) => isAlertDue(progress, month));
     for (const { budget, level } of alerts) {
       await db

@@ -78,10 +78,11 @@ function saveRow(stores: Stores, input: TransactionInput): Promise<Undo> {
 
 /** A transfer to a card or a loan is that debt's payment, which writes the one ledger row itself. */
 export async function saveTransaction(stores: Stores, input: TransactionInput): Promise<Undo> {
-  const { id, destinationId } = input;
-  if (input.kind !== 'transfer' || destinationId === null) return saveRow(stores, input);
-
+  const { id } = input;
   const existing = await findPayment(stores, id);
+  const destinationId = existing?.targetId ?? createTemplate(input).toAccountId;
+  if (destinationId === null) return saveRow(stores, input);
+
   const payment = {
     amount: input.toAmount ?? input.amount,
     date: input.date,
@@ -95,8 +96,7 @@ export async function saveTransaction(stores: Stores, input: TransactionInput): 
       : logCardPayment(stores, { ...payment, id, cardId: destinationId });
   }
   if (findLoanSummary(stores, destinationId)) {
-    const isExtra = existing?.kind === 'extra';
-    return logLoanPayment(stores, { ...payment, id, loanId: destinationId, isExtra });
+    return logLoanPayment(stores, { ...payment, id, loanId: destinationId });
   }
   return saveRow(stores, input);
 }

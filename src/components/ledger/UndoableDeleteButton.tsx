@@ -6,7 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import { useStores } from '@/hooks/useStores';
 import { showToast } from '@/stores/toasts/toastStore';
 
-interface DeleteButtonProps {
+interface UndoableDeleteButtonProps {
   /** The toast that offers the undo. */
   message: string;
   /** Resolves to the undo function. */
@@ -17,13 +17,13 @@ interface DeleteButtonProps {
 }
 
 /** Deletes at once and offers to undo it. */
-export function DeleteButton({
+export function UndoableDeleteButton({
   message,
   onDelete,
   onDeleted,
   label,
   variant = 'header',
-}: DeleteButtonProps): ReactElement {
+}: UndoableDeleteButtonProps): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
   const { run } = useAction();

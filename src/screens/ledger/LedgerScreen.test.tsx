@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+import type { TestStores } from '@test/createTestStores';
+import { addCard } from '@test/fixtures/cards';
+import { addAccount, addGoal, addTransaction } from '@test/fixtures/ledger';
+import { fillField, flushUpdates, openLink, press, renderApp } from '@test/renderApp';
+
+/** Opens the Ledger on a checking account with $1,000 and whatever `seed` adds. */
+async function openLedger(seed?: (stores: TestStores) => Promise<unknown>) {
+  const services = await renderApp({
+    async seed(stores) {
+      await addAccount(stores);
+      await seed?.(stores);
+    },
+  });
+  await press('Ledger', 'tab');
+  return services;
+}
+
+function findAccount(name: RegExp) {
+  return screen.findByRole('checkbox', { name });
+}
+
+it('leads from the first Add through a new account to the expense form', async () => {
+  await renderApp();
+  await press('Ledger', 'tab');
+  await press('Add transaction');
+  await press('Add account');
+
+  await fillField('Name', 'Main');
+  await press('Save');
+
+  expect(await screen.findByRole('button', { name: /Account.*Main/ })).toBeOnTheScreen();
+});
+
+it('records an expense with a category and Save after the amount', async () => {
+  await openLedger();
+  await press('Add transaction');
+
+  await fillField('Amount', '14,99');
+  await press('Food', 'radio');
+  await press('Save');
+
+  expect(screen.getByRole('button', { name: /Food.*Checking.*−\$14\.99/ })).toBeOnTheScreen();
+  expect(await findAccount(/Checking.*\$985\.01/)).toBeOnTheScreen();
+});
+
+it('keeps the form and says why when the disk is full', async () => {
+  const services = await openLedger();
+  await press('Add transaction');
+  await fillField('Amount', '20');
+  services.databaseFile.remainingWriteCount = 0;
+
+  await press('Save');
+
+  expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('20')).toBeOnTheScreen();
+});
+
+it('deletes an edited transaction without a question, and restores it on Undo', async () => {
+  await openLedger((stores) => addTransaction(stores, { note: 'Lunch' }));
+  await press(/Lunch/);
+  await fillField('Amount', '1');
+
+  await press('Delete');
+  expect(await screen.findByText('Nothing in January')).toBeOnTheScreen();
+  await press('Undo');
+
+  expect(screen.getByRole('button', { name: /Lunch.*−\$25\.00/ })).toBeOnTheScreen();
+});
+
+it("lowers a card's balance in the strip by a transfer to it", async () => {
+  await openLedger(addCard);
+  await press('Add transaction');
+  await press('Transfer', 'radio');
+  await fillField('Amount', '250');
+  await press(/To.*Choose/);
+  await press(/Summit Visa/, 'radio');
+
+  await press('Save');
+
+  expect(await findAccount(/Summit Visa.*−\$1,000\.00/)).toBeOnTheScreen();
+});
+
+it('searches across all months', async () => {
+  await openLedger(async (stores) => {
+    await addTransaction(stores, { note: 'İSTANBUL', date: '2025-03-01' });
+    await addTransaction(stores, { note: 'Lunch' });
+  });
+
+  await press('Search transactions');
+  await fillField('Note, category or amount', 'istanbul');
+  await flushUpdates();
+
+  expect(screen.getByText('İSTANBUL')).toBeOnTheScreen();
+  expect(screen.queryByText('Lunch')).toBeNull();
+});
+
+it('adjusts the balance of the selected account', async () => {
+  await openLedger();
+  await press(/Checking/, 'checkbox');
+  await press('Adjust balance');
+
+  await fillField('Actual balance', '940');
+  await press('Save');
+
+  expect(await findAccount(/Checking.*\$940\.00/)).toBeOnTheScreen();
+});
+
+it('posts a recurring bill that starts today', async () => {
+  const services = await openLedger();
+  await openLink(services, 'RecurringForm');
+  await fillField('Amount', '900');
+  await fillField('Name', 'Rent');
+
+  await press('Save');
+
+  expect(await screen.findByRole('button', { name: /Rent.*−\$900\.00/ })).toBeOnTheScreen();
+});
+
+it("lowers a goal's monthly amount by a contribution", async () => {
+  await openLedger((stores) => addGoal(stores, { dueDate: '2027-07-12' }));
+  await press('Goals');
+  await press(/Holiday/);
+  await press('Add money');
+
+  await fillField('Amount', '300');
+  await press('Save');
+
+  expect(screen.getByText('$150.00 a month until Jul 12, 2027')).toBeOnTheScreen();
+});
