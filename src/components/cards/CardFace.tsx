@@ -34,16 +34,12 @@ export function CardFace({ card, balance, badge, caption, onPress }: CardFacePro
   return (
     <Card tint={getItemColor(card.colorIndex)} onPress={onPress} style={styles.card}>
       <HStack>
-        <HStack gap="xs" align="baseline" isFlexible>
-          <Text weight="medium" numberOfLines={1} style={styles.shrinking}>
-            {card.name}
-          </Text>
+        <Text numberOfLines={1} style={styles.title}>
+          <Text weight="medium">{card.name}</Text>
           {card.last4 !== null && (
-            <Text variant="subtitle" color="textSecondary" style={styles.fixed}>
-              ·· {card.last4}
-            </Text>
+            <Text variant="subtitle" color="textSecondary">{` ·· ${card.last4}`}</Text>
           )}
-        </HStack>
+        </Text>
         {badge}
       </HStack>
       <VStack gap="xs">
@@ -81,6 +77,6 @@ export function CardFace({ card, balance, badge, caption, onPress }: CardFacePro
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.lg },
   line: { rowGap: 0 },
-  fixed: { flexShrink: 0 },
+  title: { flex: 1 },
   shrinking: { flexShrink: 1 },
 });

@@ -43,7 +43,7 @@ export function CardStatusControl({ summary }: { summary: CardSummary }): ReactE
   }
 
   return (
-    <HStack role="radiogroup" aria-label={t('status.label')} gap="xs" align="stretch">
+    <HStack role="radiogroup" aria-label={t('status.label')} gap="xs" align="stretch" wraps>
       {CARD_STATUSES.map((status) => (
         <StatusOption
           key={status}

@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Contrast from 'lucide-react-native/icons/contrast';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,6 +12,9 @@ import { STATUS_COLORS } from '@/constants/statusColors';
 import { getTint, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import type { CardStatus } from '@/domain/cards/cardSummary';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
+
+/** On a narrower screen, or with larger text, the four options take two rows. */
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 const STATUS_ICONS = {
   paid: CircleCheck,
@@ -35,6 +39,8 @@ export function StatusOption({
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   const color = isSelected ? STATUS_COLORS[status] : 'textSecondary';
   const selectedStyle = {
     backgroundColor: getTint(theme, color),
@@ -46,7 +52,12 @@ export function StatusOption({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.option, isSelected && selectedStyle, isDisabled && styles.disabled]}
+      style={[
+        styles.option,
+        isNarrow && styles.halfWidth,
+        isSelected && selectedStyle,
+        isDisabled && styles.disabled,
+      ]}
     >
       <Icon icon={STATUS_ICONS[status]} color={color} />
       <Text variant="caption" weight="semibold" color={isSelected ? color : 'text'} isCentered>
@@ -58,7 +69,8 @@ export function StatusOption({
 
 const useStyles = createStyleHook(({ colors }) => ({
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '20%',
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     gap: SPACING.xs,
@@ -68,5 +80,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  halfWidth: { flexBasis: '40%' },
   disabled: { opacity: 0.4 },
 }));

@@ -104,6 +104,14 @@ describe('a payment', () => {
     expect(getSummary()?.payments).toHaveLength(1);
   });
 
+  it('changes nothing when the disk fills up midway', async () => {
+    stores.services.databaseFile.remainingWriteCount = 2;
+
+    await expect(payCardStatement(stores, FULL_PAYMENT)).rejects.toThrow();
+
+    expect([getSummary()?.balance, getBalance(stores)]).toEqual([1250_00, 3000_00]);
+  });
+
   it('is undone on the card and the account', async () => {
     const undo = await payCardStatement(stores, FULL_PAYMENT);
 

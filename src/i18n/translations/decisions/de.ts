@@ -25,7 +25,7 @@ export const de: Translation<typeof en> = {
     recorded: '{{amount}} auf {{name}} eingetragen',
     excluded: 'Nicht möglich',
     method:
-      'Die Reihenfolge gewichtet Zahlungsfrist (40 %), Auslastung nach dem Kauf (40 %) und verfügbaren Rahmen (20 %). Cashback und Angebote ändern sie nicht.',
+      'Die Reihenfolge gewichtet Zahlungsfrist (40\u00a0%), Auslastung nach dem Kauf (40\u00a0%) und verfügbaren Rahmen (20\u00a0%). Cashback und Angebote ändern sie nicht.',
   },
   reasons: {
     onlyOption: 'Die einzige passende Karte',

@@ -25,7 +25,7 @@ export const es: Translation<typeof en> = {
     recorded: '{{amount}} anotados en {{name}}',
     excluded: 'Descartadas',
     method:
-      'El orden pondera el plazo de pago (40 %), el uso tras la compra (40 %) y el crédito disponible (20 %). Los reembolsos y las ofertas no lo cambian.',
+      'El orden pondera el plazo de pago (40\u00a0%), el uso tras la compra (40\u00a0%) y el crédito disponible (20\u00a0%). Los reembolsos y las ofertas no lo cambian.',
   },
   reasons: {
     onlyOption: 'La única que sirve',

@@ -25,7 +25,7 @@ export const fr: Translation<typeof en> = {
     recorded: '{{amount}} notés sur {{name}}',
     excluded: 'Écartées',
     method:
-      'Le classement pèse le délai de paiement (40 %), l’utilisation après l’achat (40 %) et le crédit disponible (20 %). Le cashback et les offres n’y changent rien.',
+      'Le classement pèse le délai de paiement (40\u00a0%), l’utilisation après l’achat (40\u00a0%) et le crédit disponible (20\u00a0%). Le cashback et les offres n’y changent rien.',
   },
   reasons: {
     onlyOption: 'La seule carte possible',
