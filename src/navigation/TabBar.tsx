@@ -21,6 +21,9 @@ import { getTint, RADII, SPACING, SPRINGS, withOpacity } from '@/constants/theme
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
 import { playSelectionHaptic } from '@/services/haptics';
 
+// A jump across several tabs would otherwise overshoot the capsule.
+const INDICATOR_SPRING = { ...SPRINGS.tabIndicator, overshootClamping: true };
+
 /** In the order of the navigator's screens. */
 const TABS = [
   { name: 'Home', labelKey: 'tabs.home', icon: House },
@@ -38,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const [trackWidth, setTrackWidth] = useState(0);
   const indicatorOffset = (state.index * trackWidth * (isRightToLeft ? -1 : 1)) / TABS.length;
   const indicatorStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(indicatorOffset, SPRINGS.tabIndicator) }],
+    transform: [{ translateX: withSpring(indicatorOffset, INDICATOR_SPRING) }],
   }));
 
   function selectTab(name: string): void {
