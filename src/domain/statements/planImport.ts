@@ -8,12 +8,14 @@ import {
   type HashedTransaction,
   type RecordedEntry,
 } from './duplicates';
-import { isCardPaymentLabel, isRefundLabel, isTransferLabel } from './rowTerms';
+import { isCardBillLabel, isCardPaymentLabel, isRefundLabel, isTransferLabel } from './rowTerms';
 import type { StatementTransaction } from './statement';
 
 /** What the ledger already holds that bears on an import into one account. */
 export interface LedgerContext {
   isCard: boolean;
+  /** The names of the tracked cards. */
+  cardNames: readonly string[];
   importedCounts: ReadonlyMap<string, number>;
   /** The entries of this account that no import made. */
   entries: readonly RecordedEntry[];
@@ -39,7 +41,7 @@ const TRANSFER: Classification = { type: 'transfer', categoryId: null };
 function classifyTransaction(
   { amount, description, category: label }: StatementTransaction,
   category: NamedCategory | undefined,
-  isCard: boolean,
+  { isCard, cardNames }: LedgerContext,
 ): Classification {
   const expense: Classification = {
     type: 'expense',
@@ -50,6 +52,7 @@ function classifyTransaction(
     return amount > 0 && isCardPaymentLabel(`${description} ${label}`) ? TRANSFER : expense;
   }
   if (!category && label !== '' && isTransferLabel(label)) return TRANSFER;
+  if (!category && amount < 0 && isCardBillLabel(description, cardNames)) return TRANSFER;
   if (amount <= 0 || category?.kind === 'expense') return expense;
   if (category) return { type: 'income', categoryId: category.id };
   return isRefundLabel(description) ? expense : { type: 'income', categoryId: null };
@@ -66,7 +69,7 @@ export function planImport(
   return transactions.map((transaction, index) => {
     const { type, categoryId } = debtPayments.has(transaction)
       ? TRANSFER
-      : classifyTransaction(transaction, findCategory(transaction), context.isCard);
+      : classifyTransaction(transaction, findCategory(transaction), context);
     const duplicateKind = duplicates.get(transaction) ?? null;
     return { ...transaction, index, type, categoryId, duplicateKind };
   });

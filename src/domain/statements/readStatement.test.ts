@@ -139,6 +139,7 @@ describe('refusals', () => {
   it.each([
     ['tooLarge', new Uint8Array(MAX_BYTE_COUNT + 1)],
     ['tooManyRows', createLongCsv(5001)],
+    ['tooManyRows', createLongCsv(20_000)],
     ['pdf', '%PDF-1.7'],
     ['workbook', 'PK\x03\x04'],
     ['workbook', '<html><table></table></html>'],

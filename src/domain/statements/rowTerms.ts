@@ -91,3 +91,20 @@ const TRANSFER = matchWhole(
 export function isTransferLabel(text: string): boolean {
   return /^\[.+\]$/.test(text) || TRANSFER.test(toWords(text));
 }
+
+const CARD_BILL = matchAnywhere(
+  '(credit ?ca?rd|cc) (payment|pmt|pymt|auto ?pay|epay|bill)|kreditkarten ?abrechnung',
+  'kredi kartı (borç |borcu |ekstre )?ödeme|(pago|liquidación) (de )?(la )?tarjeta de crédito',
+  'paiement carte de crédit|سداد (ال)?بطاقة',
+);
+
+/** Whether a description on an ordinary account's statement names a payment to a tracked card. */
+export function isCardBillLabel(text: string, cardNames: readonly string[]): boolean {
+  if (cardNames.length === 0) return false;
+  const words = toWords(text);
+  // A one-word name, such as that of a store card, also appears in ordinary purchases.
+  const namesCard = cardNames
+    .map(toWords)
+    .some((name) => name.includes(' ') && words.includes(name));
+  return CARD_BILL.test(words) || (namesCard && CARD_PAYMENT.test(words));
+}

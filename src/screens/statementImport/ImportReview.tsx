@@ -9,6 +9,7 @@ import { VStack } from '@/components/ui/Stack';
 import { listFileAccounts } from '@/domain/statements/fileContents';
 import { selectRows } from '@/domain/statements/planImport';
 import { useAction } from '@/hooks/useAction';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLedger } from '@/hooks/useLedger';
 import { useStores } from '@/hooks/useStores';
 import { playSuccessHaptic } from '@/services/haptics';
@@ -39,6 +40,7 @@ export function ImportReview({
 }: ImportReviewProps): ReactElement {
   const { t } = useTranslation('statementImport');
   const stores = useStores();
+  const navigation = useAppNavigation();
   const { accounts } = useLedger();
   const { run, isRunning } = useAction();
   const fileAccounts = useMemo(() => listFileAccounts(file.statement), [file]);
@@ -67,8 +69,9 @@ export function ImportReview({
   );
 
   // Back returns to the choice of a file, which is the previous step.
-  usePreventRemove(true, () => {
-    if (!isRunning) onCancel();
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (action.type !== 'GO_BACK' && action.type !== 'POP') navigation.dispatch(action);
+    else if (!isRunning) onCancel();
   });
 
   function changeSource(changes: Partial<ImportSource>): void {
@@ -89,7 +92,7 @@ export function ImportReview({
 
   function getConfirmLabel(): string {
     if (!request) return t('review.chooseAccount');
-    if (!preview) return t('review.checking');
+    if (!preview && progress !== null) return t('review.checking');
     const count = selectedRows.length;
     return count > 0 ? t('review.confirm', { count }) : t('review.nothingNew');
   }

@@ -15,10 +15,13 @@ import type { RootScreenProps } from '@/constants/routes';
 import { UserError } from '@/domain/userError';
 import { useAction } from '@/hooks/useAction';
 import { useLedger } from '@/hooks/useLedger';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useStores } from '@/hooks/useStores';
 import { describeError } from '@/i18n/describeError';
+import { IMPORTS_QUERY } from '@/stores/statementImport/importActions';
 import { pickStatement, type StatementFile } from '@/stores/statementImport/pickStatement';
 import { ImportHistory } from './ImportHistory';
+import { ImportResult } from './ImportResult';
 import { ImportReview } from './ImportReview';
 
 const FORMAT_NAMES = ['CSV', 'OFX', 'QFX', 'QIF'];
@@ -31,6 +34,8 @@ export function ImportScreen({ route }: RootScreenProps<'Import'>): ReactElement
   const [file, setFile] = useState<StatementFile | null>(null);
   const [refusal, setRefusal] = useState<UserError | null>(null);
   const [lastImportId, setLastImportId] = useState<string>();
+  const records = useLiveQuery(IMPORTS_QUERY) ?? [];
+  const lastRecord = records.find(({ id }) => id === lastImportId);
 
   async function pickFile(): Promise<void> {
     setRefusal(null);
@@ -77,28 +82,28 @@ export function ImportScreen({ route }: RootScreenProps<'Import'>): ReactElement
           message={describeError(i18n, refusal)}
         />
       )}
-      <ImportHistory lastImportId={lastImportId}>
-        <Card tint="accent">
-          <VStack align="center" gap="md">
-            <IconTile icon={FileUp} size={64} />
-            <Text role="heading" variant="title" isCentered>
-              {t('start.title')}
-            </Text>
-            <Text color="textSecondary" isCentered>
-              {t('start.message')}
-            </Text>
-            <HStack wraps justify="center">
-              {FORMAT_NAMES.map((name) => (
-                <Badge key={name} label={name} color="gray" />
-              ))}
-            </HStack>
-          </VStack>
-          <Button label={t('start.pick')} isBusy={isRunning} onPress={() => void run(pickFile)} />
-          <Text variant="caption" color="textSecondary" isCentered>
-            {t('start.limits')}
+      {lastRecord && <ImportResult record={lastRecord} />}
+      <Card tint="accent">
+        <VStack align="center" gap="md">
+          <IconTile icon={FileUp} size={64} />
+          <Text role="heading" variant="title" isCentered>
+            {t('start.title')}
           </Text>
-        </Card>
-      </ImportHistory>
+          <Text color="textSecondary" isCentered>
+            {t('start.message')}
+          </Text>
+          <HStack wraps justify="center">
+            {FORMAT_NAMES.map((name) => (
+              <Badge key={name} label={name} color="gray" />
+            ))}
+          </HStack>
+        </VStack>
+        <Button label={t('start.pick')} isBusy={isRunning} onPress={() => void run(pickFile)} />
+        <Text variant="caption" color="textSecondary" isCentered>
+          {t('start.limits')}
+        </Text>
+      </Card>
+      <ImportHistory records={records} />
     </StackScreen>
   );
 }

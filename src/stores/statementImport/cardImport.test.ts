@@ -78,6 +78,16 @@ it('removes an imported payment on undo', async () => {
   expect(getCardSummaries(stores)).toMatchObject([{ balance: 1250_00, status: 'unpaid' }]);
 });
 
+it.each([
+  ['SUMMIT VISA AUTOPAY', 'transfer'],
+  ['Credit card payment 4021', 'transfer'],
+  ['Card payment to Corner Market', 'expense'],
+])('stores the checking debit "%s" as type %s', async (description, type) => {
+  const content = createCsv(`2027-01-14,${description},-80.00`);
+
+  expect((await previewFile(await createCardLedger(), content)).rows).toMatchObject([{ type }]);
+});
+
 describe('a logged payment', () => {
   async function createPaidLedger(sourceAccountId) {
     const stores = await createCardLedger();

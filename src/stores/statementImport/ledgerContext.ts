@@ -50,6 +50,7 @@ export async function loadLedgerContext(
   const hashes = transactions.map(({ hash }) => hash);
   return {
     isCard: account.type === 'card',
+    cardNames: stores.cards.getState().records.map(({ card }) => card.name),
     importedCounts: await countImportedHashes(db, account.id, hashes),
     entries: await listRecordedEntries(db, account.id, range),
     unsourcedPayments: await listUnsourcedPayments(db, range),

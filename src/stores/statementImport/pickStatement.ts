@@ -1,4 +1,5 @@
-import { assertByteCount, readStatement } from '@/domain/statements/readStatement';
+import { assertByteCount } from '@/domain/statements/fileFormat';
+import { readStatement } from '@/domain/statements/readStatement';
 import { createRefusal, type Statement } from '@/domain/statements/statement';
 import type { Stores } from '@/stores/createStores';
 

@@ -37,9 +37,9 @@ export const de: Translation<typeof en> = {
   start: {
     title: 'Kontoauszug importieren',
     message:
-      'Lade ihn bei deiner Bank herunter und wähle ihn hier aus. Vor dem Import siehst du eine Vorschau.',
+      'Lade ihn bei deiner Bank herunter und wähle ihn hier aus. Du siehst erst eine Vorschau.',
     pick: 'Datei auswählen',
-    limits: 'Bis 5.000 Zeilen und 5 MB. Die Datei bleibt auf deinem Handy.',
+    limits: 'Bis 5.000 Zeilen und 5 MB, gelesen auf diesem Handy.',
     refused: 'Import nicht möglich',
   },
   source: {

@@ -31,10 +31,9 @@ export const en = {
   rowCount_other: '{{count}} rows',
   start: {
     title: 'Bring in a bank statement',
-    message:
-      'Download it from your bank and pick it here. You see a preview before anything is added.',
+    message: 'Download it from your bank and pick it here. You get a preview first.',
     pick: 'Choose a file',
-    limits: 'Up to 5,000 rows and 5 MB. The file never leaves your phone.',
+    limits: 'Up to 5,000 rows and 5 MB, read on this phone.',
     refused: 'This file can’t be imported',
   },
   source: {

@@ -34,9 +34,9 @@ export const es: Translation<typeof en> = {
   rowCount_other: '{{count}} filas',
   start: {
     title: 'Importa un extracto bancario',
-    message: 'Descárgalo de tu banco y elígelo aquí. Verás una vista previa antes de añadir nada.',
+    message: 'Descárgalo de tu banco y elígelo aquí. Antes verás una vista previa.',
     pick: 'Elegir archivo',
-    limits: 'Hasta 5000 filas y 5 MB. El archivo no sale de tu móvil.',
+    limits: 'Hasta 5000 filas y 5 MB, leídos en este móvil.',
     refused: 'No se puede importar',
   },
   source: {

@@ -37,9 +37,9 @@ export const fr: Translation<typeof en> = {
   start: {
     title: 'Importez un relevé bancaire',
     message:
-      'Téléchargez-le auprès de votre banque et choisissez-le ici. Un aperçu s’affiche avant tout ajout.',
+      'Téléchargez-le auprès de votre banque et choisissez-le ici. Un aperçu s’affiche d’abord.',
     pick: 'Choisir un fichier',
-    limits: 'Jusqu’à 5 000 lignes et 5 Mo. Le fichier reste sur votre téléphone.',
+    limits: 'Jusqu’à 5 000 lignes et 5 Mo, lus sur ce téléphone.',
     refused: 'Import impossible',
   },
   source: {

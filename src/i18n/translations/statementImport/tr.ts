@@ -34,9 +34,9 @@ export const tr: Translation<typeof en> = {
   rowCount_other: '{{count}} satır',
   start: {
     title: 'Banka ekstrenizi aktarın',
-    message: 'Bankanızdan indirip burada seçin. Hiçbir şey eklenmeden önce önizlemeyi görürsünüz.',
+    message: 'Bankanızdan indirip burada seçin. Önce önizlemeyi görürsünüz.',
     pick: 'Dosya seç',
-    limits: 'En çok 5.000 satır ve 5 MB. Dosya telefonunuzdan çıkmaz.',
+    limits: 'En çok 5.000 satır ve 5 MB. Bu telefonda okunur.',
     refused: 'Bu dosya içe aktarılamıyor',
   },
   source: {
