@@ -88,5 +88,8 @@ defineScene(
       .getByRole('button', { name: t('readOnly.action') })
       .click();
     await capture('plans');
+
+    await openLink(page, 'LoanForm?kind=installment');
+    await capture('form', { isFullHeight: true });
   },
 );

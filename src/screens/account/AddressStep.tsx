@@ -47,7 +47,6 @@ export function AddressStep({ initialEmail, onCodeSent }: AddressStepProps): Rea
   return (
     <StackScreen title={t('title')} footer={footer}>
       <StepHeading title={t('address.heading')} message={t('address.message')} />
-      <Disclosure />
       <RowGroup>
         <TextField
           control={form.control}
@@ -62,6 +61,7 @@ export function AddressStep({ initialEmail, onCodeSent }: AddressStepProps): Rea
           onSubmitEditing={() => run(submitForm)}
         />
       </RowGroup>
+      <Disclosure />
     </StackScreen>
   );
 }

@@ -39,8 +39,7 @@ export const de: Translation<typeof en> = {
   signedInAs: 'Angemeldet als',
   chooseItems: 'Einträge für E-Mails wählen',
   status: {
-    pending:
-      'Deine letzten Änderungen sind nicht auf dem Server, E-Mails können veraltet sein. Sie folgen, sobald du online bist.',
+    pending: 'E-Mails können veraltet sein, bis deine Änderungen ankommen.',
     unsubscribed:
       'Du hast die E-Mails abbestellt. Bestätige einen neuen Code, um sie wieder zu bekommen.',
     resubscribe: 'Code senden',

@@ -35,8 +35,7 @@ export const en = {
   signedInAs: 'Signed in as',
   chooseItems: 'Choose which items send email',
   status: {
-    pending:
-      'Your latest changes haven’t reached the server, so emails may be out of date. They are sent once you are back online.',
+    pending: 'Emails may be out of date until your changes reach the server.',
     unsubscribed: 'You unsubscribed, so no emails are sent. Confirm a new code to start again.',
     resubscribe: 'Send code',
     withoutEmail: 'Reminders that don’t send email yet: {{number}}',

@@ -39,8 +39,7 @@ export const es: Translation<typeof en> = {
   signedInAs: 'Sesión iniciada como',
   chooseItems: 'Elegir qué elementos envían correo',
   status: {
-    pending:
-      'Tus últimos cambios no han llegado al servidor y los correos pueden estar desactualizados. Se enviarán al volver la conexión.',
+    pending: 'Los correos pueden estar desactualizados hasta que se envíen tus cambios.',
     unsubscribed:
       'Te diste de baja y no se envían correos. Confirma un código nuevo para reanudarlos.',
     resubscribe: 'Enviar código',

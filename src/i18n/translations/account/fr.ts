@@ -39,8 +39,7 @@ export const fr: Translation<typeof en> = {
   signedInAs: 'Connecté avec',
   chooseItems: 'Choisir les éléments à envoyer',
   status: {
-    pending:
-      'Vos dernières modifications n’ont pas atteint le serveur : les e-mails peuvent dater. Elles partiront au retour du réseau.',
+    pending: 'Les e-mails peuvent dater tant que vos modifications ne sont pas envoyées.',
     unsubscribed:
       'Après votre désabonnement, aucun e-mail n’est envoyé. Confirmez un nouveau code pour reprendre.',
     resubscribe: 'Envoyer le code',
@@ -48,7 +47,7 @@ export const fr: Translation<typeof en> = {
     addEmail: 'Tout activer',
   },
   planNotice:
-    'Votre offre payante quitte aussi ce téléphone ; « Restaurer les achats » la rétablit.',
+    'Votre formule payante quitte aussi ce téléphone ; « Restaurer les achats » la rétablit.',
   signOut: {
     label: 'Se déconnecter',
     title: 'Se déconnecter ?',

@@ -38,8 +38,7 @@ export const tr: Translation<typeof en> = {
   signedInAs: 'Giriş yapılan hesap',
   chooseItems: 'E-posta gönderecek kalemleri seçin',
   status: {
-    pending:
-      'Son değişiklikler sunucuya ulaşmadı, e-postalar güncel olmayabilir. Çevrimiçi olunca gönderilir.',
+    pending: 'Değişiklikler sunucuya ulaşana kadar e-postalar güncel olmayabilir.',
     unsubscribed:
       'Abonelikten çıktığınız için e-posta gönderilmiyor. Yeniden başlatmak için yeni bir kod onaylayın.',
     resubscribe: 'Kod gönder',
@@ -47,7 +46,7 @@ export const tr: Translation<typeof en> = {
     addEmail: 'Tümüne ekle',
   },
   planNotice:
-    'Ücretli planınız da bu telefondan kalkar; satın alımları geri yükleyerek geri alabilirsiniz.',
+    'Ücretli paketiniz de bu telefondan kalkar; satın alımları geri yükleyerek geri alabilirsiniz.',
   signOut: {
     label: 'Çıkış yap',
     title: 'Çıkış yapılsın mı?',

@@ -43,8 +43,8 @@ export const ar: Translation<typeof en> = {
     repeatHint: 'يبدأ من أول تذكير حتى السداد أو الانتهاء.',
     channels: 'طريقة الإرسال',
     signInHint: 'تبدأ الرسائل بعد تسجيل الدخول من «المزيد».',
-    limitReached: 'استُخدمت كل تذكيرات خطتك. أوقف أحدها أو قم بالترقية.',
-    readOnly: 'يتجاوز هذا التذكير حد خطتك. ستصلك إشعاراته دون بريد، ويمكن إيقافه فقط.',
+    limitReached: 'استُخدمت كل تذكيرات باقتك. أوقف أحدها أو قم بالترقية.',
+    readOnly: 'يتجاوز هذا التذكير حد باقتك. ستصلك إشعاراته دون بريد، ويمكن إيقافه فقط.',
   },
   permission: {
     title: 'هل تسمح بالإشعارات؟',
@@ -69,7 +69,7 @@ export const ar: Translation<typeof en> = {
   when: {
     today: 'اليوم',
     tomorrow: 'غدًا',
-    date: 'يوم {{date}}',
+    date: 'في {{date}}',
   },
   events: {
     payment: '{{amount}} مستحق {{when}}',
@@ -114,8 +114,8 @@ export const ar: Translation<typeof en> = {
   notSent: 'لن يُرسَل',
   upcomingNote: 'تصل تذكيرات اليوم الواحد معًا. عند الدفع تُلغى بقية تذكيرات تلك الدورة.',
   usage: {
-    limited: 'المستخدم {{used}} من {{limit}}',
-    unlimited: 'المستخدم {{used}}',
+    limited: 'قيد الاستخدام: {{used}} من {{limit}}',
+    unlimited: 'قيد الاستخدام: {{used}}',
   },
   empty: {
     noItems: {

@@ -31,7 +31,7 @@ export const de: Translation<typeof en> = {
     },
     demoHint: 'Beispiele senden keine Erinnerungen',
     offsets: 'Tage vorher',
-    repeat: 'Wiederholen (Tage)',
+    repeat: 'Intervall (Tage)',
     noRepeat: 'Nie',
     repeatHint: 'Ab der ersten Erinnerung, bis bezahlt oder vorbei.',
     channels: 'Senden als',

@@ -36,9 +36,9 @@ export const fr: Translation<typeof en> = {
     channels: 'Envoyer par',
     signInHint: 'Les e-mails commencent après votre connexion dans Plus.',
     limitReached:
-      'Tous les rappels de votre offre sont utilisés. Désactivez-en un ou changez d’offre.',
+      'Tous les rappels de votre formule sont utilisés. Désactivez-en un ou changez de formule.',
     readOnly:
-      'Ce rappel dépasse la limite de votre offre. Il vous notifie encore, sans e-mail, et ne peut qu’être désactivé.',
+      'Ce rappel dépasse la limite de votre formule. Il vous notifie encore, sans e-mail, et ne peut qu’être désactivé.',
   },
   permission: {
     title: 'Autoriser les notifications ?',

@@ -35,9 +35,9 @@ export const tr: Translation<typeof en> = {
     repeatHint: 'İlk hatırlatmadan başlar, ödenene veya bitene kadar sürer.',
     channels: 'Gönderim şekli',
     signInHint: 'E-postalar, Diğer sekmesinden giriş yaptığınızda başlar.',
-    limitReached: 'Planınızdaki tüm hatırlatıcılar kullanımda. Birini kapatın veya yükseltin.',
+    limitReached: 'Paketinizdeki tüm hatırlatıcılar kullanımda. Birini kapatın veya yükseltin.',
     readOnly:
-      'Bu hatırlatıcı plan sınırınızın dışında. Bildirim gelir ancak e-posta gönderilmez ve yalnızca kapatılabilir.',
+      'Bu hatırlatıcı paket sınırınızın dışında. Bildirim gelir ancak e-posta gönderilmez ve yalnızca kapatılabilir.',
   },
   permission: {
     title: 'Bildirimlere izin verilsin mi?',

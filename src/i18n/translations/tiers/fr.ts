@@ -7,7 +7,7 @@ export const fr: Translation<typeof en> = {
     pro: 'Pro',
     max: 'Max',
   },
-  title: 'Offres',
+  title: 'Formules',
   term: 'Période de facturation',
   terms: {
     monthly: 'Mensuel',
@@ -30,7 +30,7 @@ export const fr: Translation<typeof en> = {
   },
   usage: '{{used}} sur {{limit}}',
   unlimited: 'Illimité',
-  current: 'Votre offre',
+  current: 'Votre formule',
   paidUntil: 'Payé jusqu’au {{date}}',
   saving: 'Économisez {{percent}}',
   choose: 'Choisir {{name}}',
@@ -40,27 +40,27 @@ export const fr: Translation<typeof en> = {
   restored: '{{name}} est restauré',
   nothingToRestore: 'Aucun achat à restaurer',
   failures: {
-    cancelled: 'Annulé. Votre offre reste inchangée.',
+    cancelled: 'Annulé. Votre formule reste inchangée.',
     pending:
-      'La boutique attend une validation. Votre offre changera une fois le paiement accepté.',
+      'La boutique attend une validation. Votre formule changera une fois le paiement accepté.',
     unavailable:
-      'Boutique injoignable : votre offre reste inchangée. En cas de débit, restaurez l’achat plus tard.',
+      'Boutique injoignable : votre formule reste inchangée. En cas de débit, restaurez l’achat plus tard.',
   },
   noStore: {
-    title: 'Les offres ne sont pas disponibles pour le moment',
-    message: 'Votre offre et tout ce que vous avez ajouté restent utilisables.',
+    title: 'Les formules ne sont pas disponibles pour le moment',
+    message: 'Votre formule et tout ce que vous avez ajouté restent utilisables.',
   },
   reached: {
     cards: 'Limite de cartes atteinte',
     subscriptions: 'Limite d’abonnements atteinte',
     plans: 'Limite d’échéanciers atteinte',
     reminders: 'Limite de rappels atteinte',
-    message: 'L’offre {{name}} en inclut {{limit}}. Changez d’offre pour en ajouter.',
+    message: 'La formule {{name}} en inclut {{limit}}. Changez de formule pour en ajouter.',
   },
   notes: {
     limits:
-      'Prêts, lignes de crédit et récompenses sont illimités, et les exemples ne comptent pas. Si votre offre prend fin, rien n’est supprimé : les éléments les plus récents au-delà de la limite passent en lecture seule.',
+      'Prêts, lignes de crédit et récompenses sont illimités, et les exemples ne comptent pas. Si votre formule prend fin, rien n’est supprimé : les éléments les plus récents au-delà de la limite passent en lecture seule.',
     billing:
-      'Les offres payantes se renouvellent jusqu’à résiliation dans la boutique de votre téléphone. Un achat envoie son reçu au serveur de Duemap, jamais vos chiffres.',
+      'Les formules payantes se renouvellent jusqu’à résiliation dans la boutique de votre téléphone. Un achat envoie son reçu au serveur de Duemap, jamais vos chiffres.',
   },
 };

@@ -7,7 +7,7 @@ export const tr: Translation<typeof en> = {
     pro: 'Pro',
     max: 'Max',
   },
-  title: 'Planlar',
+  title: 'Paketler',
   term: 'Ödeme dönemi',
   terms: {
     monthly: 'Aylık',
@@ -30,36 +30,36 @@ export const tr: Translation<typeof en> = {
   },
   usage: '{{used}} / {{limit}}',
   unlimited: 'Sınırsız',
-  current: 'Planınız',
+  current: 'Paketiniz',
   paidUntil: '{{date}} tarihine kadar ödendi',
   saving: '{{percent}} tasarruf',
-  choose: '{{name}} planını seç',
+  choose: '{{name}} paketini seç',
   loading: 'Fiyatlar yükleniyor',
-  purchased: 'Artık {{name}} planındasınız',
+  purchased: 'Artık {{name}} paketindesiniz',
   restore: 'Satın alımları geri yükle',
   restored: '{{name}} geri yüklendi',
   nothingToRestore: 'Geri yüklenecek satın alım bulunamadı',
   failures: {
-    cancelled: 'İptal edildi. Planınız değişmedi.',
-    pending: 'Mağaza onay bekliyor. Ödeme tamamlanınca planınız değişir.',
+    cancelled: 'İptal edildi. Paketiniz değişmedi.',
+    pending: 'Mağaza onay bekliyor. Ödeme tamamlanınca paketiniz değişir.',
     unavailable:
-      'Mağazaya ulaşılamıyor, planınız değişmedi. Ücret alındıysa daha sonra geri yükleyin.',
+      'Mağazaya ulaşılamıyor, paketiniz değişmedi. Ücret alındıysa daha sonra geri yükleyin.',
   },
   noStore: {
     title: 'Yükseltme şu anda kullanılamıyor',
-    message: 'Planınız ve eklediğiniz her şey çalışmaya devam eder.',
+    message: 'Paketiniz ve eklediğiniz her şey çalışmaya devam eder.',
   },
   reached: {
     cards: 'Kart sınırınıza ulaştınız',
     subscriptions: 'Abonelik sınırınıza ulaştınız',
     plans: 'Taksit planı sınırınıza ulaştınız',
     reminders: 'Hatırlatıcı sınırınıza ulaştınız',
-    message: '{{name}} planında sınır {{limit}}. Daha fazlası için yükseltin.',
+    message: '{{name}} paketinde sınır {{limit}}. Daha fazlası için yükseltin.',
   },
   notes: {
     limits:
-      'Kredilerde, kredi limitlerinde ve ödüllerde sınır yoktur; örnekler sayılmaz. Planınız biterse hiçbir şey silinmez: sınırı aşan en yeni kalemler salt okunur olur.',
+      'Kredilerde, kredi limitlerinde ve ödüllerde sınır yoktur; örnekler sayılmaz. Paketiniz biterse hiçbir şey silinmez: sınırı aşan en yeni kalemler salt okunur olur.',
     billing:
-      'Ücretli planlar, telefonunuzun mağazasından iptal edene kadar yenilenir. Satın alımda Duemap sunucusuna yalnızca makbuz gider, rakamlarınız gitmez.',
+      'Ücretli paketler, telefonunuzun mağazasından iptal edene kadar yenilenir. Satın alımda Duemap sunucusuna yalnızca makbuz gider, rakamlarınız gitmez.',
   },
 };
