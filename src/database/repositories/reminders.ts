@@ -1,13 +1,15 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Sql } from '@/database/database';
 import { reminders } from '@/database/schema';
-import type { Reminder } from '@/domain/reminders/reminder';
+import { reminderChoicesSchema, type Reminder } from '@/domain/reminders/reminder';
 
-export function listReminders(db: Sql): Promise<Reminder[]> {
-  return db
+/** Rejects when a row is out of range, which rolls back the restore of a damaged backup. */
+export async function listReminders(db: Sql): Promise<Reminder[]> {
+  const rows = await db
     .select()
     .from(reminders)
     .orderBy(sql`rowid`);
+  return rows.map((row) => ({ ...row, ...reminderChoicesSchema.parse(row) }));
 }
 
 export async function upsertReminder(db: Sql, reminder: Reminder): Promise<void> {

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const REMINDER_TARGET_TYPES = ['card', 'loan', 'plan', 'subscription', 'reward'] as const;
 /** `loan` covers installment loans and lines of credit. */
 export type ReminderTargetType = (typeof REMINDER_TARGET_TYPES)[number];
@@ -13,6 +15,12 @@ export type ReminderChannel = (typeof REMINDER_CHANNELS)[number];
 export const REMINDER_HOUR = 9;
 
 export const MAX_REPEAT_DAYS = 90;
+
+export const reminderChoicesSchema = z.object({
+  offsetDays: z.array(z.literal(REMINDER_OFFSETS)).min(1, 'reminders:errors.offsetRequired'),
+  channels: z.array(z.enum(REMINDER_CHANNELS)).min(1, 'reminders:errors.channelRequired'),
+  repeatEveryDays: z.int().min(1).max(MAX_REPEAT_DAYS).nullable(),
+});
 
 export interface ReminderSettings {
   enabled: boolean;

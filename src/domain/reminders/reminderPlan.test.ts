@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { buildReminderSettings } from '@test/fixtures/reminders';
+import { buildDueItem } from '@test/fixtures/schedule';
 import { PROPERTY_OPTIONS } from '@test/propertyOptions';
 import { addDays } from '@/domain/dates';
 import type { DueItem } from '@/domain/schedule';
@@ -10,31 +11,7 @@ import { listReminderEvents } from './reminderEvents';
 import { planReminderDays } from './reminderPlan';
 
 const TODAY = '2027-01-01';
-
-function buildDueItem(date: string, overrides: Partial<DueItem> = {}): DueItem {
-  return {
-    id: `card:item:${date}`,
-    kind: 'card',
-    targetId: 'item',
-    name: 'Summit Visa',
-    isDemo: false,
-    cycleKey: date,
-    nominalDate: date,
-    date,
-    currency: 'USD',
-    status: 'unpaid',
-    scheduledAmount: 10_000,
-    paidAmount: 0,
-    remainingAmount: 10_000,
-    remainingMinimum: 2_500,
-    isEstimate: false,
-    isAutopay: false,
-    isPayable: true,
-    billedToCardId: null,
-    installment: null,
-    ...overrides,
-  };
-}
+const AMOUNT = 100_00;
 
 function listEvents(dueItems: DueItem[], overrides: Partial<ReminderSettings> = {}) {
   const settings = buildReminderSettings(overrides);
@@ -55,13 +32,17 @@ function listFireDays(dueItems: DueItem[], settings?: Partial<ReminderSettings>)
 
 describe('offsets', () => {
   it('fires on each chosen day before the date', () => {
-    const fireDays = listFireDays([buildDueItem('2027-01-15')], { offsetDays: [7, 3, 1, 0] });
+    const fireDays = listFireDays([buildDueItem('2027-01-15', AMOUNT)], {
+      offsetDays: [7, 3, 1, 0],
+    });
 
     expect(fireDays).toEqual([8, 12, 14, 15]);
   });
 
   it('counts from the nominal date of a shifted item', () => {
-    expect(listFireDays([buildDueItem('2027-01-19', { nominalDate: '2027-01-16' })])).toEqual([13]);
+    expect(
+      listFireDays([buildDueItem('2027-01-19', AMOUNT, { nominalDate: '2027-01-16' })]),
+    ).toEqual([13]);
   });
 
   it.each([
@@ -70,29 +51,29 @@ describe('offsets', () => {
     ['paid', []],
     ['carried', []],
   ] as const)('fires for a cycle with status %s on %j', (status, expectedDays) => {
-    expect(listFireDays([buildDueItem('2027-01-15', { status })])).toEqual(expectedDays);
+    expect(listFireDays([buildDueItem('2027-01-15', AMOUNT, { status })])).toEqual(expectedDays);
   });
 
   it('fires nothing for a reminder that is off', () => {
-    expect(listFireDays([buildDueItem('2027-01-15')], { enabled: false })).toEqual([]);
+    expect(listFireDays([buildDueItem('2027-01-15', AMOUNT)], { enabled: false })).toEqual([]);
   });
 });
 
 describe('repeats', () => {
   it('runs from the first offset and past the date of an unpaid item', () => {
-    const fireDays = listFireDays([buildDueItem('2027-01-15')], { repeatEveryDays: 6 });
+    const fireDays = listFireDays([buildDueItem('2027-01-15', AMOUNT)], { repeatEveryDays: 6 });
 
     expect(fireDays).toEqual([12, 18, 24, 30]);
   });
 
   it('ends on the date of an automatic payment', () => {
-    const item = buildDueItem('2027-01-15', { isAutopay: true });
+    const item = buildDueItem('2027-01-15', AMOUNT, { isAutopay: true });
 
     expect(listFireDays([item], { repeatEveryDays: 1 })).toEqual([12, 13, 14, 15]);
   });
 
   it('ends when the reminders of the next cycle start', () => {
-    const items = [buildDueItem('2027-01-08'), buildDueItem('2027-01-22')];
+    const items = [buildDueItem('2027-01-08', AMOUNT), buildDueItem('2027-01-22', AMOUNT)];
 
     expect(listFireDays(items, { repeatEveryDays: 10 })).toEqual([5, 15, 19, 29]);
   });
@@ -102,7 +83,9 @@ describe('repeats', () => {
     ['carries a missed minimum', { status: 'carried', missedMinimum: 2_500 }, [11, 26]],
     ['was cleared by hand', { status: 'unpaid' }, []],
   ] as const)('fires for a past item that %s', (_description, state, expectedDays) => {
-    const fireDays = listFireDays([buildDueItem('2026-12-30', state)], { repeatEveryDays: 15 });
+    const fireDays = listFireDays([buildDueItem('2026-12-30', AMOUNT, state)], {
+      repeatEveryDays: 15,
+    });
 
     expect(fireDays).toEqual(expectedDays);
   });
@@ -110,19 +93,19 @@ describe('repeats', () => {
 
 describe('the notification queue', () => {
   it('leaves out demo items', () => {
-    const events = listEvents([buildDueItem('2027-01-15', { isDemo: true })]);
+    const events = listEvents([buildDueItem('2027-01-15', AMOUNT, { isDemo: true })]);
 
     expect(planNotificationQueue(events, TODAY).days).toEqual([]);
   });
 
   it('leaves out a reminder that is only sent by email', () => {
-    const events = listEvents([buildDueItem('2027-01-15')], { channels: ['email'] });
+    const events = listEvents([buildDueItem('2027-01-15', AMOUNT)], { channels: ['email'] });
 
     expect(planNotificationQueue(events, TODAY).days).toEqual([]);
   });
 
   it('asks to open the app on the first day that does not fit', () => {
-    const events = listEvents([buildDueItem('2027-01-04')], { repeatEveryDays: 1 });
+    const events = listEvents([buildDueItem('2027-01-04', AMOUNT)], { repeatEveryDays: 1 });
 
     expect(planNotificationQueue(events, TODAY).refreshDate).toBe(addDays(TODAY, 59));
   });
@@ -131,7 +114,7 @@ describe('the notification queue', () => {
     const dueItem = fc
       .record({ itemIndex: fc.nat(99), dayOffset: fc.nat(365) })
       .map(({ itemIndex, dayOffset }) =>
-        buildDueItem(addDays(TODAY, dayOffset), { targetId: `item-${itemIndex}` }),
+        buildDueItem(addDays(TODAY, dayOffset), AMOUNT, { targetId: `item-${itemIndex}` }),
       );
     const settings = fc.record({
       offsetDays: fc.subarray([...REMINDER_OFFSETS], { minLength: 1 }),
@@ -159,7 +142,7 @@ describe('email rows', () => {
   const options = { today: TODAY, privacyMode: false, readOnlyIds: new Set<string>() };
 
   it('gives an estimate no amount', () => {
-    const item = buildDueItem('2027-01-15', { isEstimate: true });
+    const item = buildDueItem('2027-01-15', AMOUNT, { isEstimate: true });
 
     const rows = planEmailRows(listEvents([item], { channels: ['email'] }), options);
 
@@ -167,14 +150,14 @@ describe('email rows', () => {
   });
 
   it('leaves out demo items', () => {
-    const item = buildDueItem('2027-01-15', { isDemo: true });
+    const item = buildDueItem('2027-01-15', AMOUNT, { isDemo: true });
 
     expect(planEmailRows(listEvents([item], { channels: ['email'] }), options)).toEqual([]);
   });
 
   it('keeps the soonest 5,000 rows', () => {
     const items = Array.from({ length: 100 }, (_, index) =>
-      buildDueItem('2027-01-04', { targetId: `item-${index}` }),
+      buildDueItem('2027-01-04', AMOUNT, { targetId: `item-${index}` }),
     );
     const events = listEvents(items, { channels: ['email'], repeatEveryDays: 1 });
 

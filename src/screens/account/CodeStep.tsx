@@ -68,7 +68,7 @@ export function CodeStep({ email, onClose }: CodeStepProps): ReactElement {
       <HStack wraps>
         <Button
           label={t('code.resend')}
-          variant="tinted"
+          variant="secondary"
           isCompact
           onPress={() => run(resendCode)}
         />

@@ -78,6 +78,12 @@ describe('the reminder limit', () => {
   });
 });
 
+it('refuses to store a repeat of 0 days, which would never end', async () => {
+  const cardId = await addRemindedCard(stores);
+
+  await expect(setReminder(stores, 'card', cardId, { repeatEveryDays: 0 })).rejects.toThrow();
+});
+
 describe('Mark paid', () => {
   it('pays once when it is tapped twice', async () => {
     await addRemindedCard(stores, {}, { id: 'visa' });
