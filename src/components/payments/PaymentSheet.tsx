@@ -21,7 +21,7 @@ import { playSuccessHaptic } from '@/services/haptics';
 import { showToast } from '@/stores/toasts/toastStore';
 import { PaymentAccountField } from './PaymentAccountField';
 
-export interface PaymentValues {
+interface PaymentValues {
   amount: MinorUnits;
   date: IsoDate;
   sourceAccountId: string | null;

@@ -6,7 +6,7 @@ import { settleIfNothingOwed } from './cardPayments';
 import { findFirstCycle } from './cycleDates';
 import { processElapsedCycles } from './elapsedCycles';
 
-export type NewCard = CardTerms & Pick<Card, 'id' | 'createdAt' | 'isDemo'>;
+type NewCard = CardTerms & Pick<Card, 'id' | 'createdAt' | 'isDemo'>;
 
 export function createCardRecord(
   newCard: NewCard,

@@ -6,7 +6,7 @@ import { getUtilization, type MinorUnits, type Money } from '@/domain/money';
 const WEIGHTS = { timing: 0.4, utilization: 0.4, availableCredit: 0.2 };
 const REFERENCE_DAY_COUNT = 60;
 
-export type RankReason =
+type RankReason =
   | 'onlyOption'
   | 'longestTime'
   | 'lowestUtilization'
@@ -18,7 +18,7 @@ export type RankReason =
   | 'tied';
 
 /** Why a purchase would, or might, accrue interest from its first day. */
-export type InterestRisk = 'overdue' | 'carrying' | 'minimumOnly';
+type InterestRisk = 'overdue' | 'carrying' | 'minimumOnly';
 
 interface Candidate {
   summary: CardSummary;

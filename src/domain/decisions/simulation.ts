@@ -15,7 +15,7 @@ export interface PlannedEntry {
   monthNumber: number | null;
 }
 
-export interface SimulatedMonth {
+interface SimulatedMonth {
   monthNumber: number;
   interest: MinorUnits;
   payment: MinorUnits;

@@ -8,7 +8,7 @@ import {
   type PlannedEntry,
 } from './simulation';
 
-export interface MonthTotal {
+interface MonthTotal {
   /** 0 is today. */
   monthNumber: number;
   balance: MinorUnits;

@@ -69,6 +69,23 @@ describe('the card detail', () => {
     );
   });
 
+  it('opens the Ledger from the purchases row', async () => {
+    await openCardDetail();
+
+    await press('Purchases in the Ledger');
+
+    expect(screen.getByRole('tab', { name: 'Ledger' })).toBeSelected();
+  });
+
+  it('leaves no card after a confirmed delete', async () => {
+    await openCardDetail();
+    await press('Delete card');
+
+    await press('Delete');
+
+    expect(await screen.findByText('No cards yet')).toBeOnTheScreen();
+  });
+
   it('shows no amount in Privacy Mode', async () => {
     await openCardDetail({ settings: { privacyMode: true } });
 

@@ -15,7 +15,7 @@ import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
 import { updateCardRecord, type TransferOptions, type Undo } from './writeCardRecord';
 
-export interface CardPaymentInput extends TransferOptions {
+interface CardPaymentInput extends TransferOptions {
   /** A form passes one id per mount, so that a second submit replaces the first. */
   id?: string;
   cardId: string;
@@ -24,7 +24,7 @@ export interface CardPaymentInput extends TransferOptions {
   date?: IsoDate;
 }
 
-export interface CardPaymentChanges extends TransferOptions {
+interface CardPaymentChanges extends TransferOptions {
   paymentId: string;
   amount: MinorUnits;
   date: IsoDate;
