@@ -42,7 +42,7 @@ export function LoanTermsSection({ summary }: { summary: LoanSummary }): ReactEl
             })}
           />
         )}
-        <ReminderRow target={getLoanReminderTarget(loan)} />
+        {summary.status !== 'finished' && <ReminderRow target={getLoanReminderTarget(loan)} />}
       </RowGroup>
     </Section>
   );
