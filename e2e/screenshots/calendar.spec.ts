@@ -50,7 +50,7 @@ defineScene('calendar-empty', {}, async (scene) => {
 
 defineScene('calendar', { seed: startDemo }, async (scene) => {
   const { page, t, capture } = scene;
-  await openLink(page, 'Calendar?date=2027-01-15');
+  await openLink(page, 'calendar?date=2027-01-15');
   await capture('month', { isFullHeight: true });
   await captureSheet(scene, t('calendar:legend.title'), 'legend');
   await captureSheet(scene, t('calendar:filters.title'), 'filters');
@@ -87,7 +87,7 @@ defineScene(
   'calendar-crowded',
   { seed: (stores) => addHousehold(stores, 200) },
   async ({ page, capture }) => {
-    await openLink(page, 'Calendar?date=2027-01-19');
+    await openLink(page, 'calendar?date=2027-01-19');
     await capture('month', { isFullHeight: true });
   },
 );
@@ -106,7 +106,7 @@ defineScene(
   'calendar-privacy',
   { seed: startDemo, settings: { privacyMode: true } },
   async ({ page, capture }) => {
-    await openLink(page, 'Calendar?date=2027-01-15');
+    await openLink(page, 'calendar?date=2027-01-15');
     await capture('month', { isFullHeight: true });
   },
 );

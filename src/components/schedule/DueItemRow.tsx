@@ -136,6 +136,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     pointerEvents: 'none',
   },
-  noteAfterIcon: { paddingStart: 66 },
+  noteAfterIcon: { paddingStart: 46 },
   noteText: { flex: 1 },
 });

@@ -41,7 +41,7 @@ function getMarks(day: CalendarDay, context: CellContext): DayMarks {
     isNonBusinessDay: !isBusinessDay(date, context.region),
     hasShift: day.shiftedItems.length > 0,
     hasPayday: milestones.some(({ kind }) => kind === 'payday'),
-    hasMilestone: milestones.some(({ kind }) => kind !== 'payday'),
+    hasMilestone: date >= context.today && milestones.some(({ kind }) => kind !== 'payday'),
     hasShortfall: date === context.shortfallDate,
   };
 }

@@ -22,7 +22,8 @@ export function useDueItemSubtitle(
     if (item.kind === 'bill') return t('item.bill');
     if (installment) {
       const { number, count: total } = installment;
-      return t(total === null ? 'item.installment' : 'item.installmentOf', { number, total });
+      if (total === null) return t('item.installment', { number });
+      return t(showsDate ? 'item.shortInstallmentOf' : 'item.installmentOf', { number, total });
     }
     if (item.isEstimate) return t('item.estimate');
     if (item.status === 'unpaid' && item.remainingAmount === 0) return t('item.checkStatement');

@@ -37,7 +37,17 @@ describe('due day options', () => {
     expect(findBusiestWeek(previewDueDay(context, dueDay!))?.total).toBe(900_00);
   });
 
-  it('suggests nothing when the card is already clear of the busiest week', () => {
+  it('suggests a lighter week for the card even when the busiest week cannot change', () => {
+    const context = buildContext('02');
+    context.otherItems.push(buildDueItem('2027-04-14', 100_00, { kind: 'bill', targetId: 'gas' }));
+    const options = listDueDayOptions(context);
+
+    const dueDay = suggestDueDay(options, CARD_DUE_DAY);
+
+    expect(options).toContainEqual({ dueDay, busiestWeekTotal: 900_00, cardWeekTotal: 200_00 });
+  });
+
+  it('suggests nothing when the card already has a week to itself', () => {
     expect(suggestDueDay(listDueDayOptions(buildContext('02')), CARD_DUE_DAY)).toBeNull();
   });
 

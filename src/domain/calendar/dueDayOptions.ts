@@ -3,13 +3,13 @@ import type { CardRecord } from '@/domain/cards/card';
 import { getScheduleWithDueDay } from '@/domain/cards/cardSchedule';
 import { MAX_DUE_MONTH_OFFSET } from '@/domain/cards/cycleDates';
 import { groupBy } from '@/domain/collections';
-import { addMonths, type DateRange, type IsoDate } from '@/domain/dates';
-import { sumBy, type MinorUnits } from '@/domain/money';
+import { addMonths, isDateInRange, type DateRange, type IsoDate } from '@/domain/dates';
+import type { MinorUnits } from '@/domain/money';
 import type { DueItem } from '@/domain/schedule';
 import { buildCalendarDays, type CalendarDay, type CalendarOptions } from './calendarDays';
 import { getOutstandingAmount, sumCashItems } from './dueAmounts';
 import { getMonthSpan } from './monthSpan';
-import { findBusiestWeek, listWeekTotals } from './periodSummary';
+import { listWeekTotals, type WeekTotal } from './periodSummary';
 
 export const MAX_DUE_DAY = 31;
 /** Issuers offer only the days that every month has. */
@@ -28,8 +28,8 @@ export interface DueDayContext extends CalendarOptions {
 export interface DueDayOption {
   dueDay: number;
   busiestWeekTotal: MinorUnits;
-  /** The sum of the squared week totals, which is lower when payments are spread more evenly. */
-  concentration: number;
+  /** The total of the heaviest week that includes a payment of the card. */
+  cardWeekTotal: MinorUnits;
 }
 
 /** Starts after the changeover, so that each month holds one payment of the card on any due day. */
@@ -51,6 +51,10 @@ export function previewDueDay(context: DueDayContext, dueDay: number): CalendarD
   return buildDays(context, [...context.otherItems, ...listCardItems(context, dueDay)]);
 }
 
+function getLargestTotal(weeks: readonly WeekTotal[]): MinorUnits {
+  return Math.max(0, ...weeks.map(({ total }) => total));
+}
+
 /** Returns the outcome of each due day from 1 to 31. */
 export function listDueDayOptions(context: DueDayContext): DueDayOption[] {
   const { rates, amountMode } = context;
@@ -67,28 +71,24 @@ export function listDueDayOptions(context: DueDayContext): DueDayOption[] {
       );
       return { date: day.date, outstandingTotal: day.outstandingTotal + total };
     });
-    return {
-      dueDay,
-      busiestWeekTotal: findBusiestWeek(days)?.total ?? 0,
-      concentration: sumBy(listWeekTotals(days), ({ total }) => total ** 2),
-    };
+    const weeks = listWeekTotals(days);
+    const cardDates = [...cardItemsByDate.keys()];
+    const cardWeeks = weeks.filter((week) => cardDates.some((date) => isDateInRange(date, week)));
+    return { dueDay, busiestWeekTotal: getLargestTotal(weeks), cardWeekTotal: getLargestTotal(cardWeeks) };
   });
 }
 
-/** Returns the day with the lightest busiest week, or `null` when none beats `currentDueDay`. */
-export function suggestDueDay(
-  options: readonly DueDayOption[],
-  currentDueDay: number,
-): number | null {
-  const currentTotal =
-    options.find(({ dueDay }) => dueDay === currentDueDay)?.busiestWeekTotal ?? 0;
+/**
+ * Returns the nearest day that gives the card its lightest week, or `null` when none beats
+ * `currentDueDay`. Other weeks do not depend on the day, so this also minimizes the busiest week.
+ */
+export function suggestDueDay(options: readonly DueDayOption[], currentDueDay: number): number | null {
+  const currentTotal = options.find(({ dueDay }) => dueDay === currentDueDay)?.cardWeekTotal ?? 0;
   const [bestOption] = options
-    .filter((option) => option.dueDay <= MAX_SUGGESTED_DUE_DAY)
-    .filter((option) => option.busiestWeekTotal < currentTotal)
+    .filter(({ dueDay, cardWeekTotal }) => dueDay <= MAX_SUGGESTED_DUE_DAY && cardWeekTotal < currentTotal)
     .sort(
       (left, right) =>
-        left.busiestWeekTotal - right.busiestWeekTotal ||
-        left.concentration - right.concentration ||
+        left.cardWeekTotal - right.cardWeekTotal ||
         Math.abs(left.dueDay - currentDueDay) - Math.abs(right.dueDay - currentDueDay),
     );
   return bestOption?.dueDay ?? null;

@@ -33,7 +33,7 @@ export const CalendarAlerts = memo(function CalendarAlerts({
           color="warning"
           icon={TriangleAlert}
           message={t('cash.shortfall', {
-            amount: format.amount(shortfall.balance, currency),
+            amount: format.amount(-shortfall.balance, currency),
             date: format.shortWeekdayDate(shortfall.date),
           })}
           action={{ label: t('cash.view'), onPress: () => onShowDate(shortfall.date) }}

@@ -75,7 +75,7 @@ describe('the month view', () => {
       await addCard(stores);
     });
 
-    expect(screen.getByText(/fall to −\$1,150\.00 on Fri, Jan 15/)).toBeOnTheScreen();
+    expect(screen.getByText(/\$1,150\.00 short on Fri, Jan 15/)).toBeOnTheScreen();
   });
 
   it('shows and speaks no amount in Privacy Mode', async () => {
@@ -154,7 +154,7 @@ describe('the other views', () => {
 
     await press('Year', 'radio');
 
-    expect(screen.getByRole('button', { name: /Headphones ends.*Feb 25/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Headphones: last payment.*Feb 25/ })).toBeOnTheScreen();
   });
 });
 

@@ -13,11 +13,12 @@ import { MiniMonth } from './MiniMonth';
 
 interface DueDayPreviewProps {
   title: string;
+  cardId: string;
   days: readonly CalendarDay[];
 }
 
-/** The heat of a few months, with their busiest week outlined. */
-export const DueDayPreview = memo(function DueDayPreview({ title, days }: DueDayPreviewProps) {
+/** The heat of a few months, with their busiest week outlined and the card's due dates circled. */
+export const DueDayPreview = memo(function DueDayPreview({ title, cardId, days }: DueDayPreviewProps) {
   const { t } = useTranslation('calendar');
   const format = useFormat();
   const currency = useSetting('homeCurrency');
@@ -44,7 +45,7 @@ export const DueDayPreview = memo(function DueDayPreview({ title, days }: DueDay
             <Text variant="caption" color="textSecondary">
               {format.shortMonth(month)}
             </Text>
-            <MiniMonth days={monthDays} outlinedRange={busiestWeek} />
+            <MiniMonth days={monthDays} outlinedRange={busiestWeek} circledTargetId={cardId} />
           </VStack>
         ))}
       </HStack>

@@ -15,7 +15,7 @@ interface DueDayStepperProps {
   onChange: (dueDay: number) => void;
 }
 
-/** Steps through the due days, or opens a list of all of them with their busiest weeks. */
+/** Steps through the due days, or opens a list of all of them with the week that each gives. */
 export function DueDayStepper({ dueDay, options, onChange }: DueDayStepperProps): ReactElement {
   const { t } = useTranslation('calendar');
   const format = useFormat();
@@ -53,7 +53,7 @@ export function DueDayStepper({ dueDay, options, onChange }: DueDayStepperProps)
           options={options.map((option) => ({
             value: option.dueDay,
             label: t('ease.day', { day: option.dueDay }),
-            subtitle: `${t('summary.busiestWeek')} · ${format.amount(option.busiestWeekTotal, currency)}`,
+            subtitle: `${t('ease.cardWeek.title')} · ${format.amount(option.cardWeekTotal, currency)}`,
           }))}
           value={dueDay}
           onChange={onChange}

@@ -1,12 +1,8 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ReadOnlyBanner } from '@/components/notices/ItemNotices';
 import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { NotFoundScreen, StackScreen } from '@/components/ui/HeaderScreens';
@@ -16,44 +12,13 @@ import { SelectRow } from '@/components/ui/SelectRow';
 import type { RootScreenProps } from '@/constants/routes';
 import { sumDays } from '@/domain/calendar/periodSummary';
 import type { CardRecord } from '@/domain/cards/card';
-import type { MinorUnits } from '@/domain/money';
 import { useLimitUsage } from '@/hooks/useLimitUsage';
-import { useFormat, useSetting, useStores } from '@/hooks/useStores';
+import { useStores } from '@/hooks/useStores';
 import { DueDayConfirmSheet } from './DueDayConfirmSheet';
 import { DueDayPreview } from './DueDayPreview';
 import { DueDayStepper } from './DueDayStepper';
+import { DueDayVerdict } from './DueDayVerdict';
 import { useDueDayComparison } from './useDueDayComparison';
-
-interface VerdictProps {
-  busiestWeekChange: MinorUnits;
-  dueDay: number;
-  suggestedDueDay: number | null;
-  onUseSuggestion: () => void;
-}
-
-function Verdict(props: VerdictProps): ReactElement {
-  const { busiestWeekChange, dueDay, suggestedDueDay, onUseSuggestion } = props;
-  const { t } = useTranslation('calendar');
-  const amount = useFormat().amount(Math.abs(busiestWeekChange), useSetting('homeCurrency'));
-  const suggestion = t('ease.suggested', { day: suggestedDueDay });
-  const lighter = { color: 'positive', message: t('ease.lighter', { amount }) } as const;
-  if (dueDay === suggestedDueDay) return <Banner {...lighter} icon={Sparkles} title={suggestion} />;
-
-  const action =
-    suggestedDueDay === null ? undefined : { label: suggestion, onPress: onUseSuggestion };
-  if (busiestWeekChange < 0) return <Banner {...lighter} icon={TrendingDown} action={action} />;
-  if (busiestWeekChange > 0) {
-    const message = t('ease.heavier', { amount });
-    return <Banner color="warning" icon={TrendingUp} message={message} action={action} />;
-  }
-  return (
-    <Banner
-      color="gray"
-      message={t(action ? 'ease.unchanged' : 'ease.noSuggestion')}
-      action={action}
-    />
-  );
-}
 
 interface DueDayPlannerProps {
   records: readonly CardRecord[];
@@ -101,10 +66,10 @@ function DueDayPlanner({ records, record, onChangeCard }: DueDayPlannerProps): R
         />
         <DueDayStepper dueDay={dueDay} options={options} onChange={setChosenDueDay} />
       </RowGroup>
-      <Verdict {...comparison} onUseSuggestion={() => setChosenDueDay(null)} />
+      <DueDayVerdict comparison={comparison} onUseSuggestion={() => setChosenDueDay(null)} />
       <Card>
-        <DueDayPreview title={t('ease.before', { day: card.dueDay })} days={daysBefore} />
-        <DueDayPreview title={t('ease.after', { day: dueDay })} days={daysAfter} />
+        <DueDayPreview title={t('ease.before', { day: card.dueDay })} cardId={card.id} days={daysBefore} />
+        <DueDayPreview title={t('ease.after', { day: dueDay })} cardId={card.id} days={daysAfter} />
       </Card>
       <MissingRateBanner currencies={sumDays(daysAfter).missingCurrencies} />
       <Footnote>{t('ease.note')}</Footnote>

@@ -17,16 +17,19 @@ const HEIGHT = 6 * CELL_PITCH;
 const SQUARE = 'm4 1h6q3 0 3 3v6q0 3-3 3h-6q-3 0-3-3v-6q0-3 3-3z';
 const CHECK_MARK = 'm4.5 7.2l1.8 1.8l3.2-3.8';
 const EXCLAMATION_MARK = 'm7 4v3.4m0 2.5v.1';
+const CIRCLE = 'm4.2 7a2.8 2.8 0 1 0 5.6 0a2.8 2.8 0 1 0-5.6 0z';
 const DOT = 'm6.8 7h.4';
 
 interface MiniMonthProps {
   /** Every day of one month. */
   days: readonly CalendarDay[];
   outlinedRange: DateRange | null;
+  /** Circles the days on which this card or loan is due. */
+  circledTargetId?: string;
 }
 
 /** A month's heat with one path per shade and mark, so that a year needs few native views. */
-export const MiniMonth = memo(function MiniMonth({ days, outlinedRange }: MiniMonthProps) {
+export const MiniMonth = memo(function MiniMonth({ days, outlinedRange, circledTargetId }: MiniMonthProps) {
   const { colors, isRightToLeft } = useTheme();
   const { firstWeekday } = REGION_PROFILES[useSetting('region')];
   const firstColumn = days[0]
@@ -67,6 +70,12 @@ export const MiniMonth = memo(function MiniMonth({ days, outlinedRange }: MiniMo
       ),
       stroke: colors.text,
       strokeWidth: 0.9,
+    },
+    {
+      d: tracePath(CIRCLE, (day) => day.dueItems.some((item) => item.targetId === circledTargetId)),
+      fill: colors.text,
+      stroke: colors.surface,
+      strokeWidth: 1,
     },
   ];
 

@@ -6,14 +6,13 @@ import {
   suggestDueDay,
   type DueDayOption,
 } from '@/domain/calendar/dueDayOptions';
-import { findBusiestWeek } from '@/domain/calendar/periodSummary';
 import type { CardRecord } from '@/domain/cards/card';
 import type { MinorUnits } from '@/domain/money';
 import { useScheduleSources } from '@/hooks/useSchedule';
 import { useSetting } from '@/hooks/useStores';
 import { getDueDayContext } from '@/stores/calendar/dueDayContext';
 
-interface DueDayComparison {
+export interface DueDayComparison {
   dueDay: number;
   suggestedDueDay: number | null;
   options: DueDayOption[];
@@ -21,10 +20,8 @@ interface DueDayComparison {
   daysAfter: CalendarDay[];
   /** Negative when the busiest week gets lighter. */
   busiestWeekChange: MinorUnits;
-}
-
-function getBusiestWeekTotal(days: readonly CalendarDay[]): MinorUnits {
-  return findBusiestWeek(days)?.total ?? 0;
+  /** Negative when the week of the card's own payment gets lighter. */
+  cardWeekChange: MinorUnits;
 }
 
 /** Compares the card's due day with `chosenDueDay`, or with the suggested day while that is `null`. */
@@ -44,6 +41,18 @@ export function useDueDayComparison(
   const dueDay = chosenDueDay ?? suggestedDueDay ?? currentDueDay;
   const daysBefore = useMemo(() => previewDueDay(context, currentDueDay), [context, currentDueDay]);
   const daysAfter = useMemo(() => previewDueDay(context, dueDay), [context, dueDay]);
-  const busiestWeekChange = getBusiestWeekTotal(daysAfter) - getBusiestWeekTotal(daysBefore);
-  return { dueDay, suggestedDueDay, options, daysBefore, daysAfter, busiestWeekChange };
+
+  function getChange(total: 'busiestWeekTotal' | 'cardWeekTotal'): MinorUnits {
+    return (options[dueDay - 1]?.[total] ?? 0) - (options[currentDueDay - 1]?.[total] ?? 0);
+  }
+
+  return {
+    dueDay,
+    suggestedDueDay,
+    options,
+    daysBefore,
+    daysAfter,
+    busiestWeekChange: getChange('busiestWeekTotal'),
+    cardWeekChange: getChange('cardWeekTotal'),
+  };
 }

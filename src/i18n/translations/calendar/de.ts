@@ -78,6 +78,7 @@ export const de: Translation<typeof en> = {
     billedToCard: 'Über Karte',
     carried: 'In die nächste Abrechnung übertragen',
     checkStatement: 'Prüfe deine Abrechnung',
+    shortInstallmentOf: '{{number}} von {{total}}',
   },
   pay: {
     markPaid: '{{name}} als bezahlt markieren',
@@ -143,20 +144,20 @@ export const de: Translation<typeof en> = {
   cash: {
     after: 'Erwartetes Guthaben danach',
     afterShort: 'Guthaben danach {{amount}}',
-    shortfall: 'Dein Guthaben fällt am {{date}} voraussichtlich auf {{amount}}.',
+    shortfall: 'Am {{date}} fehlen dir voraussichtlich {{amount}}.',
     view: 'Ansehen',
     belowZero: 'Guthaben fällt unter null',
   },
   milestones: {
     statementClosing: 'Abrechnung von {{name}}',
-    debtEnd: '{{name}} endet',
+    debtEnd: '{{name}}: letzte Rate',
     trialEnd: 'Testphase von {{name}} endet',
     rewardExpiry: 'Punkte bei {{name}} verfallen',
     payday: 'Zahltag',
     utilization: 'Zahle vorher {{amount}}, um unter 30 % Auslastung zu bleiben',
     frees: '{{amount}} im Monat werden frei',
     firstCharge: 'Erste Abbuchung {{amount}}',
-    points: 'Punkte: {{points}}',
+    points: '{{points}} Punkte',
   },
   legend: {
     title: 'So liest du den Kalender',
@@ -209,14 +210,12 @@ export const de: Translation<typeof en> = {
     subtitle: 'Anderen Fälligkeitstag für eine Karte testen',
     before: 'Jetzt: am {{day}}.',
     after: 'Neu: am {{day}}.',
-    lighter: 'Deine teuerste Woche wird um {{amount}} leichter.',
-    heavier: 'Deine teuerste Woche wird um {{amount}} teurer.',
     unchanged: 'Deine teuerste Woche bleibt gleich.',
     dueDay: 'Fälligkeitstag',
     day: 'Tag {{day}}',
     suggested: 'Vorschlag: am {{day}}.',
-    noSuggestion: 'Kein anderer Tag für diese Karte entlastet deine teuerste Woche.',
-    note: 'Eine Vorschau der ersten vollen Monate nach der Änderung, mit geschätzten Kartenbeträgen. Viele Banken ändern den Tag auf Wunsch.',
+    noSuggestion: 'Kein anderer Tag bringt diese Karte in eine leichtere Woche.',
+    note: 'Die ersten vollen Monate nach der Änderung, mit geschätzten Beträgen. Punkte zeigen diese Karte, Rahmen die teuerste Woche. Viele Banken ändern den Tag auf Wunsch.',
     apply: 'Meine Bank hat es geändert',
     confirmTitle: 'Hat die Bank den Tag geändert?',
     confirmMessage:
@@ -228,5 +227,14 @@ export const de: Translation<typeof en> = {
     earlier: 'Einen Tag früher',
     later: 'Einen Tag später',
     statementDayNote: 'Hat sich auch der Abrechnungstag geändert, passe ihn in der Karte an.',
+    busiestWeek: {
+      lighter: 'Deine teuerste Woche wird um {{amount}} leichter.',
+      heavier: 'Deine teuerste Woche wird um {{amount}} teurer.',
+    },
+    cardWeek: {
+      title: 'In dieser Woche fällig',
+      lighter: 'Die Karte fällt in eine um {{amount}} leichtere Woche.',
+      heavier: 'Die Karte fällt in eine um {{amount}} teurere Woche.',
+    },
   },
 };

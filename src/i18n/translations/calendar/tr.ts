@@ -78,6 +78,7 @@ export const tr: Translation<typeof en> = {
     billedToCard: 'Karta yansır',
     carried: 'Sonraki ekstreye devretti',
     checkStatement: 'Ekstreni kontrol et',
+    shortInstallmentOf: 'Taksit {{number}}/{{total}}',
   },
   pay: {
     markPaid: '{{name}}: ödendi olarak işaretle',
@@ -142,20 +143,20 @@ export const tr: Translation<typeof en> = {
   cash: {
     after: 'Gün sonu tahmini nakit',
     afterShort: 'Kalan nakit {{amount}}',
-    shortfall: 'Nakdin {{date}} günü {{amount}} olması bekleniyor.',
+    shortfall: '{{date}} günü nakdin {{amount}} eksik kalabilir.',
     view: 'Göster',
     belowZero: 'Nakit sıfırın altına iner',
   },
   milestones: {
     statementClosing: '{{name}} hesap kesimi',
-    debtEnd: '{{name}} bitiyor',
+    debtEnd: '{{name}}: son taksit',
     trialEnd: '{{name}} denemesi bitiyor',
     rewardExpiry: '{{name}} puanları sona eriyor',
     payday: 'Maaş günü',
     utilization: 'Kullanımı %30’un altında tutmak için kesimden önce {{amount}} öde',
     frees: 'Ayda {{amount}} rahatlatır',
     firstCharge: 'İlk ödeme {{amount}}',
-    points: 'Puan: {{points}}',
+    points: '{{points}} puan',
   },
   legend: {
     title: 'Takvim nasıl okunur',
@@ -208,14 +209,12 @@ export const tr: Translation<typeof en> = {
     subtitle: 'Bir kart için başka ödeme günü dene',
     before: 'Şimdi: {{day}}. gün',
     after: 'Yeni: {{day}}. gün',
-    lighter: 'En yoğun haftan {{amount}} hafifler.',
-    heavier: 'En yoğun haftan {{amount}} ağırlaşır.',
     unchanged: 'En yoğun haftan değişmez.',
     dueDay: 'Son ödeme günü',
     day: '{{day}}. gün',
     suggested: 'Öneri: {{day}}. gün',
-    noSuggestion: 'Bu kart için başka hiçbir gün en yoğun haftanı hafifletmiyor.',
-    note: 'Değişiklikten sonraki ilk tam ayların, tahmini kart tutarlarıyla önizlemesi. Çoğu banka istenince ödeme gününü değiştirir.',
+    noSuggestion: 'Başka hiçbir gün bu kartı daha hafif bir haftaya taşımıyor.',
+    note: 'Değişiklikten sonraki ilk tam aylar, tahmini tutarlarla. Noktalar bu kartı, çerçeveler en yoğun haftayı gösterir. Çoğu banka istenince günü değiştirir.',
     apply: 'Bankam değiştirdi',
     confirmTitle: 'Banka günü değiştirdi mi?',
     confirmMessage:
@@ -227,5 +226,14 @@ export const tr: Translation<typeof en> = {
     earlier: 'Bir gün önce',
     later: 'Bir gün sonra',
     statementDayNote: 'Hesap kesim günü de değiştiyse karttan düzenle.',
+    busiestWeek: {
+      lighter: 'En yoğun haftan {{amount}} hafifler.',
+      heavier: 'En yoğun haftan {{amount}} ağırlaşır.',
+    },
+    cardWeek: {
+      title: 'O haftanın toplamı',
+      lighter: 'Bu kart {{amount}} daha hafif bir haftaya denk gelir.',
+      heavier: 'Bu kart {{amount}} daha ağır bir haftaya denk gelir.',
+    },
   },
 };
