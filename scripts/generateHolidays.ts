@@ -1,4 +1,4 @@
-// Writes the bundled bank holiday table from date-holidays, whose data is licensed CC BY-SA 3.0.
+// Writes the bundled bank holiday table from date-holidays, whose data is licensed CC BY-SA 4.0.
 import { writeFileSync } from 'node:fs';
 import { REGIONS, type Region } from '@duemap/contracts';
 import Holidays, { type HolidaysTypes } from 'date-holidays';

@@ -34,7 +34,7 @@ describe('due day options', () => {
 
     const dueDay = suggestDueDay(listDueDayOptions(context), CARD_DUE_DAY);
 
-    expect(findBusiestWeek(previewDueDay(context, dueDay!))?.total).toBe(900_00);
+    expect(previewDueDay(context, dueDay!).busiestWeekTotal).toBe(900_00);
   });
 
   it('suggests a lighter week for the card even when the busiest week cannot change', () => {
@@ -56,7 +56,7 @@ describe('due day options', () => {
 
     const totals = Array.from(
       { length: 28 },
-      (_, index) => sumDays(previewDueDay(context, index + 1)).dueTotal,
+      (_, index) => sumDays(previewDueDay(context, index + 1).days).dueTotal,
     );
 
     expect(new Set(totals)).toEqual(new Set([3300_00]));
@@ -66,7 +66,7 @@ describe('due day options', () => {
     const context = buildContext('16');
 
     for (const { dueDay, busiestWeekTotal } of listDueDayOptions(context)) {
-      expect(busiestWeekTotal).toBe(findBusiestWeek(previewDueDay(context, dueDay))?.total);
+      expect(busiestWeekTotal).toBe(findBusiestWeek(previewDueDay(context, dueDay).days)?.total);
     }
   });
 });

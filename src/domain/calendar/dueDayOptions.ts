@@ -2,14 +2,13 @@ import type { Region } from '@duemap/contracts';
 import type { CardRecord } from '@/domain/cards/card';
 import { getScheduleWithDueDay } from '@/domain/cards/cardSchedule';
 import { MAX_DUE_MONTH_OFFSET } from '@/domain/cards/cycleDates';
-import { groupBy } from '@/domain/collections';
 import { addMonths, isDateInRange, type DateRange, type IsoDate } from '@/domain/dates';
 import type { MinorUnits } from '@/domain/money';
 import type { DueItem } from '@/domain/schedule';
 import { buildCalendarDays, type CalendarDay, type CalendarOptions } from './calendarDays';
 import { getOutstandingAmount, sumCashItems } from './dueAmounts';
 import { getMonthSpan } from './monthSpan';
-import { listWeekTotals, type WeekTotal } from './periodSummary';
+import { listWeekTotals, type DayTotal, type WeekTotal } from './periodSummary';
 
 export const MAX_DUE_DAY = 31;
 /** Issuers offer only the days that every month has. */
@@ -32,6 +31,10 @@ export interface DueDayOption {
   cardWeekTotal: MinorUnits;
 }
 
+export interface DueDayOutcome extends DueDayOption {
+  days: CalendarDay[];
+}
+
 /** Starts after the changeover, so that each month holds one payment of the card on any due day. */
 export function getPreviewRange({ card }: CardRecord): DateRange {
   return getMonthSpan(addMonths(card.openCycleKey, MAX_DUE_MONTH_OFFSET), PREVIEW_MONTH_COUNT);
@@ -47,34 +50,46 @@ function buildDays(context: DueDayContext, dueItems: DueItem[]): CalendarDay[] {
   return buildCalendarDays({ dueItems, milestones: [] }, context.range, context);
 }
 
-export function previewDueDay(context: DueDayContext, dueDay: number): CalendarDay[] {
-  return buildDays(context, [...context.otherItems, ...listCardItems(context, dueDay)]);
-}
-
 function getLargestTotal(weeks: readonly WeekTotal[]): MinorUnits {
   return Math.max(0, ...weeks.map(({ total }) => total));
 }
 
-/** Returns the outcome of each due day from 1 to 31. */
+function createOption(
+  dueDay: number,
+  days: readonly DayTotal[],
+  cardItems: readonly DueItem[],
+): DueDayOption {
+  const weeks = listWeekTotals(days);
+  const cardWeeks = weeks.filter((week) => cardItems.some(({ date }) => isDateInRange(date, week)));
+  return {
+    dueDay,
+    busiestWeekTotal: getLargestTotal(weeks),
+    cardWeekTotal: getLargestTotal(cardWeeks),
+  };
+}
+
+export function previewDueDay(context: DueDayContext, dueDay: number): DueDayOutcome {
+  const cardItems = listCardItems(context, dueDay);
+  const days = buildDays(context, [...context.otherItems, ...cardItems]);
+  return { ...createOption(dueDay, days, cardItems), days };
+}
+
+/** Returns the totals of each due day from 1 to 31. The other items are summed only once. */
 export function listDueDayOptions(context: DueDayContext): DueDayOption[] {
   const { rates, amountMode } = context;
   const otherDays = buildDays(context, context.otherItems);
 
   return Array.from({ length: MAX_DUE_DAY }, (_, index) => {
-    const dueDay = index + 1;
-    const cardItemsByDate = groupBy(listCardItems(context, dueDay), (item) => item.date);
+    const cardItems = listCardItems(context, index + 1);
     const days = otherDays.map((day) => {
-      const cardItems = cardItemsByDate.get(day.date);
-      if (!cardItems) return day;
-      const { total } = sumCashItems(cardItems, rates, (item) =>
+      const cardItem = cardItems.find(({ date }) => date === day.date);
+      if (!cardItem) return day;
+      const { total } = sumCashItems([cardItem], rates, (item) =>
         getOutstandingAmount(item, amountMode),
       );
       return { date: day.date, outstandingTotal: day.outstandingTotal + total };
     });
-    const weeks = listWeekTotals(days);
-    const cardDates = [...cardItemsByDate.keys()];
-    const cardWeeks = weeks.filter((week) => cardDates.some((date) => isDateInRange(date, week)));
-    return { dueDay, busiestWeekTotal: getLargestTotal(weeks), cardWeekTotal: getLargestTotal(cardWeeks) };
+    return createOption(index + 1, days, cardItems);
   });
 }
 
@@ -82,10 +97,16 @@ export function listDueDayOptions(context: DueDayContext): DueDayOption[] {
  * Returns the nearest day that gives the card its lightest week, or `null` when none beats
  * `currentDueDay`. Other weeks do not depend on the day, so this also minimizes the busiest week.
  */
-export function suggestDueDay(options: readonly DueDayOption[], currentDueDay: number): number | null {
+export function suggestDueDay(
+  options: readonly DueDayOption[],
+  currentDueDay: number,
+): number | null {
   const currentTotal = options.find(({ dueDay }) => dueDay === currentDueDay)?.cardWeekTotal ?? 0;
   const [bestOption] = options
-    .filter(({ dueDay, cardWeekTotal }) => dueDay <= MAX_SUGGESTED_DUE_DAY && cardWeekTotal < currentTotal)
+    .filter(
+      ({ dueDay, cardWeekTotal }) =>
+        dueDay <= MAX_SUGGESTED_DUE_DAY && cardWeekTotal < currentTotal,
+    )
     .sort(
       (left, right) =>
         left.cardWeekTotal - right.cardWeekTotal ||

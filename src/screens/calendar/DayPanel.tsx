@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DueItemRow, useHasRoomForIcon } from '@/components/schedule/DueItemRow';
-import { Amount } from '@/components/ui/Amount';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -16,6 +15,7 @@ import { findHoliday } from '@/domain/dueDates/holidays';
 import type { MinorUnits } from '@/domain/money';
 import { useHolidayName } from '@/hooks/useShiftReason';
 import { useFormat, useSetting } from '@/hooks/useStores';
+import { AmountLine } from './AmountLine';
 import type { CalendarViewProps } from './CalendarAlerts';
 import { CollapsibleRows } from './CollapsibleRows';
 import { MilestoneRow } from './MilestoneRow';
@@ -25,18 +25,6 @@ interface DayPanelProps extends Pick<CalendarViewProps, 'onShowDate' | 'onOpenIt
   isBusiest: boolean;
   nextDueDay: CalendarDay | undefined;
   cashBalance: MinorUnits | undefined;
-}
-
-function DayFigure({ label, amount }: { label: string; amount: MinorUnits }): ReactElement {
-  const currency = useSetting('homeCurrency');
-  return (
-    <HStack accessible style={styles.line}>
-      <Text variant="subtitle" color="textSecondary" style={styles.label}>
-        {label}
-      </Text>
-      <Amount amount={amount} currency={currency} color={amount < 0 ? 'negative' : 'text'} />
-    </HStack>
-  );
 }
 
 export function DayPanel(props: DayPanelProps): ReactElement {
@@ -95,10 +83,12 @@ export function DayPanel(props: DayPanelProps): ReactElement {
           />
         </RowGroup>
       )}
-      {day.dueItems.length > 1 && day.outstandingTotal > 0 && (
-        <DayFigure label={t('day.total')} amount={day.outstandingTotal} />
-      )}
-      {cashBalance !== undefined && <DayFigure label={t('cash.after')} amount={cashBalance} />}
+      <VStack gap="xs" style={styles.line}>
+        {day.dueItems.length > 1 && day.outstandingTotal > 0 && (
+          <AmountLine label={t('day.total')} amount={day.outstandingTotal} />
+        )}
+        {cashBalance !== undefined && <AmountLine label={t('cash.after')} amount={cashBalance} />}
+      </VStack>
     </VStack>
   );
 }

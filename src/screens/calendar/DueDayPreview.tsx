@@ -1,43 +1,47 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Amount } from '@/components/ui/Amount';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { CalendarDay } from '@/domain/calendar/calendarDays';
 import { splitByMonth } from '@/domain/calendar/monthSpan';
 import { findBusiestWeek } from '@/domain/calendar/periodSummary';
-import { useFormat, useSetting } from '@/hooks/useStores';
+import type { MinorUnits } from '@/domain/money';
+import { useFormat } from '@/hooks/useStores';
+import { AmountLine } from './AmountLine';
 import { formatDateRange } from './formatDateRange';
 import { MiniMonth } from './MiniMonth';
 
 interface DueDayPreviewProps {
   title: string;
   cardId: string;
+  cardWeekTotal: MinorUnits;
   days: readonly CalendarDay[];
 }
 
 /** The heat of a few months, with their busiest week outlined and the card's due dates circled. */
-export const DueDayPreview = memo(function DueDayPreview({ title, cardId, days }: DueDayPreviewProps) {
+export const DueDayPreview = memo(function DueDayPreview({
+  title,
+  cardId,
+  cardWeekTotal,
+  days,
+}: DueDayPreviewProps) {
   const { t } = useTranslation('calendar');
   const format = useFormat();
-  const currency = useSetting('homeCurrency');
   const busiestWeek = findBusiestWeek(days);
 
   return (
     <VStack>
-      <VStack accessible gap="none">
-        <HStack>
-          <Text weight="semibold" style={styles.title}>
-            {title}
-          </Text>
-          <Amount amount={busiestWeek?.total ?? 0} currency={currency} />
-        </HStack>
+      <VStack gap="none">
+        <Text role="heading" weight="semibold">
+          {title}
+        </Text>
         {busiestWeek && (
-          <Text variant="subtitle" color="textSecondary">
-            {`${t('summary.busiestWeek')} · ${formatDateRange(format, busiestWeek)}`}
-          </Text>
+          <AmountLine
+            label={`${t('summary.busiestWeek')} · ${formatDateRange(format, busiestWeek)}`}
+            amount={busiestWeek.total}
+          />
         )}
+        <AmountLine label={t('ease.cardWeek.title')} amount={cardWeekTotal} />
       </VStack>
       <HStack aria-hidden gap="md">
         {splitByMonth(days).map(([month, monthDays]) => (
@@ -52,5 +56,3 @@ export const DueDayPreview = memo(function DueDayPreview({ title, cardId, days }
     </VStack>
   );
 });
-
-const styles = StyleSheet.create({ title: { flex: 1 } });

@@ -20,15 +20,16 @@ interface DueDayVerdictProps {
 
 /** Says what the previewed day does to the busiest week, or else to the card's own week. */
 export function DueDayVerdict({ comparison, onUseSuggestion }: DueDayVerdictProps): ReactElement {
-  const { dueDay, suggestedDueDay, busiestWeekChange, cardWeekChange } = comparison;
+  const { suggestedDueDay, before, after } = comparison;
   const { t } = useTranslation('calendar');
-  const change = busiestWeekChange || cardWeekChange;
+  const busiestWeekChange = after.busiestWeekTotal - before.busiestWeekTotal;
+  const change = busiestWeekChange || after.cardWeekTotal - before.cardWeekTotal;
   const amount = useFormat().amount(Math.abs(change), useSetting('homeCurrency'));
   const trend = change < 0 ? 'lighter' : 'heavier';
   const week = busiestWeekChange === 0 ? 'cardWeek' : 'busiestWeek';
   const unchangedMessage = t(suggestedDueDay === null ? 'ease.noSuggestion' : 'ease.unchanged');
   const suggestion = t('ease.suggested', { day: suggestedDueDay });
-  const isSuggested = dueDay === suggestedDueDay;
+  const isSuggested = after.dueDay === suggestedDueDay;
 
   return (
     <Banner

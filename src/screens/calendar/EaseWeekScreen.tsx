@@ -34,7 +34,8 @@ function DueDayPlanner({ records, record, onChangeCard }: DueDayPlannerProps): R
   const [chosenDueDay, setChosenDueDay] = useState<number | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
   const comparison = useDueDayComparison(record, chosenDueDay);
-  const { dueDay, options, daysBefore, daysAfter } = comparison;
+  const { options, before, after } = comparison;
+  const { dueDay } = after;
 
   function changeCard(cardId: string): void {
     setChosenDueDay(null);
@@ -68,10 +69,20 @@ function DueDayPlanner({ records, record, onChangeCard }: DueDayPlannerProps): R
       </RowGroup>
       <DueDayVerdict comparison={comparison} onUseSuggestion={() => setChosenDueDay(null)} />
       <Card>
-        <DueDayPreview title={t('ease.before', { day: card.dueDay })} cardId={card.id} days={daysBefore} />
-        <DueDayPreview title={t('ease.after', { day: dueDay })} cardId={card.id} days={daysAfter} />
+        <DueDayPreview
+          title={t('ease.before', { day: card.dueDay })}
+          cardId={card.id}
+          days={before.days}
+          cardWeekTotal={before.cardWeekTotal}
+        />
+        <DueDayPreview
+          title={t('ease.after', { day: dueDay })}
+          cardId={card.id}
+          days={after.days}
+          cardWeekTotal={after.cardWeekTotal}
+        />
       </Card>
-      <MissingRateBanner currencies={sumDays(daysAfter).missingCurrencies} />
+      <MissingRateBanner currencies={sumDays(after.days).missingCurrencies} />
       <Footnote>{t('ease.note')}</Footnote>
       {isConfirming && (
         <DueDayConfirmSheet card={card} dueDay={dueDay} onClose={() => setIsConfirming(false)} />

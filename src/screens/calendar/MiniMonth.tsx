@@ -29,7 +29,11 @@ interface MiniMonthProps {
 }
 
 /** A month's heat with one path per shade and mark, so that a year needs few native views. */
-export const MiniMonth = memo(function MiniMonth({ days, outlinedRange, circledTargetId }: MiniMonthProps) {
+export const MiniMonth = memo(function MiniMonth({
+  days,
+  outlinedRange,
+  circledTargetId,
+}: MiniMonthProps) {
   const { colors, isRightToLeft } = useTheme();
   const { firstWeekday } = REGION_PROFILES[useSetting('region')];
   const firstColumn = days[0]

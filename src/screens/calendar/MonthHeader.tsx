@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { HStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -39,23 +39,23 @@ export const MonthHeader = memo(function MonthHeader({
   }
 
   return (
-    <HStack gap="xs" style={styles.header}>
-      <Touchable
-        accessibilityHint={t('month.jump')}
-        onPress={() => setIsPicking(true)}
-        style={styles.title}
-      >
-        <HStack gap="xs">
+    <View style={styles.header}>
+      <HStack gap="xs">
+        <Touchable
+          accessibilityHint={t('month.jump')}
+          onPress={() => setIsPicking(true)}
+          style={styles.title}
+        >
           <Text variant="title" aria-live="polite" style={styles.monthName}>
             {format.monthYear(month)}
           </Text>
           <Icon icon={ChevronDown} color="textSecondary" size={16} />
-        </HStack>
-        <Text variant="subtitle" color="textSecondary">
-          {describeTotals()}
-        </Text>
-      </Touchable>
-      <PeriodArrows unit="Month" onStep={(step) => onShowMonth(addMonths(month, step))} />
+        </Touchable>
+        <PeriodArrows unit="Month" onStep={(step) => onShowMonth(addMonths(month, step))} />
+      </HStack>
+      <Text variant="subtitle" color="textSecondary" style={styles.totals}>
+        {describeTotals()}
+      </Text>
       {isPicking && (
         <MonthPickerSheet
           month={month}
@@ -63,12 +63,19 @@ export const MonthHeader = memo(function MonthHeader({
           onClose={() => setIsPicking(false)}
         />
       )}
-    </HStack>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  header: { paddingStart: SPACING.md, paddingEnd: SPACING.xs, paddingVertical: SPACING.xs },
-  title: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  header: { paddingStart: SPACING.md, paddingEnd: SPACING.xs, paddingBottom: SPACING.xs },
+  title: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
   monthName: { flexShrink: 1 },
+  totals: { marginTop: -6, pointerEvents: 'none' },
 });

@@ -237,7 +237,7 @@ export const ar: Translation<typeof en> = {
       heavier: 'يزيد أثقل أسبوع لديك بمقدار {{amount}}.',
     },
     cardWeek: {
-      title: 'مستحق ذلك الأسبوع',
+      title: 'أسبوع هذه البطاقة',
       lighter: 'تقع هذه البطاقة في أسبوع أخف بمقدار {{amount}}.',
       heavier: 'تقع هذه البطاقة في أسبوع أثقل بمقدار {{amount}}.',
     },

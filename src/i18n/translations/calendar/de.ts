@@ -232,7 +232,7 @@ export const de: Translation<typeof en> = {
       heavier: 'Deine teuerste Woche wird um {{amount}} teurer.',
     },
     cardWeek: {
-      title: 'In dieser Woche fällig',
+      title: 'Woche dieser Karte',
       lighter: 'Die Karte fällt in eine um {{amount}} leichtere Woche.',
       heavier: 'Die Karte fällt in eine um {{amount}} teurere Woche.',
     },

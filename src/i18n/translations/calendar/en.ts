@@ -228,7 +228,7 @@ export const en = {
       heavier: 'Your busiest week gets {{amount}} heavier.',
     },
     cardWeek: {
-      title: 'Due that week',
+      title: 'This card’s week',
       lighter: 'This card lands in a week that is {{amount}} lighter.',
       heavier: 'This card lands in a week that is {{amount}} heavier.',
     },

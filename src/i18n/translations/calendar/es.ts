@@ -234,7 +234,7 @@ export const es: Translation<typeof en> = {
       heavier: 'Tu semana más cargada sube {{amount}}.',
     },
     cardWeek: {
-      title: 'A pagar esa semana',
+      title: 'Semana de esta tarjeta',
       lighter: 'Esta tarjeta cae en una semana con {{amount}} menos.',
       heavier: 'Esta tarjeta cae en una semana con {{amount}} más.',
     },

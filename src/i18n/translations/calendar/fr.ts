@@ -234,7 +234,7 @@ export const fr: Translation<typeof en> = {
       heavier: 'Votre semaine la plus chargée s’alourdit de {{amount}}.',
     },
     cardWeek: {
-      title: 'À payer cette semaine-là',
+      title: 'Semaine de cette carte',
       lighter: 'Cette carte tombe dans une semaine plus légère de {{amount}}.',
       heavier: 'Cette carte tombe dans une semaine plus chargée de {{amount}}.',
     },

@@ -231,7 +231,7 @@ export const tr: Translation<typeof en> = {
       heavier: 'En yoğun haftan {{amount}} ağırlaşır.',
     },
     cardWeek: {
-      title: 'O haftanın toplamı',
+      title: 'Bu kartın haftası',
       lighter: 'Bu kart {{amount}} daha hafif bir haftaya denk gelir.',
       heavier: 'Bu kart {{amount}} daha ağır bir haftaya denk gelir.',
     },
