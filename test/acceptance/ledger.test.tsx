@@ -25,7 +25,7 @@ it('acceptance check 8: after Food spending of 200, 250 and 300, Suggest sets th
   await press('Suggest');
   await press('Set budgets');
 
-  expect(screen.getByRole('button', { name: /Food.*\$0\.00 of \$250\.00/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Food' })).toHaveTextContent(/\$0\.00 of \$250\.00/);
 });
 
 it('acceptance check 10: Privacy Mode masks every amount on Home and in the Ledger', async () => {

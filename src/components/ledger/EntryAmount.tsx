@@ -5,7 +5,7 @@ import type { Money } from '@/domain/money';
 
 interface EntryAmountProps extends Money {
   type: TransactionType;
-  /** Signs a transfer, for a list that shows one account's side of it. */
+  /** Signs a transfer of which only one account's side is shown. */
   showsDirection?: boolean;
 }
 

@@ -56,6 +56,11 @@ export function createTemplate(input: EntryInput): TransactionTemplate {
   };
 }
 
+/** True for a transfer from an account that was deleted, or that an imported statement leaves out. */
+export function isIncomingTransfer({ type, amount }: TransactionTemplate): boolean {
+  return type === 'transfer' && amount > 0;
+}
+
 export function getEntryKind({ type, amount }: TransactionTemplate): EntryKind | 'adjustment' {
   return type === 'expense' && amount > 0 ? 'refund' : type;
 }

@@ -1,26 +1,20 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UndoableDeleteButton } from '@/components/ledger/UndoableDeleteButton';
 import { createBlankValues, createStoredValues } from '@/components/ledger/entryFormValues';
 import { NoAccountState } from '@/components/ledger/NoAccountState';
 import { NotFoundScreen, StackScreen } from '@/components/ui/HeaderScreens';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Footnote } from '@/components/ui/Section';
 import type { RootScreenProps } from '@/constants/routes';
 import { getDefaultAccount } from '@/domain/ledger/accounts';
-import type { Transaction } from '@/domain/ledger/transactions';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { isIncomingTransfer } from '@/domain/ledger/transactions';
 import { useLedger } from '@/hooks/useLedger';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { useFormat, useStores, useToday } from '@/hooks/useStores';
+import { useFormat, useToday } from '@/hooks/useStores';
 import {
   createStoredTransactionQuery,
   LAST_USED_ACCOUNT_QUERY,
 } from '@/stores/ledger/ledgerQueries';
-import { deleteTransaction } from '@/stores/ledger/transactionActions';
+import { BalanceEntryScreen } from './BalanceEntryScreen';
 import { TransactionForm } from './TransactionForm';
-import { TransactionRow } from './TransactionRow';
 
 export function TransactionFormScreen({ route }: RootScreenProps<'TransactionForm'>): ReactElement {
   const { transactionId, accountId } = route.params ?? {};
@@ -49,6 +43,7 @@ function StoredTransaction({ transactionId }: { transactionId: string }): ReactE
   const { t } = useTranslation('ledger');
   const { accounts } = useLedger();
   const format = useFormat();
+  const [isIncome, setIsIncome] = useState(false);
   const stored = useLiveQuery(
     useMemo(() => createStoredTransactionQuery(transactionId), [transactionId]),
   );
@@ -56,11 +51,15 @@ function StoredTransaction({ transactionId }: { transactionId: string }): ReactE
   const { transaction, paidDebtId } = stored;
   if (!transaction) return <NotFoundScreen />;
 
-  const hasNoSource = transaction.type === 'transfer' && transaction.amount > 0;
-  if (transaction.type === 'adjustment' || hasNoSource)
-    return <BalanceEntry transaction={transaction} />;
+  if (transaction.type === 'adjustment') return <BalanceEntryScreen transaction={transaction} />;
+  if (isIncomingTransfer(transaction) && !isIncome) {
+    return (
+      <BalanceEntryScreen transaction={transaction} onCountAsIncome={() => setIsIncome(true)} />
+    );
+  }
 
-  const values = createStoredValues(transaction, transaction.date, format);
+  const type = isIncome ? 'income' : transaction.type;
+  const values = createStoredValues({ ...transaction, type }, transaction.date, format);
   return (
     <TransactionForm
       transactionId={transactionId}
@@ -68,29 +67,5 @@ function StoredTransaction({ transactionId }: { transactionId: string }): ReactE
       accounts={accounts.filter(({ isDemo }) => isDemo === transaction.isDemo)}
       initialValues={{ ...values, destinationId: paidDebtId ?? values.destinationId }}
     />
-  );
-}
-
-/** An adjustment, or a transfer from outside the ledger. Both can only be deleted. */
-function BalanceEntry({ transaction }: { transaction: Transaction }): ReactElement {
-  const { t } = useTranslation(['ledger', 'common']);
-  const stores = useStores();
-  const format = useFormat();
-  const navigation = useAppNavigation();
-  const deleteButton = (
-    <UndoableDeleteButton
-      message={t('entry.deleted')}
-      onDelete={() => deleteTransaction(stores, transaction.id)}
-      onDeleted={navigation.goBack}
-    />
-  );
-  return (
-    <StackScreen title={t(`kinds.${transaction.type}`)} actions={deleteButton}>
-      <RowGroup>
-        <TransactionRow transaction={transaction} />
-        <Row title={t('common:fields.date')} value={format.date(transaction.date)} />
-      </RowGroup>
-      <Footnote>{t('entry.balanceOnly')}</Footnote>
-    </StackScreen>
   );
 }

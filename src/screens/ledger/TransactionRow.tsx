@@ -35,6 +35,7 @@ export function TransactionRow({
   const label = getLabel();
   const title = note || (destination && t('list.transferTo', { name: destination.name }));
   const isIncoming = destination && destination.id === viewedAccountId && toAmount !== null;
+  const isExternal = !destination && !transaction.paymentId;
   const money = isIncoming
     ? { amount: toAmount, currency: destination.currency }
     : { amount, currency: account.currency };
@@ -48,7 +49,7 @@ export function TransactionRow({
         <EntryAmount
           {...money}
           type={type}
-          showsDirection={viewedAccountId !== undefined || amount > 0}
+          showsDirection={viewedAccountId !== undefined || isExternal}
         />
       }
       onPress={onPress}

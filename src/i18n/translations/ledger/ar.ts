@@ -130,6 +130,7 @@ export const ar: Translation<typeof en> = {
     balanceOnly: 'يغيّر هذا الرصيد فقط، وليس دخلًا ولا مصروفًا.',
     saved: 'تم حفظ المعاملة',
     deleted: 'تم حذف المعاملة',
+    countAsIncome: 'احتسابه دخلًا',
   },
   categories: {
     title: 'الفئات',

@@ -132,6 +132,7 @@ export const de: Translation<typeof en> = {
     balanceOnly: 'Das ändert nur den Saldo und ist weder Einnahme noch Ausgabe.',
     saved: 'Buchung gespeichert',
     deleted: 'Buchung gelöscht',
+    countAsIncome: 'Als Einnahme zählen',
   },
   categories: {
     title: 'Kategorien',

@@ -128,6 +128,7 @@ export const en = {
     balanceOnly: 'This changes the balance only. It is neither income nor spending.',
     saved: 'Transaction saved',
     deleted: 'Transaction deleted',
+    countAsIncome: 'Count as income',
   },
   categories: {
     title: 'Categories',

@@ -130,6 +130,7 @@ export const es: Translation<typeof en> = {
     balanceOnly: 'Solo cambia el saldo. No es ingreso ni gasto.',
     saved: 'Movimiento guardado',
     deleted: 'Movimiento eliminado',
+    countAsIncome: 'Contar como ingreso',
   },
   categories: {
     title: 'Categorías',

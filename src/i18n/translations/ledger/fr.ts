@@ -131,6 +131,7 @@ export const fr: Translation<typeof en> = {
     balanceOnly: 'Seul le solde change. Ce n’est ni un revenu ni une dépense.',
     saved: 'Opération enregistrée',
     deleted: 'Opération supprimée',
+    countAsIncome: 'Compter comme revenu',
   },
   categories: {
     title: 'Catégories',

@@ -131,6 +131,7 @@ export const tr: Translation<typeof en> = {
     balanceOnly: 'Yalnızca bakiyeyi değiştirir. Gelir ya da gider sayılmaz.',
     saved: 'İşlem kaydedildi',
     deleted: 'İşlem silindi',
+    countAsIncome: 'Gelir olarak say',
   },
   categories: {
     title: 'Kategoriler',
