@@ -60,6 +60,7 @@ defineScene('import', { seed: seedAccounts }, async ({ page, t, capture }) => {
   await page
     .getByRole('button', { name: t('statementImport:review.confirm', { count: 6 }) })
     .click();
+  await pickButton.waitFor();
   await capture('done');
   const undoLabel = t('statementImport:history.undoFile', { name: 'checking-january.csv' });
   await page.getByRole('button', { name: undoLabel }).click();

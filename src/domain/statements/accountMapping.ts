@@ -1,5 +1,6 @@
 import type { Region } from '@duemap/contracts';
 import { parseAmountCell } from './amountCells';
+import { guessDateOrder } from './dateCells';
 import { guessMapping, guessNotation } from './guessMapping';
 import { parseRows } from './parseRows';
 import { countMatches } from './ranking';
@@ -48,9 +49,16 @@ export function chooseMapping(
   { region, isCard, savedMapping }: MappingContext,
 ): StatementMapping {
   if (savedMapping) {
-    const notation = guessNotation(statement, savedMapping.columns, savedMapping);
-    const dateOrder = notation.isDateOrderAssumed ? savedMapping.dateOrder : notation.dateOrder;
-    return { ...savedMapping, dateOrder, decimalSeparator: notation.decimalSeparator };
+    const { columns } = savedMapping;
+    const dateGuess = guessDateOrder(
+      listValues(statement.rows, columns.date),
+      savedMapping.dateOrder,
+    );
+    return {
+      ...savedMapping,
+      dateOrder: dateGuess.isAmbiguous ? savedMapping.dateOrder : dateGuess.dateOrder,
+      decimalSeparator: guessNotation(statement, columns, savedMapping).decimalSeparator,
+    };
   }
   const mapping = guessMapping(statement, region);
   return { ...mapping, invertsSigns: isCard && listsPurchasesAsPositive(statement, mapping) };

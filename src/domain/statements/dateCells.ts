@@ -103,7 +103,7 @@ export function guessDateOrder(cells: readonly string[], fallbackOrder: DateOrde
 }
 
 /** No region writes the month first with points between the numbers. */
-function findConventionalOrder(cell: string): DateOrder | undefined {
+export function findConventionalOrder(cell: string): DateOrder | undefined {
   if (/^\d{4}/.test(cell)) return 'YMD';
   return /^\d{1,2}\.\d{1,2}\./.test(cell) ? 'DMY' : undefined;
 }

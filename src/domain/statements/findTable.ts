@@ -1,11 +1,13 @@
 import { isAmountCell } from './amountCells';
 import { isDateCell } from './dateCells';
-import { scoreHeader, type NamedRole } from './headerTerms';
+import { scoreHeader } from './headerTerms';
 import { countMatches, findBest } from './ranking';
 import { countColumns, getCell, type Statement, type TableRow } from './statement';
 
 /** The number of leading rows that are searched for the start of the table. */
 const SEARCH_ROW_COUNT = 60;
+
+const AMOUNT_ROLES = ['amount', 'debit', 'credit'] as const;
 
 export type Table = Pick<Statement, 'headers' | 'rows'>;
 
@@ -21,31 +23,26 @@ function hasValue({ cells }: TableRow): boolean {
 
 function isHeaderRow(row: TableRow): boolean {
   if (hasValue(row)) return false;
-  const findRole = (role: NamedRole): number =>
-    row.cells.findIndex((cell) => scoreHeader(cell, role) > 0);
-  const dateIndex = findRole('date');
-  return (
-    dateIndex >= 0 &&
-    row.cells.some(
-      (cell, index) =>
-        index !== dateIndex &&
-        (['amount', 'debit', 'credit'] as const).some((role) => scoreHeader(cell, role) > 0),
-    )
-  );
+  const dateIndex = row.cells.findIndex((cell) => scoreHeader(cell, 'date') > 0);
+  const namesAmount = (cell: string, index: number): boolean =>
+    index !== dateIndex && AMOUNT_ROLES.some((role) => scoreHeader(cell, role) > 0);
+  return dateIndex >= 0 && row.cells.some(namesAmount);
 }
 
 function haveSameCells(left: TableRow, right: TableRow): boolean {
   return left.cells.every((cell, index) => cell === getCell(right, index));
 }
 
-/** A summary above the table can have headers too, so the header over the most rows wins. */
+/** A summary above the table can have headers too, so the one over the most transactions wins. */
 function findHeaderRow(rows: readonly TableRow[]): TableRow | undefined {
   const headerRows = rows.filter(isHeaderRow);
   return findBest([...headerRows].reverse(), (headerRow) => {
     const nextHeaderRow = headerRows.find(
       (row) => row.lineNumber > headerRow.lineNumber && !haveSameCells(row, headerRow),
     );
-    return (nextHeaderRow ? rows.indexOf(nextHeaderRow) : rows.length) - rows.indexOf(headerRow);
+    const endIndex = nextHeaderRow ? rows.indexOf(nextHeaderRow) : rows.length;
+    const followingRows = rows.slice(rows.indexOf(headerRow), endIndex);
+    return 1 + countMatches(followingRows, (row) => isTransactionLike(row.cells));
   });
 }
 

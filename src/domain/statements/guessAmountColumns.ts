@@ -1,4 +1,4 @@
-import { findDecimalSeparator, parseAmountCell } from './amountCells';
+import { findDecimalSeparator, isAmountCell, parseAmountCell } from './amountCells';
 import { findNamedColumn, type ColumnProfile } from './columnProfile';
 import { isBalanceHeader } from './headerTerms';
 import { countMatches, findBest, getMatchRatio } from './ranking';
@@ -18,6 +18,10 @@ interface Candidate {
 
 const MIN_FILLED_RATIO = 0.6;
 
+function isFilled(column: ColumnProfile | undefined): boolean {
+  return column?.kind === 'number' && column.values.length === column.cells.length;
+}
+
 function guessByHeaders(columns: readonly ColumnProfile[]): AmountColumns | undefined {
   const usableColumns = columns.filter(({ kind }) => kind === 'number' || kind === 'blank');
   const debit = findNamedColumn(usableColumns, 'debit');
@@ -26,22 +30,30 @@ function guessByHeaders(columns: readonly ColumnProfile[]): AmountColumns | unde
     usableColumns.filter((column) => column.kind === 'number' && ![debit, credit].includes(column)),
     'amount',
   );
-  const hasSideValues = debit?.kind === 'number' || credit?.kind === 'number';
-  if (hasSideValues && ((debit && credit) || !amount)) {
-    return { debit: debit?.index, credit: credit?.index };
+  if (debit && credit && (debit.kind === 'number' || credit.kind === 'number')) {
+    return { debit: debit.index, credit: credit.index };
   }
-  return amount && { amount: amount.index };
+  if (amount) return { amount: amount.index };
+  // A lone debit or credit column with gaps has a counterpart whose header is unknown.
+  if (isFilled(debit)) return { debit: debit?.index };
+  return isFilled(credit) ? { amount: credit?.index } : undefined;
 }
 
 /** Leaves out reference numbers, when another column has a sign, a symbol or decimals. */
 function listNumberColumns(columns: readonly ColumnProfile[]): NumberColumn[] {
   const numberColumns = columns.filter(({ kind }) => kind === 'number');
-  const moneyColumns = numberColumns.filter(({ values }) => values.some((cell) => /\D/.test(cell)));
+  const moneyColumns = numberColumns.filter(({ values }) =>
+    values.some((cell) => /\D/.test(cell) && isAmountCell(cell)),
+  );
   return (moneyColumns.length > 0 ? moneyColumns : numberColumns).map((column) => {
     const separator = findDecimalSeparator(column.values) ?? '.';
     const numbers = column.cells.map((cell) => parseAmountCell(cell, separator)?.value ?? 0);
     return { ...column, numbers };
   });
+}
+
+function hasNegatives({ numbers }: NumberColumn): boolean {
+  return numbers.some((number) => number < 0);
 }
 
 function createPair(debit: NumberColumn, credit?: NumberColumn): Candidate {
@@ -55,17 +67,14 @@ function createPair(debit: NumberColumn, credit?: NumberColumn): Candidate {
 
 /** Lists the readings of `column`, alone or with the column after it, from the most likely. */
 function listCandidates(column: NumberColumn, nextColumn: NumberColumn | undefined): Candidate[] {
-  const singles = [
-    { columns: { amount: column.index }, amounts: column.numbers },
-    createPair(column),
-  ];
+  const signed = { columns: { amount: column.index }, amounts: column.numbers };
   const isPair =
     nextColumn?.index === column.index + 1 &&
     nextColumn.numbers.some(Boolean) &&
     column.numbers.every((number, row) => number === 0 || nextColumn.numbers[row] === 0);
-  if (!isPair) return singles;
+  if (!isPair) return hasNegatives(column) ? [signed] : [signed, createPair(column)];
   const pairs = [createPair(column, nextColumn), createPair(nextColumn, column)];
-  return nextColumn.numbers.some((number) => number < 0) ? pairs.reverse() : pairs;
+  return hasNegatives(nextColumn) ? pairs.reverse() : pairs;
 }
 
 /** Counts the rows whose amount is the step of a running balance, oldest or newest first. */

@@ -14,7 +14,7 @@ import type { ColumnIndexes } from './statement';
 import { matchAnywhere, toWords } from './terms';
 
 /** A status such as `C` for cleared, or a one-letter name, is not a debit or credit mark. */
-const NON_DIRECTION_HEADER = matchAnywhere('descri|payee|status|statut|estado|durum|cleared');
+const NON_DIRECTION_HEADER = matchAnywhere('descri|payee|status|statut|estado|durum|cleared|^card');
 
 function findDateColumn(columns: readonly ColumnProfile[]): ColumnProfile | undefined {
   const dateColumns = columns.filter(({ kind }) => kind === 'date');
@@ -60,6 +60,12 @@ function measureText({ values }: ColumnProfile): number {
   return [...new Set(values)].join('').replace(/[\d\s]/g, '').length;
 }
 
+/** Of two columns with equally good headers, one that only repeats the account's name comes last. */
+function sortVaryingFirst(columns: readonly ColumnProfile[]): ColumnProfile[] {
+  const isConstant = ({ values }: ColumnProfile): boolean => new Set(values).size === 1;
+  return [...columns.filter((column) => !isConstant(column)), ...columns.filter(isConstant)];
+}
+
 /** Assigns roles by header where the values agree with it, and otherwise by the values alone. */
 export function guessColumns(table: Table): ColumnIndexes {
   const allColumns = profileColumns(table);
@@ -78,7 +84,8 @@ export function guessColumns(table: Table): ColumnIndexes {
   const isWorded = ({ values }: ColumnProfile): boolean =>
     getMatchRatio(values, (cell) => parseDirection(cell) !== null) < MIN_KIND_RATIO;
   for (const role of ['category', 'payee', 'description'] as const) {
-    indexes[role] = findNamedColumn(listTextColumns().filter(isWorded), role)?.index;
+    const columns = listTextColumns().filter(isWorded);
+    indexes[role] = findNamedColumn(sortVaryingFirst(columns), role)?.index;
   }
   if (indexes.payee === undefined && indexes.description === undefined) {
     const column =

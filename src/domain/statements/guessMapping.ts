@@ -1,7 +1,7 @@
 import type { Region } from '@duemap/contracts';
 import { REGION_PROFILES } from '@/domain/regions';
 import { findDecimalSeparator } from './amountCells';
-import { guessDateOrder } from './dateCells';
+import { findConventionalOrder, guessDateOrder } from './dateCells';
 import { isBalanceHeader } from './headerTerms';
 import {
   listValues,
@@ -38,7 +38,8 @@ export function guessNotation(
   columns: ColumnIndexes,
   fallback: Notation,
 ): NotationGuess {
-  const dateGuess = guessDateOrder(listValues(statement.rows, columns.date), fallback.dateOrder);
+  const dates = listValues(statement.rows, columns.date);
+  const dateGuess = guessDateOrder(dates, fallback.dateOrder);
   const amounts = listSeparatedAmounts(statement, [columns.amount, columns.debit, columns.credit]);
   const balances = listSeparatedAmounts(statement, [statement.headers.findIndex(isBalanceHeader)]);
   const separator =
@@ -48,7 +49,7 @@ export function guessNotation(
   return {
     dateOrder: dateGuess.dateOrder,
     decimalSeparator: separator ?? fallback.decimalSeparator,
-    isDateOrderAssumed: dateGuess.isAmbiguous,
+    isDateOrderAssumed: dateGuess.isAmbiguous && !findConventionalOrder(dates[0] ?? ''),
     isDecimalSeparatorAssumed: separator === null && amounts.length > 0,
   };
 }

@@ -10,7 +10,7 @@ interface RoleTerms {
 }
 
 const DEBIT = [
-  'debit|withdrawal|(paid|money|amount) out|^out$|outflow|^dr$|^charges?$|^spent$|^expenses?$',
+  'deb[ie]t|withdrawal|(paid|money|amount) out|^out$|outflow|^dr$|^charges?$|^spent$|^expenses?$',
   '\\bsoll|belastung|ausgang|ausgabe|retrait|sortie|dépense|cargo|\\bdebe\\b|gasto|retiro',
   'borç|çıkan|gider|çekilen|مدين|سحب|سحوبات|خصم',
 ];
@@ -34,7 +34,7 @@ const ROLE_TERMS: Record<Exclude<ColumnRole, 'direction'>, RoleTerms> = {
         '(trans|transaction|txn|purchase) date|belegdatum|umsatzdatum|transaktionsdatum',
         'date (de l |d )?op|f(echa)? (de )?(la )?operación|işlem tarih|تاريخ (العملية|المعاملة)',
       ),
-      matchAnywhere('date|datum|buchung|fecha|tarih|تاريخ'),
+      matchAnywhere('date(?!i)|datum|buchung|fecha|tarih|تاريخ'),
       matchAnywhere('valuta|wertstellung|valör|posted|\\b(day|tag|jour|día|time|timestamp)\\b'),
     ],
     secondary: matchAnywhere(

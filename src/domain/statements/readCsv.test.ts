@@ -21,6 +21,10 @@ describe('CSV layouts', () => {
         'Bank;;\nDatum:;20.01.2027;123\n\nBuchungstag;Text;Betrag\n14.01.27;Rent;-1.250\n;;\n15.01.27;Refund;75,5\n;Summe;-1.174,50\nSeite 1',
       'a summary table above':
         'Statement date,Amount due\n1/20/27,35.00\nDate,Payee,Amount\n1/14/27,Rent,-1250\n1/15/27,Refund,75.5',
+      'a long title that resembles a header':
+        'Umsatzanzeige;Datum absteigend\nBank;B\nKonto;K\nKunde;N\nBuchung;Text;Betrag\n14.01.27;Rent;-1250\n15.01.27;Refund;75,5',
+      'a credit column beside an unknown header':
+        'Date,Payee,Uit,Credit\n1/14/27,Rent,1250.00,\n1/15/27,Refund,,75.50',
       'a repeated header':
         'Date,Payee,Amount\n1/14/27,Rent,-1250\nDate,Payee,Amount\n1/15/27,Refund,75.5',
       'French debit and credit':

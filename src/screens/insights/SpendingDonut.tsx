@@ -13,8 +13,8 @@ import { sumBy } from '@/domain/money';
 import { useFormat, useSetting } from '@/hooks/useStores';
 import { ChartPair } from './ChartPair';
 
-/** The longest total that fits in the donut's hole. */
-const MAX_TOTAL_LENGTH = 10;
+/** Larger totals fit in the donut's hole only in compact form. */
+const MAX_FULL_TOTAL = 999_999_00;
 
 export interface SpendingSlice extends SpendingShare {
   label: string;
@@ -27,7 +27,6 @@ export function SpendingDonut({ slices }: { slices: readonly SpendingSlice[] }):
   const format = useFormat();
   const currency = useSetting('homeCurrency');
   const total = sumBy(slices, ({ amount }) => amount);
-  const totalText = format.amount(total, currency, { hidesCents: true });
   const shares = slices.map(({ label, ratio }) => `${label} ${format.percent(ratio)}`).join(', ');
 
   const donut = (
@@ -37,7 +36,9 @@ export function SpendingDonut({ slices }: { slices: readonly SpendingSlice[] }):
       summary={t('spending.summary', { total: format.amount(total, currency), shares })}
     >
       <Text weight="medium" numberOfLines={1} adjustsFontSizeToFit>
-        {totalText.length > MAX_TOTAL_LENGTH ? format.compactAmount(total, currency) : totalText}
+        {total > MAX_FULL_TOTAL
+          ? format.compactAmount(total, currency)
+          : format.amount(total, currency, { hidesCents: true })}
       </Text>
     </DonutChart>
   );

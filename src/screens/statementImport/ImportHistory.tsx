@@ -40,7 +40,7 @@ export function ImportHistory({ records }: { records: readonly ImportRecord[] })
   function describeRecord(record: ImportRecord): string {
     const accountName = accounts.find(({ id }) => id === record.accountId)?.name;
     const rowCount = t('rowCount', { count: record.rowCount });
-    return `${accountName} · ${rowCount}\n${formatDateRange(format, record)}`;
+    return `${rowCount} · ${accountName}\n${formatDateRange(format, record)}`;
   }
 
   return (

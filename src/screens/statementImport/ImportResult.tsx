@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
@@ -35,15 +36,19 @@ export function ImportResult({ record }: { record: ImportRecord }): ReactElement
         <Button
           label={t('result.openInsights')}
           isCompact
+          style={styles.button}
           onPress={() => navigation.navigate('Insights', { month })}
         />
         <Button
           label={t('result.openLedger')}
           variant="secondary"
           isCompact
+          style={styles.button}
           onPress={() => navigation.popTo('Tabs', { screen: 'Ledger', params: ledgerParams })}
         />
       </HStack>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

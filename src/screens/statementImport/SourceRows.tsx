@@ -63,7 +63,7 @@ export function SourceRows({
         <Row
           icon={FileText}
           title={file.name}
-          subtitle={`${format.toUpperCase()} · ${t('rowCount', { count: rows.length })}`}
+          subtitle={`${t('rowCount', { count: rows.length })} · ${format.toUpperCase()}`}
         />
         {hasFileAccount && fileAccounts.length > 1 && (
           <SelectRow<string | null> title={t('source.fileAccount')} {...fileAccountChoice} />
