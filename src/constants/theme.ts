@@ -139,9 +139,9 @@ export function withOpacity(color: string, opacity: number): string {
   return color + alpha.padStart(2, '0');
 }
 
-/** Returns the fill behind text of color `name`. It keeps a contrast of 4.5:1 over `surface`. */
+/** Returns the fill behind text of color `name`. It keeps a contrast of 4.5:1. */
 export function getTint(theme: Theme, name: ColorName): string {
-  return withOpacity(theme.colors[name], theme.scheme === 'dark' ? 0.14 : 0.09);
+  return withOpacity(theme.colors[name], theme.scheme === 'dark' ? 0.14 : 0.07);
 }
 
 /** The fill of a day by heat level, and the text color that keeps its contrast on that fill. */
