@@ -13,6 +13,17 @@ describe('suggestTargets', () => {
     ]);
   });
 
+  it.each([
+    [8900, [8400, 8000]],
+    [799, [750, 700]],
+    [249, [230, 220]],
+    [1, []],
+  ])('rounds the drops from %d down', (price, expected) => {
+    const suggestions = suggestTargets(buildTimeline([[0, price]]));
+
+    expect(suggestions.map((suggestion) => suggestion.price)).toEqual(expected);
+  });
+
   it('offers nothing that is already met', () => {
     const prices = suggestTargets(buildTimeline([[400, 1000]])).map(({ price }) => price);
 

@@ -10,6 +10,7 @@ import {
 
 const SUGGESTED_WINDOWS = [YEAR_WINDOW_DAYS, 90] as const;
 const SUGGESTED_DROP_RATIOS = [0.05, 0.1];
+const TARGET_INCREMENTS = [100, 50, 10];
 
 /** How often the price was at or under a target, over the tracked days of the last year. */
 export interface TargetReach {
@@ -38,6 +39,12 @@ export function getTargetMetDate(timeline: PriceTimeline, targetPrice: MinorUnit
   return firstMetStep ? fromEpochDay(firstMetStep.startDay) : null;
 }
 
+/** Rounds as people pick targets: to whole units from 10, to halves from 5, to tenths from 1. */
+function roundDownTarget(price: MinorUnits): MinorUnits {
+  const increment = TARGET_INCREMENTS.find((candidate) => price >= candidate * 10) ?? 1;
+  return price - (price % increment);
+}
+
 /** Returns distinct targets under the current price, from the nearest to the farthest. */
 export function suggestTargets(timeline: PriceTimeline): TargetSuggestion[] {
   const currentPrice = timeline.currentStep.price;
@@ -48,7 +55,7 @@ export function suggestTargets(timeline: PriceTimeline): TargetSuggestion[] {
     })),
     ...SUGGESTED_DROP_RATIOS.map((dropRatio) => ({
       dropRatio,
-      price: roundAmount(currentPrice * (1 - dropRatio)),
+      price: roundDownTarget(roundAmount(currentPrice * (1 - dropRatio))),
     })),
   ];
   return candidates

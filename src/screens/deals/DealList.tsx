@@ -19,6 +19,9 @@ import { OfferRow } from './OfferRow';
 import { PriceDropRow } from './PriceDropRow';
 import { ProductRow } from './ProductRow';
 
+/** Each keystroke of a search can redraw every mounted row, so few are kept off screen. */
+const DRAW_DISTANCE = 150;
+
 type DealItem = Product | Offer | PriceDrop;
 
 export interface DealSection {
@@ -104,6 +107,7 @@ export function DealList({ sections, header, emptyState, order }: DealListProps)
       ListEmptyComponent={emptyState}
       // A new sort or filter must not scroll after the row that was on top.
       maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}

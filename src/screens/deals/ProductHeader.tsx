@@ -22,7 +22,7 @@ export function ProductHeader({ product }: { product: Product }): ReactElement {
 
   return (
     <HStack gap="lg">
-      <ProductImage product={product} size={72} />
+      <ProductImage imageUrl={product.imageUrl} category={product.category} size={72} />
       <VStack gap="xs" isFlexible>
         <FeedText role="heading" variant="title" text={product.title} />
         <HStack wraps style={styles.price}>

@@ -1,13 +1,20 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { memo, useState } from 'react';
 import { IconTile } from '@/components/ui/Icon';
-import type { Product } from '@/domain/deals/product';
+import type { ProductDetails } from '@/domain/deals/product';
 import { useTheme } from '@/hooks/useTheme';
 import { CATEGORY_APPEARANCES } from './dealAppearance';
 
+interface ProductImageProps extends Pick<ProductDetails, 'imageUrl' | 'category'> {
+  size: number;
+}
+
 /** The product's image, or its category's tile when there is none or it fails to load. */
-export function ProductImage({ product, size }: { product: Product; size: number }): ReactElement {
-  const { imageUrl, category } = product;
+export const ProductImage = memo(function ProductImage({
+  imageUrl,
+  category,
+  size,
+}: ProductImageProps) {
   const backgroundColor = useTheme().colors.surfaceRaised;
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
 
@@ -23,4 +30,4 @@ export function ProductImage({ product, size }: { product: Product; size: number
       style={{ width: size, height: size, borderRadius: size * 0.3, backgroundColor }}
     />
   );
-}
+});

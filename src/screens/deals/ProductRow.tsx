@@ -57,7 +57,11 @@ export const ProductRow = memo(function ProductRow({ product }: { product: Produ
         style={styles.row}
       >
         <View>
-          <ProductImage product={product} size={ROW_IMAGE_SIZE} />
+          <ProductImage
+            imageUrl={product.imageUrl}
+            category={product.category}
+            size={ROW_IMAGE_SIZE}
+          />
           {discount !== null && (
             <View style={styles.discount}>
               <Text variant="caption" weight="bold" color="onAccent" maxFontSizeMultiplier={1.2}>

@@ -8,7 +8,7 @@ import type { Product } from '@/domain/deals/product';
 import { isTargetMet } from '@/domain/deals/watch';
 import type { MinorUnits } from '@/domain/money';
 import { getTargetMetDate } from '@/domain/prices/priceTargets';
-import { useFormat } from '@/hooks/useStores';
+import { useFormat, useToday } from '@/hooks/useStores';
 import { TargetSheet } from './TargetSheet';
 
 interface TargetRowProps {
@@ -20,14 +20,18 @@ export function TargetRow({ product, targetPrice }: TargetRowProps): ReactElemen
   const { price, currency, timeline } = product;
   const { t } = useTranslation('deals');
   const format = useFormat();
+  const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const isMet = isTargetMet(product, targetPrice);
 
   function describeTarget(): string {
     if (targetPrice === null) return t('target.hint');
     const metDate = getTargetMetDate(timeline, targetPrice);
-    return metDate === null
-      ? t('target.distance', { amount: format.amount(price - targetPrice, currency) })
+    if (metDate === null) {
+      return t('target.distance', { amount: format.amount(price - targetPrice, currency) });
+    }
+    return metDate === today
+      ? t('target.reachedToday')
       : t('target.reachedOn', { date: format.monthDay(metDate) });
   }
 

@@ -188,6 +188,7 @@ export const ar: Translation<typeof en> = {
     saved: 'حُفظ السعر المستهدف',
     remove: 'إزالة السعر المستهدف',
     removed: 'أُزيل السعر المستهدف',
+    reachedToday: 'تحقق اليوم',
   },
   own: {
     title: 'منتجاتي',

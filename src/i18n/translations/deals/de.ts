@@ -176,6 +176,7 @@ export const de: Translation<typeof en> = {
     saved: 'Wunschpreis gespeichert',
     remove: 'Wunschpreis entfernen',
     removed: 'Wunschpreis entfernt',
+    reachedToday: 'Heute erreicht',
   },
   own: {
     title: 'Meine Produkte',

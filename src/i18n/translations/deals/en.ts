@@ -171,6 +171,7 @@ export const en = {
     saved: 'Target saved',
     remove: 'Remove target',
     removed: 'Target removed',
+    reachedToday: 'Reached today',
   },
   own: {
     title: 'My products',

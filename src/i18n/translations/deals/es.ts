@@ -179,6 +179,7 @@ export const es: Translation<typeof en> = {
     remove: 'Quitar objetivo',
     removed: 'Objetivo eliminado',
     reached_many: 'Alcanzado {{count}} días, el último el {{date}}',
+    reachedToday: 'Alcanzado hoy',
   },
   own: {
     title: 'Mis productos',

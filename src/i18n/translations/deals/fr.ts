@@ -182,6 +182,7 @@ export const fr: Translation<typeof en> = {
     remove: 'Retirer le prix cible',
     removed: 'Prix cible retiré',
     reached_many: 'Atteint {{count}} jours, le dernier le {{date}}',
+    reachedToday: 'Atteint aujourd’hui',
   },
   own: {
     title: 'Mes produits',

@@ -175,6 +175,7 @@ export const tr: Translation<typeof en> = {
     saved: 'Hedef kaydedildi',
     remove: 'Hedefi kaldır',
     removed: 'Hedef kaldırıldı',
+    reachedToday: 'Bugün ulaşıldı',
   },
   own: {
     title: 'Ürünlerim',
