@@ -24,6 +24,11 @@ defineScene('decisions-demo', { seed: startDemo }, async ({ page, t, capture }) 
   await capture('entry');
   await pressButton(t('actions.done'));
   await capture('plan', FULL_HEIGHT);
+
+  await openLink(page, 'product/demo-product-kettle');
+  await capture('best-card', FULL_HEIGHT);
+  await pressButton(t('decisions:bestCard.title', { name: '' }));
+  await capture('from-product');
 });
 
 defineScene(

@@ -6,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NoCardsState } from '@/components/cards/NoCardsState';
+import { DemoItemBanner } from '@/components/notices/ItemNotices';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/HeaderScreens';
 import { useContentPadding } from '@/components/ui/Screen';
@@ -107,6 +108,7 @@ function RankingList({ route, navigation }: RootScreenProps<'WhichCard'>): React
       ListFooterComponent={
         <VStack gap="md">
           <ExcludedCards cards={excluded} />
+          {ranked.some(({ summary }) => summary.card.isDemo) && <DemoItemBanner />}
           {ranked.length > 0 && <Footnote>{t('whichCard.method')}</Footnote>}
         </VStack>
       }
