@@ -6,7 +6,7 @@ import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { useAction } from '@/hooks/useAction';
 import type { ZodForm } from '@/hooks/useZodForm';
 
-interface FormSheetProps<Input extends FieldValues, Output> extends SheetProps {
+interface FormSheetProps<Input extends FieldValues, Output> extends Omit<SheetProps, 'footer'> {
   form: ZodForm<Input, Output>;
   onSubmit: (values: Output) => Promise<unknown>;
   submitLabel?: string;
@@ -17,7 +17,6 @@ export function FormSheet<Input extends FieldValues, Output>({
   form,
   onSubmit,
   submitLabel,
-  children,
   ...sheetProps
 }: FormSheetProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
@@ -28,14 +27,13 @@ export function FormSheet<Input extends FieldValues, Output>({
     sheetProps.onClose();
   });
 
-  return (
-    <Sheet {...sheetProps}>
-      {children}
-      <Button
-        label={submitLabel ?? t('actions.save')}
-        isBusy={isRunning}
-        onPress={() => void run(submitForm)}
-      />
-    </Sheet>
+  const footer = (
+    <Button
+      label={submitLabel ?? t('actions.save')}
+      isBusy={isRunning}
+      onPress={() => void run(submitForm)}
+    />
   );
+
+  return <Sheet {...sheetProps} footer={footer} />;
 }

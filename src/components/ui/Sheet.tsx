@@ -23,6 +23,8 @@ export interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
 }
 
 /**
@@ -52,7 +54,7 @@ export function Sheet(props: SheetProps): ReactElement {
   );
 }
 
-function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
+function SheetPanel({ title, onClose, children, footer }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
@@ -80,7 +82,9 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
         behavior="padding"
         style={[styles.frame, { paddingTop: insets.top + SPACING.xl }]}
       >
-        <Animated.View style={[styles.panel, panelStyle]}>
+        <Animated.View
+          style={[styles.panel, { paddingBottom: insets.bottom + SPACING.lg }, panelStyle]}
+        >
           <GestureDetector gesture={dragGesture}>
             <View style={styles.header}>
               <View style={styles.handle} />
@@ -90,12 +94,10 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactElement {
               <IconButton icon={X} label={t('actions.close')} variant="outline" onPress={onClose} />
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-          >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -133,5 +135,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.switchTrack,
   },
   title: { flex: 1 },
+  footer: { paddingTop: SPACING.md, paddingHorizontal: SPACING.gutter },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
 }));
