@@ -21,12 +21,16 @@ export async function countImportedHashes(
   accountId: string,
   hashes: readonly string[],
 ): Promise<Map<string, number>> {
-  const rows = await db.values<[string, number]>(sql`
-    select import_hash, count(*) from transactions
+  // One JSON value crosses from the driver much faster than thousands of rows.
+  const [row] = await db.values<[string]>(sql`
+    select json_group_array(import_hash) from transactions
     where account_id = ${accountId}
-      and import_hash in (select value from json_each(${JSON.stringify(hashes)}))
-    group by import_hash`);
-  return new Map(rows);
+      and import_hash in (select value from json_each(${JSON.stringify(hashes)}))`);
+  const counts = new Map<string, number>();
+  for (const hash of JSON.parse(row?.[0] ?? '[]') as string[]) {
+    counts.set(hash, (counts.get(hash) ?? 0) + 1);
+  }
+  return counts;
 }
 
 /** Lists the account's own entries, the transfers into it and, for a card, its payments. */

@@ -7,6 +7,9 @@ import { DECIMAL_SEPARATORS, type DecimalSeparator } from './statement';
 
 const MAX_CELL_LENGTH = 40;
 
+/** Enough amounts to outvote a few mistyped ones. */
+const SEPARATOR_SAMPLE_SIZE = 200;
+
 /** The text before the number, the number, and the text after it. */
 const AMOUNT_PARTS = /^(\D*?)([.,]?\d(?:[\d.,'’ ]*\d)?)(?:[.,](?:--?)?(?= |$))?(\D*)$/;
 const CURRENCY_SIGN =
@@ -68,7 +71,9 @@ export function isBlankAmount(cell: string): boolean {
 /** Returns the separator under which more of `cells` are amounts, or `null` on a tie. */
 export function findDecimalSeparator(cells: readonly string[]): DecimalSeparator | null {
   // `1.234` is invalid with a decimal point but is no evidence against one.
-  const decisiveCells = cells.filter((cell) => !/^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/.test(cell));
+  const decisiveCells = cells
+    .filter((cell) => !/^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/.test(cell))
+    .slice(0, SEPARATOR_SAMPLE_SIZE);
   const countAmounts = (separator: DecimalSeparator): number =>
     countMatches(decisiveCells, (cell) => parseAmountCell(cell, separator) !== null);
   const difference = countAmounts('.') - countAmounts(',');

@@ -11,9 +11,6 @@ import {
   type StatementMapping,
 } from './statement';
 
-/** Enough amounts to outvote a few mistyped ones. */
-const SEPARATOR_SAMPLE_SIZE = 200;
-
 type Notation = Pick<StatementMapping, 'dateOrder' | 'decimalSeparator'>;
 
 export interface NotationGuess extends Notation {
@@ -22,14 +19,11 @@ export interface NotationGuess extends Notation {
   isDecimalSeparatorAssumed: boolean;
 }
 
+/** Lists the amounts that could be read differently with the other separator. */
 function listSeparatedAmounts(statement: Statement, indexes: (number | undefined)[]): string[] {
-  return indexes.flatMap((index) =>
-    listValues(statement.rows, index)
-      .filter((cell) => /[.,]\d|[.,][٠-٩]/.test(cell))
-      // Cents are decisive, and a long column of whole thousands must not crowd them out.
-      .sort((left, right) => Number(/\d{3}\D*$/.test(left)) - Number(/\d{3}\D*$/.test(right)))
-      .slice(0, SEPARATOR_SAMPLE_SIZE),
-  );
+  return indexes
+    .flatMap((index) => listValues(statement.rows, index))
+    .filter((cell) => /[.,][\d٠-٩]/.test(cell));
 }
 
 /** Decides each setting for its whole column, and takes `fallback` where the file cannot tell. */
@@ -41,10 +35,10 @@ export function guessNotation(
   const dates = listValues(statement.rows, columns.date);
   const dateGuess = guessDateOrder(dates, fallback.dateOrder);
   const amounts = listSeparatedAmounts(statement, [columns.amount, columns.debit, columns.credit]);
-  const balances = listSeparatedAmounts(statement, [statement.headers.findIndex(isBalanceHeader)]);
+  const balanceColumn = statement.headers.findIndex(isBalanceHeader);
   const separator =
     findDecimalSeparator(amounts) ??
-    findDecimalSeparator(balances) ??
+    findDecimalSeparator(listSeparatedAmounts(statement, [balanceColumn])) ??
     (statement.format === 'ofx' ? '.' : null);
   return {
     dateOrder: dateGuess.dateOrder,

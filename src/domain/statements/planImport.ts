@@ -71,7 +71,20 @@ export function planImport(
       ? TRANSFER
       : classifyTransaction(transaction, findCategory(transaction), context);
     const duplicateKind = duplicates.get(transaction) ?? null;
-    return { ...transaction, index, type, categoryId, duplicateKind };
+    // Naming each field is several times faster than spreading, over thousands of rows.
+    const { lineNumber, date, amount, description, category, hash } = transaction;
+    return {
+      lineNumber,
+      date,
+      amount,
+      description,
+      category,
+      hash,
+      index,
+      type,
+      categoryId,
+      duplicateKind,
+    };
   });
 }
 

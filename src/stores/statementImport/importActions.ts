@@ -101,12 +101,13 @@ export function commitImport(
 ): Promise<ImportRecord | null> {
   const { file, accountId, mapping, balanceDate } = preview;
   return stores.database.write(async (db) => {
-    if (preview.rows.length === 0 || (await findImport(db, file.importId))) return null;
+    if (await findImport(db, file.importId)) return null;
     const account = requireAccount(stores, accountId);
     const { isDemo } = account;
     const isCard = account.type === 'card';
     if (addsCategories) await insertRows(db, categories, createCategories(stores, preview));
     await saveMapping(db, { accountId, layoutKey: getLayoutKey(file.statement), isDemo }, mapping);
+    if (selectRows(preview.rows, forcedIndexes).length === 0) return null;
 
     // The ledger may have changed since the preview.
     const context = await loadLedgerContext(db, stores, account, preview.rows);

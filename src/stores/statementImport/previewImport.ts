@@ -18,6 +18,9 @@ import type { StatementFile } from './pickStatement';
 /** On a phone each hash is a call into native code, so a batch runs concurrently. */
 const HASH_BATCH_SIZE = 250;
 
+/** 128 bits of the digest, in hexadecimal. */
+const HASH_LENGTH = 32;
+
 /** Receives the finished share of the work, from 0 to 1. */
 export type ProgressListener = (ratio: number) => void;
 
@@ -47,11 +50,14 @@ async function hashTransactions(
 ): Promise<HashedTransaction[]> {
   const hashedTransactions: HashedTransaction[] = [];
   for (let offset = 0; offset < transactions.length; offset += HASH_BATCH_SIZE) {
-    const batch = transactions.slice(offset, offset + HASH_BATCH_SIZE).map(async (transaction) => ({
-      ...transaction,
-      hash: await services.crypto.hashText(getHashText(transaction)),
-    }));
-    hashedTransactions.push(...(await Promise.all(batch)));
+    const batch = transactions.slice(offset, offset + HASH_BATCH_SIZE);
+    const digests = await Promise.all(
+      batch.map((row) => services.crypto.hashText(getHashText(row))),
+    );
+    batch.forEach(({ lineNumber, date, amount, description, category }, index) => {
+      const hash = (digests[index] ?? '').slice(0, HASH_LENGTH);
+      hashedTransactions.push({ lineNumber, date, amount, description, category, hash });
+    });
     onProgress?.(hashedTransactions.length / transactions.length);
   }
   return hashedTransactions;
