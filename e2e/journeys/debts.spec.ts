@@ -15,7 +15,7 @@ test('adds a loan, pays it late, and follows a payoff plan', async ({ page }) =>
   await page.getByLabel('Annual rate').fill('7');
   await page.getByLabel('Payment', { exact: true }).fill('150');
   await pressButton('Next due date');
-  await pressButton('Jan 15, 2027');
+  await page.getByRole('radio', { name: 'Jan 15, 2027' }).click();
   await page.getByRole('switch', { name: 'Remind me' }).click();
   await expect(page.getByText('65 payments of $150.00')).toBeVisible();
   await pressButton('Save');

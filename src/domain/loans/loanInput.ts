@@ -94,7 +94,7 @@ export function editLoanRecords(
     loanId: loan.id,
     kind: 'correction',
     date: today,
-    amount: input.balance - tracked.balance,
+    amount: input.balance - tracked.balance + tracked.overpaidAmount,
     installmentIndex: Math.max(editIndex, tracked.projectionIndex),
     isDemo: loan.isDemo,
   };
@@ -106,6 +106,6 @@ export function editLoanRecords(
       { ...newTerms, firstIndex: editIndex },
     ],
     payments,
-    adjustments: correction.amount === 0 ? adjustments : [...adjustments, correction],
+    adjustments: input.balance === tracked.balance ? adjustments : [...adjustments, correction],
   };
 }

@@ -32,6 +32,8 @@ export interface TrackedLoan extends LoanRecords {
   terms: LoanTerms;
   /** The principal that is owed now. */
   balance: MinorUnits;
+  /** What the payments exceed the debt by, as they can after a draw is deleted. */
+  overpaidAmount: MinorUnits;
   /** The installments that a record has touched or passed, paid or not. */
   history: Installment[];
   /** The index of the first installment after `history`. */
@@ -126,13 +128,15 @@ function limitArrears(installments: readonly Installment[], balance: MinorUnits)
 
 export function trackLoan(records: LoanRecords): TrackedLoan {
   const { installments, endIndex, endBalance } = replayRecords(records);
-  const balance = Math.max(0, endBalance + sumBy(installments, getUnpaidPrincipal));
+  const netBalance = endBalance + sumBy(installments, getUnpaidPrincipal);
+  const balance = Math.max(0, netBalance);
   const terms = getTermsAt(records, endIndex);
   const projectionBalance = balance === 0 ? 0 : Math.max(0, endBalance);
   return {
     ...records,
     terms,
     balance,
+    overpaidAmount: balance - netBalance,
     history: limitArrears(installments, balance).filter(
       ({ paidAmount, remainingAmount }) => paidAmount + remainingAmount > 0,
     ),

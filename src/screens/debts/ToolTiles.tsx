@@ -3,10 +3,10 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { ChipBar } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
-import { HStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -17,30 +17,26 @@ const TOOLS = [
   { route: 'PayoffPlan', icon: Flag },
 ] as const;
 
+/** The tiles share the width, and scroll sideways when their labels need more. */
 export function ToolTiles(): ReactElement {
   const { t } = useTranslation('debts');
   const navigation = useAppNavigation();
+  const gapWidth = 2 * SPACING.gutter + (TOOLS.length - 1) * SPACING.sm;
+  const minWidth = (useWindowDimensions().width - gapWidth) / TOOLS.length;
   return (
-    <HStack align="stretch">
+    <ChipBar>
       {TOOLS.map(({ route, icon }) => (
-        <Card key={route} onPress={() => navigation.navigate(route)} style={styles.tile}>
+        <Card key={route} onPress={() => navigation.navigate(route)} style={[styles.tile, { minWidth }]}>
           <Icon icon={icon} color="accent" />
           <Text variant="subtitle" weight="medium">
             {t(`tools.${route}`)}
           </Text>
         </Card>
       ))}
-    </HStack>
+    </ChipBar>
   );
 }
 
 const styles = StyleSheet.create({
-  // Each tile starts from the width of its label, so that a long word is not broken.
-  tile: {
-    flexGrow: 1,
-    flexShrink: 1,
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    borderRadius: RADII.group,
-  },
+  tile: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.group },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { StatusBadge } from '@/components/notices/StatusBadge';
 import { Amount } from '@/components/ui/Amount';
+import { Badge } from '@/components/ui/Badge';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
@@ -42,14 +43,14 @@ export function InstallmentRow({ tracked, installment }: InstallmentRowProps): R
   return (
     <VStack accessible gap="xs" style={styles.row}>
       <HStack>
-        {kind !== 'line' && <Text color="textSecondary">{priorPaymentCount + index + 1}</Text>}
-        <HStack isFlexible wraps>
+        {kind !== 'line' && <Badge label={String(priorPaymentCount + index + 1)} color="gray" />}
+        <HStack gap="xs" isFlexible wraps>
           <Text weight="medium">{format.date(date)}</Text>
           {status !== 'unpaid' && <StatusBadge status={status} />}
         </HStack>
         <Amount amount={amount} currency={currency} />
       </HStack>
-      <HStack justify="space-between" wraps style={styles.details}>
+      <HStack justify="space-between" gap="xs" wraps>
         <Text variant="caption" color="textSecondary">
           {describeSplit()}
         </Text>
@@ -63,5 +64,4 @@ export function InstallmentRow({ tracked, installment }: InstallmentRowProps): R
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14, paddingVertical: SPACING.md },
-  details: { rowGap: 0 },
 });

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { HStack, VStack } from '@/components/ui/Stack';
+import { VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
-import { getPlanMonth } from '@/domain/payoff/payoffChoice';
 import { PAYOFF_METHODS, type PayoffMethod, type PayoffPlan } from '@/domain/payoff/payoffPlan';
-import { useFormat, useSetting, useToday } from '@/hooks/useStores';
+import { useFormat, useSetting } from '@/hooks/useStores';
 import { playSelectionHaptic } from '@/services/haptics';
+import { EndMonth } from './EndMonth';
 
 interface MethodListProps {
   plans: Record<PayoffMethod, PayoffPlan>;
@@ -24,7 +24,6 @@ interface MethodListProps {
 export function MethodList({ plans, method, onChange }: MethodListProps): ReactElement {
   const { t } = useTranslation('payoff');
   const format = useFormat();
-  const today = useToday();
   const currency = useSetting('homeCurrency');
 
   function renderMethod(name: PayoffMethod): ReactElement {
@@ -47,24 +46,18 @@ export function MethodList({ plans, method, onChange }: MethodListProps): ReactE
           color={isSelected ? 'accent' : 'textSecondary'}
         />
         <VStack gap="none" isFlexible>
-          <HStack justify="space-between" wraps style={styles.line}>
-            <Text weight="medium">{t(`methods.${name}.name`)}</Text>
-            <Text weight="medium" color={monthCount === null ? 'negative' : 'text'}>
-              {monthCount === null
-                ? t('never.short')
-                : format.shortMonthYear(getPlanMonth(today, monthCount))}
-            </Text>
-          </HStack>
-          <HStack justify="space-between" wraps style={styles.line}>
+          <Text weight="medium">{t(`methods.${name}.name`)}</Text>
+          <Text variant="subtitle" color="textSecondary">
+            {t(`methods.${name}.rule`)}
+          </Text>
+        </VStack>
+        <VStack gap="none" align="flex-end" style={styles.result}>
+          <EndMonth monthCount={monthCount} />
+          {monthCount !== null && (
             <Text variant="subtitle" color="textSecondary">
-              {t(`methods.${name}.rule`)}
+              {t('interest', { amount: interest })}
             </Text>
-            {monthCount !== null && (
-              <Text variant="subtitle" color="textSecondary">
-                {t('interest', { amount: interest })}
-              </Text>
-            )}
-          </HStack>
+          )}
         </VStack>
       </Touchable>
     );
@@ -81,5 +74,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
   },
-  line: { rowGap: 0 },
+  result: { maxWidth: '45%' },
 });

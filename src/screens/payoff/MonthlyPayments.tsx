@@ -44,7 +44,7 @@ export const MonthlyPayments = memo(function MonthlyPayments({
       <Row
         key={yearMonth}
         title={format.month(yearMonth)}
-        subtitle={names.length > 0 ? t('monthly.ends', { names: names.join(', ') }) : undefined}
+        subtitle={names.length > 0 ? t('monthly.ends', { names: names.join(' · ') }) : undefined}
         subtitleColor="positive"
         trailing={
           <>

@@ -4,11 +4,10 @@ import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
-import { getPlanMonth } from '@/domain/payoff/payoffChoice';
 import type { NamedDebt } from '@/domain/payoff/payoffDebts';
 import type { PayoffPlan, PlannedDebt } from '@/domain/payoff/payoffPlan';
-import { useFormat, useSetting, useToday } from '@/hooks/useStores';
+import { useFormat, useSetting } from '@/hooks/useStores';
+import { EndMonth } from './EndMonth';
 import { useOpenDebt } from './useOpenDebt';
 
 const COLLAPSED_ROW_COUNT = 10;
@@ -18,9 +17,7 @@ const OrderRow = memo(function OrderRow({
   monthCount,
   position,
 }: PlannedDebt<NamedDebt> & { position: number }): ReactElement {
-  const { t } = useTranslation('payoff');
   const format = useFormat();
-  const today = useToday();
   const openDebt = useOpenDebt();
   const balance = format.amount(debt.balance, useSetting('homeCurrency'), { hidesCents: true });
   return (
@@ -28,13 +25,7 @@ const OrderRow = memo(function OrderRow({
       {...KIND_APPEARANCES[debt.kind]}
       title={`${position}. ${debt.name}`}
       subtitle={`${balance} · ${format.percent(debt.annualRatePercent / 100, 2)}`}
-      trailing={
-        <Text variant="subtitle" weight="medium" color={monthCount === null ? 'negative' : 'text'}>
-          {monthCount === null
-            ? t('never.short')
-            : format.shortMonthYear(getPlanMonth(today, monthCount))}
-        </Text>
-      }
+      trailing={<EndMonth monthCount={monthCount} />}
       onPress={() => openDebt(debt)}
     />
   );

@@ -105,6 +105,15 @@ describe('a line of credit', () => {
     });
   });
 
+  it('takes a typed balance after a repaid draw is deleted', async () => {
+    const undoDraw = await addDraw('2027-01-12');
+    await logLoanPayment(stores, { loanId, amount: 500_00, isExtra: true });
+    await undoDraw();
+    await editLoan({ balance: 100_00 });
+
+    expect(getSummary().balance).toBe(100_00);
+  });
+
   it('can undo a draw', async () => {
     const undo = await addDraw('2027-01-12');
     await undo();

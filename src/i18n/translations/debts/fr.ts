@@ -21,7 +21,7 @@ export const fr: Translation<typeof en> = {
   tools: {
     WhichCard: 'Quelle carte',
     Simulator: 'Simulateur',
-    PayoffPlan: 'Se libérer',
+    PayoffPlan: 'Rembourser',
   },
   totals: {
     owed: 'Total dû',

@@ -130,7 +130,7 @@ export const de: Translation<typeof en> = {
     paymentCount: 'Anzahl Raten',
     paymentCountHint: 'Daraus wird die Rate berechnet.',
     firstPayment: 'Erste Rate',
-    nextDueDate: 'Nächste Fälligkeit',
+    nextDueDate: 'Nächste Rate',
     partWay: 'Zahlst du schon ab?',
     partWayHint:
       'Der Saldo ergibt sich aus den gezahlten Raten. Weicht der deiner Bank ab, trag ihn ein.',

@@ -132,7 +132,7 @@ export const es: Translation<typeof en> = {
     paymentCount: 'Número de cuotas',
     paymentCountHint: 'Escríbelo y la cuota se calcula sola.',
     firstPayment: 'Primer pago',
-    nextDueDate: 'Próximo vencimiento',
+    nextDueDate: 'Próxima cuota',
     partWay: '¿Ya lo estás pagando?',
     partWayHint: 'El saldo sale de las cuotas pagadas. Escribe el de tu entidad si es distinto.',
     paying: 'Pago',

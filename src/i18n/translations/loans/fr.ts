@@ -132,7 +132,7 @@ export const fr: Translation<typeof en> = {
     paymentCount: 'Nombre d’échéances',
     paymentCountHint: 'Saisissez-le pour calculer l’échéance.',
     firstPayment: 'Premier paiement',
-    nextDueDate: 'Prochaine échéance',
+    nextDueDate: 'Prochaine date',
     partWay: 'Déjà en cours ?',
     partWayHint: 'Le solde découle des échéances payées. Saisissez celui du prêteur s’il diffère.',
     paying: 'Paiement',

@@ -4,14 +4,14 @@ import type { en } from './en';
 export const de: Translation<typeof en> = {
   status: {
     active: 'Aktiv',
-    expiring: 'Verfällt bald',
+    expiring: 'Verfällt',
     expired: 'Verfallen',
   },
   until: 'Bis {{date}}',
   noExpiry: 'Kein Verfall',
   program: 'Programm',
   points: 'Punkte oder Meilen',
-  expiryDate: 'Verfallsdatum',
+  expiryDate: 'Gültig bis',
   form: {
     newTitle: 'Neues Prämienprogramm',
     editTitle: 'Programm bearbeiten',

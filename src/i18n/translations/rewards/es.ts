@@ -4,7 +4,7 @@ import type { en } from './en';
 export const es: Translation<typeof en> = {
   status: {
     active: 'Activo',
-    expiring: 'Caduca pronto',
+    expiring: 'Caduca',
     expired: 'Caducado',
   },
   until: 'Hasta el {{date}}',

@@ -4,14 +4,14 @@ import type { en } from './en';
 export const fr: Translation<typeof en> = {
   status: {
     active: 'Actif',
-    expiring: 'Expire bientôt',
+    expiring: 'Expire',
     expired: 'Expiré',
   },
   until: 'Jusqu’au {{date}}',
   noExpiry: 'Sans expiration',
   program: 'Programme',
   points: 'Points ou miles',
-  expiryDate: 'Date d’expiration',
+  expiryDate: 'Expiration',
   form: {
     newTitle: 'Nouveau programme',
     editTitle: 'Modifier le programme',

@@ -25,7 +25,7 @@ export const ar: Translation<typeof en> = {
   nextCharge: 'الخصم التالي',
   trialEnds: 'انتهاء التجربة',
   billedTo: 'يُخصم من',
-  noCard: 'ليست بطاقة مسجلة',
+  noCard: 'بلا بطاقة',
   billedToHint: 'يظهر في التقويم لكنه يُسدَّد مع كشف البطاقة.',
   pause: 'إيقاف مؤقت',
   resume: 'استئناف',

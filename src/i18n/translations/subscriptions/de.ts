@@ -4,7 +4,7 @@ import type { en } from './en';
 export const de: Translation<typeof en> = {
   status: {
     active: 'Aktiv',
-    trial: 'Testphase',
+    trial: 'Test',
     paused: 'Pausiert',
   },
   cycles: {
@@ -22,10 +22,10 @@ export const de: Translation<typeof en> = {
     previewDate: 'Nächste Abbuchung {{date}}',
   },
   cycle: 'Rhythmus',
-  nextCharge: 'Nächste Abbuchung',
-  trialEnds: 'Testphase endet',
-  billedTo: 'Abgebucht von',
-  noCard: 'Keine erfasste Karte',
+  nextCharge: 'Abbuchung',
+  trialEnds: 'Testende',
+  billedTo: 'Karte',
+  noCard: 'Keine Karte',
   billedToHint: 'Steht im Kalender, wird aber mit der Kartenabrechnung bezahlt.',
   pause: 'Pausieren',
   resume: 'Fortsetzen',

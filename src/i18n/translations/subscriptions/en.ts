@@ -22,7 +22,7 @@ export const en = {
   nextCharge: 'Next charge',
   trialEnds: 'Trial ends',
   billedTo: 'Billed to',
-  noCard: 'No tracked card',
+  noCard: 'No card',
   billedToHint: 'Listed on the calendar, but paid with the card’s statement.',
   pause: 'Pause',
   resume: 'Resume',

@@ -25,7 +25,7 @@ export const tr: Translation<typeof en> = {
   nextCharge: 'Sonraki ödeme',
   trialEnds: 'Deneme bitişi',
   billedTo: 'Ödeme kartı',
-  noCard: 'Kayıtlı kart değil',
+  noCard: 'Kart yok',
   billedToHint: 'Takvimde görünür, ancak kart ekstresiyle ödenir.',
   pause: 'Duraklat',
   resume: 'Sürdür',
