@@ -1,3 +1,4 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { DemoItemBanner } from '@/components/notices/ItemNotices';
 import type { Option } from '@/components/ui/OptionSheet';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TEXT_VARIANTS } from '@/constants/theme';
 import type { Account } from '@/domain/ledger/accounts';
 import { canTransfer, type EntryFormValues, type TransferParty } from '@/domain/ledger/entryForm';
@@ -21,7 +23,7 @@ export interface Destination extends TransferParty {
 }
 
 interface EntryFieldsProps {
-  /** With one kind, the control that switches kinds is hidden. */
+  /** `refund` is a switch on an expense. With one kind, there is nothing to choose. */
   kinds: readonly EntryKind[];
   accounts: readonly Account[];
   destinations: readonly Destination[];
@@ -53,12 +55,20 @@ export function EntryFields({
     name: ['kind', 'accountId', 'categoryId', 'destinationId'],
   });
   const isTransfer = kind === 'transfer';
+  const offersRefund = kinds.includes('refund') && (kind === 'expense' || kind === 'refund');
   const account = accounts.find(({ id }) => id === accountId);
   const currency = account?.currency ?? homeCurrency;
   const reachable = destinations.filter((party) => account && canTransfer(account, party));
   const toCurrency = reachable.find(({ id }) => id === destinationId)?.currency ?? currency;
   const destinationOptions: Option<string | null>[] = reachable.map(({ option }) => option);
-  if (allowsUntracked) destinationOptions.push({ value: null, label: t('entry.untracked') });
+  if (allowsUntracked) {
+    destinationOptions.push({
+      value: null,
+      label: t('entry.untracked'),
+      icon: ArrowUpRight,
+      iconColor: 'gray',
+    });
+  }
 
   function changeKind(nextKind: EntryKind): void {
     if ((nextKind === 'income') !== (kind === 'income')) setValue('categoryId', null);
@@ -70,8 +80,10 @@ export function EntryFields({
       {kinds.length > 1 && (
         <SegmentedControl
           label={t('entry.kind')}
-          options={kinds.map((value) => ({ value, label: t(`kinds.${value}`) }))}
-          value={kind}
+          options={kinds
+            .filter((value) => value !== 'refund')
+            .map((value) => ({ value, label: t(`kinds.${value}`) }))}
+          value={kind === 'refund' ? 'expense' : kind}
           onChange={changeKind}
         />
       )}
@@ -113,6 +125,14 @@ export function EntryFields({
             name="toAmount"
             label={t('entry.received')}
             currency={toCurrency}
+          />
+        )}
+        {offersRefund && (
+          <SwitchRow
+            title={t('kinds.refund')}
+            subtitle={kind === 'refund' ? t('entry.refundHint') : undefined}
+            isOn={kind === 'refund'}
+            onChange={(isOn) => changeKind(isOn ? 'refund' : 'expense')}
           />
         )}
       </RowGroup>

@@ -36,7 +36,7 @@ export function GoalCard({ goal }: { goal: SavingsGoal }): ReactElement {
             })}
           </Text>
         </VStack>
-        <Text weight="medium">{format.percent(Math.floor(progress.ratio * 100) / 100)}</Text>
+        <Text weight="medium">{format.percent(progress.ratio)}</Text>
       </HStack>
       <ProgressBar ratio={progress.ratio} label={goal.name} color={color} />
       <Text variant="subtitle" color={color === 'accent' ? 'textSecondary' : color}>

@@ -27,7 +27,7 @@ export function sumMonthlyTotals(db: Sql, filter: TransactionFilter): Promise<Mo
     .orderBy(month);
 }
 
-type CategorySumRow = [YearMonth, string | null, Currency, number, number];
+type CategorySumRow = [YearMonth, string | null, Currency, number, number | null];
 
 /**
  * Returns the spending in each of `months` by category and currency. Reading one index range per
@@ -39,17 +39,13 @@ export async function sumCategories(db: Sql, months: readonly YearMonth[]): Prom
       select -sum(amount) from transactions
       where category_id is category.id and account_id = accounts.id and type = 'expense'
         and date between month.value || '-01' and month.value || '-31'
-    )) as spent
+    ))
     from json_each(${JSON.stringify(months)}) as month,
       (select id from categories union all select null) as category,
       accounts
-    group by month.value, category.id, accounts.currency, accounts.is_demo
-    having spent is not null`);
-  return rows.map(([month, categoryId, currency, isDemo, amount]) => ({
-    month,
-    categoryId,
-    currency,
-    amount,
-    isDemo: isDemo === 1,
-  }));
+    group by month.value, category.id, accounts.currency, accounts.is_demo`);
+  // A `having` clause would run each subquery a second time.
+  return rows.flatMap(([month, categoryId, currency, isDemo, amount]) =>
+    amount === null ? [] : { month, categoryId, currency, amount, isDemo: isDemo === 1 },
+  );
 }

@@ -1,6 +1,6 @@
 import { countDaysInMonth, getDayOfMonth, type IsoDate, type YearMonth } from '@/domain/dates';
 import { convertAmount, sumInHomeCurrency, type ExchangeRates } from '@/domain/exchangeRates';
-import type { CategorySum } from '@/domain/ledger/totals';
+import { getWholePercentRatio, type CategorySum } from '@/domain/ledger/totals';
 import { sumBy, type Currency, type MinorUnits } from '@/domain/money';
 
 export const DEFAULT_ALERT_PERCENT = 80;
@@ -87,7 +87,7 @@ export function getBudgetProgress(
     ...spending,
     budget,
     remaining: budget.monthlyLimit - spending.spent,
-    ratio: spending.spent / budget.monthlyLimit,
+    ratio: getWholePercentRatio(spending.spent, budget.monthlyLimit),
     level: getBudgetLevel(budget, spending.spent),
   };
 }

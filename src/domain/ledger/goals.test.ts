@@ -15,6 +15,13 @@ describe('getGoalProgress', () => {
   });
 
   it.each([
+    [290_00, 0.29],
+    [999_99, 0.99],
+  ])('rounds the progress of %i down to %d', (saved, ratio) => {
+    expect(getGoalProgress({ target: 1000_00, saved, dueDate: null }, TODAY).ratio).toBe(ratio);
+  });
+
+  it.each([
     [400_00, null, 'undated', 600_00],
     [400_00, '2027-01-11', 'late', 600_00],
     [1000_00, '2027-01-11', 'reached', 0],

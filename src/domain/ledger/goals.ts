@@ -1,5 +1,6 @@
 import { countMonthsBetween, getDayOfMonth, type IsoDate } from '@/domain/dates';
 import type { Currency, MinorUnits } from '@/domain/money';
+import { getWholePercentRatio } from './totals';
 
 export interface GoalContribution {
   id: string;
@@ -35,7 +36,10 @@ export function getGoalProgress(
   { target, saved, dueDate }: Pick<SavingsGoal, 'target' | 'saved' | 'dueDate'>,
   today: IsoDate,
 ): GoalProgress {
-  const progress = { ratio: saved / target, remaining: Math.max(0, target - saved) };
+  const progress = {
+    ratio: getWholePercentRatio(saved, target),
+    remaining: Math.max(0, target - saved),
+  };
   if (progress.remaining === 0) return { ...progress, status: 'reached' };
   if (dueDate === null) return { ...progress, status: 'undated' };
   if (dueDate < today) return { ...progress, status: 'late', dueDate };

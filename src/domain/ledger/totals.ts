@@ -45,3 +45,8 @@ export function getCashFlow(
     missingCurrencies: [...new Set([...income.missingCurrencies, ...expense.missingCurrencies])],
   };
 }
+
+/** Rounds down to a whole percent, so that 100% never shows before `part` reaches `whole`. */
+export function getWholePercentRatio(part: MinorUnits, whole: MinorUnits): number {
+  return Math.floor((Math.max(0, part) * 100) / whole) / 100;
+}

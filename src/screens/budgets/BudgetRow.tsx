@@ -52,10 +52,7 @@ export function BudgetRow({ progress, onPress }: BudgetRowProps): ReactElement {
             })}
           </Text>
         </VStack>
-        <Badge
-          label={format.percent(Math.max(0, ratio))}
-          color={level === 'under' ? 'gray' : color}
-        />
+        <Badge label={format.percent(ratio)} color={level === 'under' ? 'gray' : color} />
       </HStack>
       <ProgressBar ratio={ratio} label={name} color={color} />
       <HStack justify="space-between" wraps>

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdjustBalanceSheet } from '@/components/ledger/AdjustBalanceSheet';
 import { Button } from '@/components/ui/Button';
-import { HStack } from '@/components/ui/Stack';
+import { ChipBar } from '@/components/ui/Chip';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLedger } from '@/hooks/useLedger';
 
@@ -18,7 +18,7 @@ export function AccountActions({ accountId }: { accountId: string }): ReactEleme
 
   if (!account) {
     return (
-      <HStack>
+      <ChipBar>
         <Button
           label={t('accounts.openCard')}
           icon={CreditCard}
@@ -26,11 +26,11 @@ export function AccountActions({ accountId }: { accountId: string }): ReactEleme
           isCompact
           onPress={() => navigate('CardDetail', { cardId: accountId })}
         />
-      </HStack>
+      </ChipBar>
     );
   }
   return (
-    <HStack wraps>
+    <ChipBar>
       <Button
         label={t('adjust.title')}
         icon={Scale}
@@ -49,6 +49,6 @@ export function AccountActions({ accountId }: { accountId: string }): ReactEleme
       {isAdjusting && (
         <AdjustBalanceSheet account={account} onClose={() => setIsAdjusting(false)} />
       )}
-    </HStack>
+    </ChipBar>
   );
 }

@@ -110,7 +110,6 @@ export function TransactionForm({
           {paidDebt && (
             <Footnote>{t('entry.paymentHint', { name: paidDebt.option.label })}</Footnote>
           )}
-          {kind === 'refund' && <Footnote>{t('entry.refundHint')}</Footnote>}
         </EntryFields>
       </FormProvider>
     </FormScreen>

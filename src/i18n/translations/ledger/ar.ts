@@ -137,7 +137,7 @@ export const ar: Translation<typeof en> = {
     new: 'فئة جديدة',
     edit: 'تعديل الفئة',
     delete: 'حذف الفئة',
-    deleteMessage: 'تبقى معاملاتها، وتُحذف ميزانيتها ونسب الاسترداد النقدي.',
+    deleteMessage: 'اختر وجهة معاملاتها. تُحذف ميزانيتها ونسب الاسترداد النقدي.',
     moveTo: 'انقلها إلى',
     namePlaceholder: 'حيوانات أليفة',
     nameTaken: 'توجد فئة أخرى بهذا الاسم',
