@@ -21,7 +21,15 @@ test('a statement becomes insights, and a category opens its transactions', asyn
   await expect(page.getByRole('img', { name: /Housing 75%, Food 25%/ })).toBeVisible();
   await expect(page.getByText('You kept $1,800.00 of $3,000.00.')).toBeVisible();
 
-  await page.getByRole('button', { name: /^Housing/ }).click();
+  const cashFlow = page.getByRole('img', { name: /January: income/ });
+  await cashFlow.hover({ position: { x: 20, y: 80 } });
+  await page.mouse.down();
+  for (const x of [80, 160, 250]) await cashFlow.hover({ position: { x, y: 80 } });
+  await expect(cashFlow.getByText('$1,200.00')).toBeVisible();
+  await page.mouse.up();
+
+  const housingSlice = { position: { x: 130, y: 70 } };
+  await page.getByRole('img', { name: /Housing 75%/ }).click(housingSlice);
   await expect(page.getByRole('button', { name: /^Rent/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Corner Market/ })).toBeHidden();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addAccount } from '@test/fixtures/ledger';
 import { createCsv, createLongCsv, importFile } from '@test/fixtures/statements';
-import { openLink, press, renderApp } from '@test/renderApp';
+import { flushUpdates, openLink, press, renderApp } from '@test/renderApp';
 
 async function openImport(options = {}) {
   const services = await renderApp({ seed: addAccount, ...options });
@@ -12,6 +12,7 @@ async function openImport(options = {}) {
 async function chooseFile(services, content) {
   services.filePicker.setFile('january.csv', content);
   await press('Choose a file');
+  await flushUpdates();
 }
 
 async function countStoredRows(services) {
@@ -46,6 +47,7 @@ it('asks which of a file’s accounts to import', async () => {
   await chooseFile(await openImport(), content);
 
   await press('Mine', 'radio');
+  await flushUpdates();
 
   expect(await screen.findByText('Tea')).toBeVisible();
   expect(screen.queryByText('Rent')).toBeNull();

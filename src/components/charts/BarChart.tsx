@@ -13,7 +13,7 @@ const MIN_BAR_HEIGHT = 3;
 const BAR_GAP = 3;
 const BAND_FILL_RATIO = 0.74;
 
-export interface BarGroup {
+interface BarGroup {
   axisLabel: string;
   title: string;
   /** One amount per series. */

@@ -43,7 +43,7 @@ export function AmountAxis({ ticks }: { ticks: readonly AmountTick[] }): ReactEl
   );
 }
 
-export interface PointTick {
+interface PointTick {
   ratio: number;
   label: string;
 }

@@ -43,7 +43,10 @@ export function ChartFrame({
   const styles = useStyles();
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const { gesture, selectedX } = useScrubbing(width, findX);
+  const { gesture, selectedX: touchedX } = useScrubbing(width, findX);
+  // A pinned value can fall outside the data when the chart's range changes.
+  const isInRange = touchedX !== null && touchedX >= findX(0) && touchedX <= findX(1);
+  const selectedX = isInRange ? touchedX : null;
 
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart}>

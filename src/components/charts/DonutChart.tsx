@@ -9,7 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 const FULL_TURN = 2 * Math.PI;
 const PAD_ANGLE = 0.04;
 
-export interface DonutSlice {
+interface DonutSlice {
   value: number;
   color: ColorName;
   onPress?: () => void;

@@ -21,7 +21,7 @@ import {
 const ON_TIME_MONTH_COUNT = 6;
 
 /** Amounts are in the home currency. */
-export interface HealthFacts {
+interface HealthFacts {
   cardTotals: Pick<CardTotals, 'balance' | 'creditLimit'>;
   /** Of the last six months. */
   outcomes: readonly PaymentOutcome[];

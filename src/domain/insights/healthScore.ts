@@ -5,7 +5,7 @@ export const MAX_SCORE = 100;
 
 const FACTOR_WEIGHTS = { creditUse: 30, onTime: 30, saving: 20, nothingOverdue: 20 };
 
-export type FactorName = keyof typeof FACTOR_WEIGHTS;
+type FactorName = keyof typeof FACTOR_WEIGHTS;
 
 /** `null` means that there is no data for the factor. */
 export interface HealthInput {

@@ -14,7 +14,7 @@ export interface NetWorthSnapshot {
 }
 
 /** Positive for an asset and negative for a debt. */
-export interface Holding extends Money {
+interface Holding extends Money {
   isDemo: boolean;
 }
 

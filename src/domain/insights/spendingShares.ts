@@ -12,11 +12,11 @@ export interface SpendingShare {
   ratio: number;
 }
 
-export interface CategoryShare extends SpendingShare {
+interface CategoryShare extends SpendingShare {
   categoryId: string | null;
 }
 
-export interface SpendingShares {
+interface SpendingShares {
   /** Largest first. */
   slices: CategoryShare[];
   /** The small categories, folded into one slice. */

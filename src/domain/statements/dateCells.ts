@@ -73,7 +73,7 @@ function countYears(dates: readonly (IsoDate | null)[]): number {
   return new Set(dates.flatMap((date) => (date ? [getYear(date)] : []))).size;
 }
 
-export interface DateOrderGuess {
+interface DateOrderGuess {
   dateOrder: DateOrder;
   /** The column reads equally well, and differently, with day and month swapped. */
   isAmbiguous: boolean;

@@ -13,7 +13,7 @@ import {
 
 type Notation = Pick<StatementMapping, 'dateOrder' | 'decimalSeparator'>;
 
-export interface NotationGuess extends Notation {
+interface NotationGuess extends Notation {
   /** The file does not settle the setting, and the other choice would change its values. */
   isDateOrderAssumed: boolean;
   isDecimalSeparatorAssumed: boolean;
