@@ -13,6 +13,8 @@ import { startDemo } from '@/stores/demo/demoActions';
 import { openLink } from '../support/app';
 import { defineScene, type Scene } from '../support/screenshots';
 
+const IMAGE_URL = 'https://example.com/piano.png';
+
 async function openSegment({ page, t }: Scene, segment: 'offers' | 'saved' | 'products') {
   await page.getByRole('radio', { name: t(`deals:segments.${segment}`), exact: true }).click();
 }
@@ -48,6 +50,7 @@ async function seedSavedDeals(stores: TestStores) {
   const piano = buildFeedProduct({
     id: 'p2',
     title: 'Concert grand piano with a hand-finished walnut case and a matching bench',
+    imageUrl: IMAGE_URL,
     currency: 'TRY',
     currentPrice: 123_456_789,
     history: buildHistory([
@@ -102,6 +105,7 @@ defineScene('deals', {}, async (scene) => {
 
 defineScene('deals-saved', { seed: seedSavedDeals }, async (scene) => {
   const { page, t, capture } = scene;
+  await page.route(IMAGE_URL, (route) => route.fulfill({ path: 'assets/icon.png' }));
   await openLink(page, 'deals?segment=saved');
   await capture('list', { isFullHeight: true });
   await openLink(page, 'product/p1');

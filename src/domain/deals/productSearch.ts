@@ -23,7 +23,7 @@ export const EMPTY_PRODUCT_FILTER: ProductFilter = {
   isOwnOnly: false,
 };
 
-export interface SortedProducts {
+interface SortedProducts {
   ranked: Product[];
   /** By sort: priced in another currency, without an exchange rate, or without a target. */
   remaining: Product[];

@@ -42,7 +42,7 @@ export interface PriceDrop {
   isDemo: boolean;
 }
 
-export interface WatchEvaluation {
+interface WatchEvaluation {
   watch: ProductWatch;
   drop: Pick<PriceDrop, 'kind' | 'price' | 'comparedPrice'> | null;
 }

@@ -13,12 +13,12 @@ const SUGGESTED_DROP_RATIOS = [0.05, 0.1];
 const TARGET_INCREMENTS = [100, 50, 10];
 
 /** How often the price was at or under a target, over the tracked days of the last year. */
-export interface TargetReach {
+interface TargetReach {
   reachedDayCount: number;
   lastReachedDate: IsoDate | null;
 }
 
-export type TargetSuggestion = { price: MinorUnits } & (
+type TargetSuggestion = { price: MinorUnits } & (
   { windowDays: PriceWindow } | { dropRatio: number }
 );
 

@@ -24,7 +24,7 @@ const DRAW_DISTANCE = 150;
 
 type DealItem = Product | Offer | PriceDrop;
 
-export interface DealSection {
+interface DealSection {
   title: string;
   items: readonly DealItem[];
 }

@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { Badge } from '@/components/ui/Badge';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { RADII } from '@/constants/theme';
 import type { Product } from '@/domain/deals/product';
 import { useFormat, useRates } from '@/hooks/useStores';
+import { createStyleHook } from '@/hooks/useTheme';
 import { FeedText } from './FeedText';
 import { ProductImage } from './ProductImage';
 import { formatDiscount, formatHomePrice, getProductBadge, joinLabels } from './productLabels';
 
 export function ProductHeader({ product }: { product: Product }): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation('deals');
   const format = useFormat();
   const rates = useRates();
@@ -27,7 +30,11 @@ export function ProductHeader({ product }: { product: Product }): ReactElement {
         <FeedText role="heading" variant="title" text={product.title} />
         <HStack wraps style={styles.price}>
           <Amount amount={product.price} currency={product.currency} variant="hero" />
-          {badgeLabel !== '' && <Badge label={badgeLabel} color={badge?.color ?? 'positive'} />}
+          {badgeLabel !== '' && (
+            <View style={styles.badge}>
+              <Badge label={badgeLabel} color={badge?.color ?? 'positive'} />
+            </View>
+          )}
         </HStack>
         {homePrice !== null && rateDate !== undefined && (
           <Text variant="subtitle" color="textSecondary">
@@ -39,4 +46,8 @@ export function ProductHeader({ product }: { product: Product }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ price: { rowGap: 2 } });
+const useStyles = createStyleHook(({ colors }) => ({
+  price: { rowGap: 2 },
+  // A badge's tint keeps its contrast over the surface, but not over the glow.
+  badge: { maxWidth: '100%', borderRadius: RADII.pill, backgroundColor: colors.surface },
+}));

@@ -25,7 +25,7 @@ export const ProductImage = memo(function ProductImage({
     <Image
       source={imageUrl}
       recyclingKey={imageUrl}
-      alt=""
+      aria-hidden
       onError={() => setFailedUrl(imageUrl)}
       style={{ width: size, height: size, borderRadius: size * 0.3, backgroundColor }}
     />

@@ -27,7 +27,7 @@ import { createQueryStore } from '@/stores/queryStore';
 import { createFeedStore, type FeedState } from './feedStore';
 
 /** Separate stores, so that a star does not sort the catalog again. */
-export interface DealsStores {
+interface DealsStores {
   feed: StoreApi<FeedState>;
   own: StoreApi<{ products: OwnProduct[]; prices: LoggedPrice[] }>;
   watches: StoreApi<{ byProductId: ReadonlyMap<string, ProductWatch> }>;

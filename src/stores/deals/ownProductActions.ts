@@ -15,7 +15,7 @@ import { getOwnProducts } from './dealsStore';
 
 type Undo = () => Promise<void>;
 
-export type OwnProductInput = Omit<OwnProduct, 'createdAt' | 'isDemo'>;
+type OwnProductInput = Omit<OwnProduct, 'createdAt' | 'isDemo'>;
 
 function findOwnProduct({ deals }: Stores, productId: string): OwnProduct | undefined {
   return deals.own.getState().products.find((product) => product.id === productId);

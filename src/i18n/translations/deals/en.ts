@@ -66,7 +66,7 @@ export const en = {
     search: 'Search products or stores',
     all: 'All',
     lows: 'At a low',
-    lowsTitle: 'Show products at their…',
+    lowsTitle: 'Products at a low',
     anyPrice: 'Any price',
   },
   sort: {
