@@ -50,6 +50,9 @@ defineScene('debts', { seed: startDemo }, async (scene) => {
 
   await openLink(page, 'loan/demo-loan-car');
   await capture('loan', FULL_HEIGHT);
+  await pressButton(scene, t('actions.edit'));
+  await capture('loan-edit');
+  await pressButton(scene, t('actions.back'));
   await pressButton(scene, t('loans:logPayment'));
   await page.getByRole('radio', { name: t('loans:sheet.modes.extra') }).click();
   await page.getByLabel(t('fields.amount'), { exact: true }).fill('2000');

@@ -1,7 +1,7 @@
 import { compareDates, countDaysBetween, isDateInRange, type IsoDate } from '@/domain/dates';
 import type { Milestone, Schedule, ScheduleQuery } from '@/domain/schedule';
 
-export const EXPIRY_WARNING_DAYS = 90;
+const EXPIRY_WARNING_DAYS = 90;
 
 export interface Reward {
   id: string;

@@ -44,6 +44,39 @@ it('computes the payment from the term', async () => {
   expect(screen.getByLabelText('Payment')).toHaveDisplayValue('1854.02');
 });
 
+it('keeps the typed price when a plan switches to other terms', async () => {
+  await openLink(await renderApp(), 'LoanForm?kind=plan');
+
+  await fillField('Total price', '120');
+  await press('Other terms', 'radio');
+  await fillField('Number of payments', '6');
+
+  expect(screen.getByText('6 payments of $20.00')).toBeOnTheScreen();
+});
+
+it('shows a changed payment after an edit', async () => {
+  const services = await renderApp({ seed: (stores) => saveLoan(stores, buildLoanInput()) });
+  await openLink(services, 'loan/loan-1');
+
+  await press('Edit');
+  await fillField('Payment', '250');
+  await press('Save');
+
+  expect(screen.getByRole('button', { name: 'Mark $250.00 paid' })).toBeOnTheScreen();
+});
+
+it('leaves the rest due when a logged payment is lowered', async () => {
+  const services = await renderApp({ seed: (stores) => saveLoan(stores, buildLoanInput()) });
+  await openLink(services, 'loan/loan-1');
+  await press('Mark $150.00 paid');
+
+  await press('Jan 12, 2027');
+  await fillField('Amount', '100');
+  await press('Save');
+
+  expect(screen.getByRole('button', { name: 'Mark $50.00 paid' })).toBeOnTheScreen();
+});
+
 it('moves a loan to Finished after an extra payment of its balance', async () => {
   const services = await renderApp({ seed: (stores) => saveLoan(stores, buildLoanInput()) });
   await openLink(services, 'debts?segment=installment');

@@ -26,7 +26,11 @@ export function ToolTiles(): ReactElement {
   return (
     <ChipBar>
       {TOOLS.map(({ route, icon }) => (
-        <Card key={route} onPress={() => navigation.navigate(route)} style={[styles.tile, { minWidth }]}>
+        <Card
+          key={route}
+          onPress={() => navigation.navigate(route)}
+          style={[styles.tile, { minWidth }]}
+        >
           <Icon icon={icon} color="accent" />
           <Text variant="subtitle" weight="medium">
             {t(`tools.${route}`)}

@@ -11,7 +11,9 @@ export function EndMonth({ monthCount }: { monthCount: number | null }): ReactEl
   const today = useToday();
   return (
     <Text weight="medium" color={monthCount === null ? 'negative' : 'text'}>
-      {monthCount === null ? t('never.short') : format.shortMonthYear(getPlanMonth(today, monthCount))}
+      {monthCount === null
+        ? t('never.short')
+        : format.shortMonthYear(getPlanMonth(today, monthCount))}
     </Text>
   );
 }
