@@ -1,7 +1,7 @@
 // The shapes in which cards, loans, subscriptions, rewards and recurring rules report their dates
 // to Home, the calendar and the reminders.
 import type { Region } from '@duemap/contracts';
-import type { DateRange, IsoDate } from './dates';
+import { compareDates, type DateRange, type IsoDate } from './dates';
 import type { Currency, MinorUnits } from './money';
 
 export interface DueDate {
@@ -55,6 +55,11 @@ export interface DueItem extends ScheduleEntry, DueDate {
   /** The tracked card that is charged. Such an item is listed but adds nothing to cash totals. */
   billedToCardId: string | null;
   installment: { number: number; count: number | null } | null;
+}
+
+/** Orders by date, then by scheduled amount, so that a row keeps its position when it is paid. */
+export function compareDueItems(left: DueItem, right: DueItem): number {
+  return compareDates(left.date, right.date) || right.scheduledAmount - left.scheduledAmount;
 }
 
 export type MilestoneKind = 'statementClosing' | 'debtEnd' | 'trialEnd' | 'rewardExpiry' | 'payday';

@@ -74,7 +74,7 @@ export function DayTile({ marks, weekday }: { marks: DayMarks; weekday?: string 
   const { status, heatLevel, totalText } = marks;
   const heat = HEAT_COLORS[heatLevel];
   const color = getNumberColor(marks);
-  const symbol = totalText === undefined ? getMainSymbol(marks) : null;
+  const symbol = getMainSymbol(marks);
   const textProps = { color, numberOfLines: 1, maxFontSizeMultiplier: MAX_TILE_FONT_SCALE };
 
   return (
@@ -98,20 +98,21 @@ export function DayTile({ marks, weekday }: { marks: DayMarks; weekday?: string 
       >
         {marks.dayOfMonth}
       </Text>
-      <View style={styles.footer}>
-        {totalText !== undefined && (
-          <Text
-            {...textProps}
-            variant="micro"
-            weight="semibold"
-            adjustsFontSizeToFit
-            style={styles.total}
-          >
-            {totalText}
-          </Text>
-        )}
-        {symbol && <Icon {...symbol} size={13} isDirectional={symbol.icon === CornerDownRight} />}
-      </View>
+      {totalText === undefined ? (
+        <View style={styles.symbol}>
+          {symbol && <Icon {...symbol} size={13} isDirectional={symbol.icon === CornerDownRight} />}
+        </View>
+      ) : (
+        <Text
+          {...textProps}
+          variant="micro"
+          weight="semibold"
+          adjustsFontSizeToFit
+          style={styles.total}
+        >
+          {totalText}
+        </Text>
+      )}
       <CornerBadge marks={marks} />
       {marks.hasPayday && <View style={styles.payday} />}
     </View>
@@ -129,8 +130,15 @@ const useStyles = createStyleHook(({ colors }) => ({
   estimated: { borderStyle: 'dashed' },
   overdue: { borderColor: colors.negative },
   number: { borderBottomWidth: 2, borderColor: 'transparent' },
-  footer: { minHeight: 16, justifyContent: 'center', marginHorizontal: -2 },
-  total: { letterSpacing: -0.4, lineHeight: 16 },
+  symbol: { height: 16, justifyContent: 'center' },
+  total: {
+    alignSelf: 'stretch',
+    marginHorizontal: -2,
+    maxWidth: '120%',
+    letterSpacing: -0.4,
+    lineHeight: 16,
+    textAlign: 'center',
+  },
   badge: {
     position: 'absolute',
     top: -5,

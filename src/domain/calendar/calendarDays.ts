@@ -2,7 +2,7 @@ import { groupBy } from '@/domain/collections';
 import { listDates, type DateRange, type IsoDate } from '@/domain/dates';
 import type { ExchangeRates } from '@/domain/exchangeRates';
 import type { Currency, MinorUnits } from '@/domain/money';
-import type { DueItem, Schedule } from '@/domain/schedule';
+import { compareDueItems, type DueItem, type Schedule } from '@/domain/schedule';
 import {
   getOutstandingAmount,
   isOutstanding,
@@ -55,7 +55,7 @@ export function buildCalendarDays(
   );
 
   return listDates(range).map((date) => {
-    const dueItems = dueItemsByDate.get(date) ?? [];
+    const dueItems = dueItemsByDate.get(date)?.sort(compareDueItems) ?? [];
     const outstanding = sumCashItems(dueItems, rates, (item) =>
       getOutstandingAmount(item, amountMode),
     );

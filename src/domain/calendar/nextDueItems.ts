@@ -1,18 +1,18 @@
 import type { IsoDate } from '@/domain/dates';
-import type { DueItem } from '@/domain/schedule';
+import { compareDueItems, type DueItem } from '@/domain/schedule';
 import { isOutstanding, isOverdue } from './dueAmounts';
 
-/** Returns the next payment of the first `count` targets. `sortedItems` must be in date order. */
+/** Returns the next payment of each of the `count` soonest targets. */
 export function selectNextDueItems(
-  sortedItems: readonly DueItem[],
+  items: readonly DueItem[],
   today: IsoDate,
   count: number,
 ): DueItem[] {
   const itemsByTargetId = new Map<string, DueItem>();
-  for (const item of sortedItems) {
-    if (itemsByTargetId.size === count) break;
-    const isUpcoming = item.date >= today && isOutstanding(item, 'full') && !isOverdue(item);
-    if (isUpcoming && !itemsByTargetId.has(item.targetId)) itemsByTargetId.set(item.targetId, item);
+  for (const item of items) {
+    if (item.date < today || !isOutstanding(item, 'full') || isOverdue(item)) continue;
+    const earliestItem = itemsByTargetId.get(item.targetId);
+    if (!earliestItem || item.date < earliestItem.date) itemsByTargetId.set(item.targetId, item);
   }
-  return [...itemsByTargetId.values()];
+  return [...itemsByTargetId.values()].sort(compareDueItems).slice(0, count);
 }

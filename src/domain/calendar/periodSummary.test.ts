@@ -1,5 +1,5 @@
 import { buildDueItem, buildJanuary, buildPaidItem } from '@test/fixtures/schedule';
-import { findBusiestDay, findBusiestWeek, findInitialDay, sumDays } from './periodSummary';
+import { findBusiestDay, findBusiestWeek, findSelectedDay, sumDays } from './periodSummary';
 
 const DAYS = buildJanuary([
   buildPaidItem('2027-01-04', 900_00),
@@ -37,6 +37,6 @@ describe('a month’s summary', () => {
     ['today in the current month', '2027-01-12', '2027-01-12'],
     ['the day with the most due, paid or not, in another month', '2027-02-12', '2027-01-04'],
   ])('opens on %s', (_title, today, expectedDate) => {
-    expect(findInitialDay(DAYS, today)?.date).toBe(expectedDate);
+    expect(findSelectedDay(DAYS, null, today)?.date).toBe(expectedDate);
   });
 });

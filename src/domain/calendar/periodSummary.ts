@@ -41,12 +41,14 @@ export function findBusiestDay(days: readonly CalendarDay[]): CalendarDay | null
   return findLargest(days, (day) => day.outstandingTotal);
 }
 
-/** Prefers today, then the day with the most due. Paying an item does not change the result. */
-export function findInitialDay(
+/** Prefers `chosenDate`, then today, then the day with the most due, which no payment changes. */
+export function findSelectedDay(
   days: readonly CalendarDay[],
+  chosenDate: IsoDate | null,
   today: IsoDate,
 ): CalendarDay | undefined {
   return (
+    days.find((day) => day.date === chosenDate) ??
     days.find((day) => day.date === today) ??
     findLargest(days, (day) => day.outstandingTotal + day.paidTotal) ??
     days[0]

@@ -14,12 +14,12 @@ import { listAgendaRows, type AgendaRow } from './agendaRows';
 import { CalendarAlerts, type CalendarViewProps } from './CalendarAlerts';
 import { CalendarEmptyState } from './CalendarEmptyState';
 import { MilestoneRow } from './MilestoneRow';
-import { useCalendarFilters } from './useCalendarData';
+import { useDeferredFilters } from './useCalendarData';
 
 export function AgendaView(props: CalendarViewProps): ReactElement {
   const { cash, onOpenItem } = props;
   const today = useToday();
-  const filters = useCalendarFilters();
+  const filters = useDeferredFilters();
   const { amountMode } = filters;
   const contentPadding = useContentPadding();
   const days = useCalendarDays(getOutlookRange(today), filters);

@@ -1,5 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/ui/HeaderScreens';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,6 +18,8 @@ import { YearView } from './YearView';
 const CalendarContent = memo(function CalendarContent({ initialDate }: { initialDate: IsoDate }) {
   const cash = useCashOutlook();
   const [view, setView] = useState<CalendarView>('month');
+  // The switch answers a tap at once, and the view that it selects follows.
+  const shownView = useDeferredValue(view);
   const [position, setPosition] = useState<MonthPosition>({
     month: getYearMonth(initialDate),
     date: initialDate,
@@ -37,9 +39,11 @@ const CalendarContent = memo(function CalendarContent({ initialDate }: { initial
   return (
     <>
       <CalendarToolbar view={view} onChangeView={setView} />
-      {view === 'month' && <MonthView {...viewProps} position={position} onShowMonth={showMonth} />}
-      {view === 'agenda' && <AgendaView {...viewProps} />}
-      {view === 'year' && <YearView initialMonth={position.month} onShowMonth={showMonth} />}
+      {shownView === 'month' && (
+        <MonthView {...viewProps} position={position} onShowMonth={showMonth} />
+      )}
+      {shownView === 'agenda' && <AgendaView {...viewProps} />}
+      {shownView === 'year' && <YearView initialMonth={position.month} onShowMonth={showMonth} />}
       {openItem && <DueItemSheet item={openItem} onClose={() => setOpenItem(null)} />}
     </>
   );

@@ -5,20 +5,28 @@ import { RowGroup } from '@/components/ui/RowGroup';
 
 const COLLAPSED_ROW_COUNT = 5;
 
+interface CollapsibleRowsProps {
+  /** Identifies what `rows` list. The group collapses again when it changes. */
+  listId: string | number;
+  rows: readonly ReactElement[];
+}
+
 /** A row group that shows its first rows, and the rest on request. */
-export function CollapsibleRows({ rows }: { rows: readonly ReactElement[] }): ReactElement {
+export function CollapsibleRows({ listId, rows }: CollapsibleRowsProps): ReactElement {
   const { t } = useTranslation('calendar');
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [expandedListId, setExpandedListId] = useState<string | number>();
   // A button in place of a single row would save nothing.
-  if (isExpanded || rows.length <= COLLAPSED_ROW_COUNT + 1) return <RowGroup>{rows}</RowGroup>;
+  const isCollapsed = expandedListId !== listId && rows.length > COLLAPSED_ROW_COUNT + 1;
   return (
     <RowGroup>
-      {rows.slice(0, COLLAPSED_ROW_COUNT)}
-      <Row
-        title={t('day.showAll', { number: rows.length })}
-        titleColor="accent"
-        onPress={() => setIsExpanded(true)}
-      />
+      {isCollapsed ? rows.slice(0, COLLAPSED_ROW_COUNT) : rows}
+      {isCollapsed && (
+        <Row
+          title={t('day.showAll', { number: rows.length })}
+          titleColor="accent"
+          onPress={() => setExpandedListId(listId)}
+        />
+      )}
     </RowGroup>
   );
 }

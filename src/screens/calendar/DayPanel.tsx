@@ -37,9 +37,10 @@ export function DayPanel(props: DayPanelProps): ReactElement {
   const hasRoomForIcon = useHasRoomForIcon();
 
   const rows = [
-    ...day.dueItems.map((item) => (
+    // The rows hold no state, and index keys let another day reuse their views.
+    ...day.dueItems.map((item, index) => (
       <DueItemRow
-        key={item.id}
+        key={index}
         item={item}
         amountMode={amountMode}
         isUnderDate
@@ -70,7 +71,7 @@ export function DayPanel(props: DayPanelProps): ReactElement {
       </HStack>
       {holiday && <Footnote>{t('day.holiday', { name: getHolidayName(holiday) })}</Footnote>}
       {rows.length > 0 ? (
-        <CollapsibleRows rows={rows} />
+        <CollapsibleRows listId={day.date} rows={rows} />
       ) : (
         <RowGroup>
           <Row

@@ -75,12 +75,14 @@ function DueDayPlanner({ records, record, onChangeCard }: DueDayPlannerProps): R
           days={before.days}
           cardWeekTotal={before.cardWeekTotal}
         />
-        <DueDayPreview
-          title={t('ease.after', { day: dueDay })}
-          cardId={card.id}
-          days={after.days}
-          cardWeekTotal={after.cardWeekTotal}
-        />
+        {dueDay !== card.dueDay && (
+          <DueDayPreview
+            title={t('ease.after', { day: dueDay })}
+            cardId={card.id}
+            days={after.days}
+            cardWeekTotal={after.cardWeekTotal}
+          />
+        )}
       </Card>
       <MissingRateBanner currencies={sumDays(after.days).missingCurrencies} />
       <Footnote>{t('ease.note')}</Footnote>

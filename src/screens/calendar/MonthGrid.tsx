@@ -1,11 +1,12 @@
-import { createContext, memo, useCallback, useContext, useMemo, type ReactElement } from 'react';
+import { createContext, memo, useCallback, useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { DayTile } from '@/components/schedule/DayTile';
-import type { DayCell } from '@/components/schedule/useDayCells';
+import { useDayCells, type DayCell } from '@/components/schedule/useDayCells';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/theme';
+import { findSelectedDay } from '@/domain/calendar/periodSummary';
 import {
   addDays,
   DAYS_PER_WEEK,
@@ -19,6 +20,7 @@ import { REGION_PROFILES } from '@/domain/regions';
 import { useFormat, useSetting, useToday } from '@/hooks/useStores';
 import { createStyleHook } from '@/hooks/useTheme';
 import { playSelectionHaptic } from '@/services/haptics';
+import type { MonthReader } from '@/stores/calendar/calendarDays';
 
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const GRID_STYLE = { paddingLeft: 0, paddingRight: 0 };
@@ -69,25 +71,21 @@ function WeekdayNames(): ReactElement {
   );
 }
 
-interface MonthGridProps {
+export interface MonthGridProps {
+  /** Read once by react-native-calendars, so key the grid by it. */
   month: YearMonth;
-  /** One for each day of `month`. */
-  cells: readonly DayCell[];
-  selectedDate: IsoDate | undefined;
+  readMonth: MonthReader;
+  chosenDate: IsoDate | null;
+  shortfallDate: IsoDate | undefined;
   onSelectDate: (date: IsoDate) => void;
 }
 
-export const MonthGrid = memo(function MonthGrid({
-  month,
-  cells,
-  selectedDate,
-  onSelectDate,
-}: MonthGridProps) {
+export const MonthGrid = memo(function MonthGrid(props: MonthGridProps) {
+  const { month, readMonth, chosenDate, shortfallDate, onSelectDate } = props;
   const { firstWeekday } = REGION_PROFILES[useSetting('region')];
-  const markedDates = useMemo(
-    () => (selectedDate ? { [selectedDate]: { selected: true } } : {}),
-    [selectedDate],
-  );
+  const days = readMonth(month);
+  const cells = useDayCells(days, shortfallDate);
+  const selectedDay = findSelectedDay(days, chosenDate, useToday());
   const selectDay = useCallback(
     ({ dateString }: DateData) => {
       playSelectionHaptic();
@@ -99,15 +97,13 @@ export const MonthGrid = memo(function MonthGrid({
   return (
     <MonthCellsContext value={cells}>
       <Calendar
-        // A mounted Calendar follows a new date one render late, and announces it in English.
-        key={month}
         current={getMonthRange(month).startDate}
         firstDay={firstWeekday}
         hideExtraDays
         disableMonthChange
         customHeader={WeekdayNames}
         dayComponent={GridDay}
-        markedDates={markedDates}
+        markedDates={selectedDay && { [selectedDay.date]: { selected: true } }}
         onDayPress={selectDay}
         theme={GRID_THEME}
         style={GRID_STYLE}

@@ -7,7 +7,8 @@ import { HStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING, TOUCH_TARGET } from '@/constants/theme';
-import type { PeriodTotals } from '@/domain/calendar/periodSummary';
+import type { CalendarDay } from '@/domain/calendar/calendarDays';
+import { sumDays } from '@/domain/calendar/periodSummary';
 import { addMonths, type YearMonth } from '@/domain/dates';
 import { useFormat, useSetting } from '@/hooks/useStores';
 import { MonthPickerSheet } from './MonthPickerSheet';
@@ -15,13 +16,13 @@ import { PeriodArrows } from './PeriodArrows';
 
 interface MonthHeaderProps {
   month: YearMonth;
-  totals: PeriodTotals;
+  days: readonly CalendarDay[];
   onShowMonth: (month: YearMonth) => void;
 }
 
 export const MonthHeader = memo(function MonthHeader({
   month,
-  totals,
+  days,
   onShowMonth,
 }: MonthHeaderProps) {
   const { t } = useTranslation('calendar');
@@ -30,6 +31,7 @@ export const MonthHeader = memo(function MonthHeader({
   const [isPicking, setIsPicking] = useState(false);
 
   function describeTotals(): string {
+    const totals = sumDays(days);
     const left = format.amount(totals.outstandingTotal, currency);
     if (totals.paidTotal > 0) {
       return t('month.totals', { left, paid: format.amount(totals.paidTotal, currency) });

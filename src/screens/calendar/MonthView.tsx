@@ -1,24 +1,15 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
-import { useDayCells } from '@/components/schedule/useDayCells';
+import { useCallback, useDeferredValue, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { useContentPadding } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
-import { findBusiestDay, findInitialDay, sumDays } from '@/domain/calendar/periodSummary';
-import { addMonths, getMonthRange, getYear, type IsoDate, type YearMonth } from '@/domain/dates';
-import { useCalendarDays } from '@/hooks/useSchedule';
-import { useToday } from '@/hooks/useStores';
+import type { IsoDate, YearMonth } from '@/domain/dates';
 import { CalendarAlerts, type CalendarViewProps } from './CalendarAlerts';
-import { CalendarEmptyState, useHasDueItems } from './CalendarEmptyState';
-import { DayPanel } from './DayPanel';
-import { HolidayCoverageNote } from './HolidayCoverageNote';
+import { MonthDetails } from './MonthDetails';
 import { MonthFooter } from './MonthFooter';
-import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
-import { MonthSummary } from './MonthSummary';
-import { SwipePager } from './SwipePager';
-import { useCalendarFilters } from './useCalendarData';
+import { MonthPager } from './MonthPager';
+import { useMonthReader } from './useCalendarData';
 import { useScrollIntoView } from './useScrollIntoView';
 
 /** The day's heading and first row, above the home indicator. */
@@ -37,20 +28,15 @@ interface MonthViewProps extends CalendarViewProps {
 
 export function MonthView({ position, onShowMonth, ...viewProps }: MonthViewProps): ReactElement {
   const { month } = position;
-  const { cash, onShowDate, onOpenItem } = viewProps;
-  const today = useToday();
+  const { cash, onShowDate } = viewProps;
   const contentPadding = useContentPadding();
-  const hasDueItems = useHasDueItems();
-  const days = useCalendarDays(getMonthRange(month), useCalendarFilters());
-  const cells = useDayCells(days, cash?.shortfall?.date);
-  const totals = useMemo(() => sumDays(days), [days]);
+  const readMonth = useMonthReader();
   const { scrollViewProps, targetRef, scrollIntoView } =
     useScrollIntoView(DAY_PANEL_VISIBLE_HEIGHT);
+  // A new month paints its grid first and its details next. A day tap paints both at once.
+  const deferredPosition = useDeferredValue(position);
+  const detailsPosition = deferredPosition.month === month ? position : deferredPosition;
 
-  const selectedDay =
-    days.find(({ date }) => date === position.date) ?? findInitialDay(days, today);
-  const isEmpty =
-    !hasDueItems && days.every((day) => day.status === 'free' && day.milestones.length === 0);
   const selectDate = useCallback(
     (date: IsoDate) => {
       onShowDate(date);
@@ -67,38 +53,25 @@ export function MonthView({ position, onShowMonth, ...viewProps }: MonthViewProp
     >
       <CalendarAlerts {...viewProps} onShowDate={selectDate} />
       <Card style={styles.card}>
-        <MonthHeader month={month} totals={totals} onShowMonth={onShowMonth} />
-        <SwipePager onTurnPage={(step) => onShowMonth(addMonths(month, step))}>
-          <MonthGrid
-            month={month}
-            cells={cells}
-            selectedDate={selectedDay?.date}
-            onSelectDate={selectDate}
-          />
-        </SwipePager>
+        <MonthHeader month={month} days={readMonth(month)} onShowMonth={onShowMonth} />
+        <MonthPager
+          month={month}
+          settledMonth={detailsPosition.month}
+          readMonth={readMonth}
+          chosenDate={position.date}
+          shortfallDate={cash?.shortfall?.date}
+          onSelectDate={selectDate}
+          onShowMonth={onShowMonth}
+        />
         <MonthFooter onShowDate={onShowDate} />
       </Card>
-      <HolidayCoverageNote year={getYear(month)} />
-      <MissingRateBanner
-        currencies={[...totals.missingCurrencies, ...(cash?.missingCurrencies ?? [])]}
+      <MonthDetails
+        {...viewProps}
+        month={detailsPosition.month}
+        days={readMonth(detailsPosition.month)}
+        chosenDate={detailsPosition.date}
+        dayPanelRef={targetRef}
       />
-      {isEmpty && <CalendarEmptyState />}
-      {!isEmpty && selectedDay && (
-        <View ref={targetRef}>
-          <DayPanel
-            key={selectedDay.date}
-            day={selectedDay}
-            isBusiest={selectedDay === findBusiestDay(days)}
-            nextDueDay={days.find((day) => day.date > selectedDay.date && day.status !== 'free')}
-            cashBalance={cash?.balances.get(selectedDay.date)}
-            onShowDate={onShowDate}
-            onOpenItem={onOpenItem}
-          />
-        </View>
-      )}
-      {totals.dueTotal > 0 && (
-        <MonthSummary month={month} days={days} totals={totals} onShowDate={onShowDate} />
-      )}
     </ScrollView>
   );
 }

@@ -26,6 +26,7 @@ export function YearEndings({ year, days }: YearEndingsProps): ReactElement | nu
     <Section title={t('year.ahead')}>
       {endings.length === 0 && <Footnote>{t('year.nothingEnds', { year })}</Footnote>}
       <CollapsibleRows
+        listId={year}
         rows={endings.map((milestone) => (
           <MilestoneRow key={milestone.id} milestone={milestone} showsDate />
         ))}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
@@ -20,7 +20,7 @@ import { HolidayCoverageNote } from './HolidayCoverageNote';
 import { MiniMonth } from './MiniMonth';
 import { PeriodArrows } from './PeriodArrows';
 import { SwipePager } from './SwipePager';
-import { useCalendarFilters } from './useCalendarData';
+import { useDeferredFilters } from './useCalendarData';
 import { YearEndings } from './YearEndings';
 
 interface YearMonthTileProps {
@@ -29,7 +29,7 @@ interface YearMonthTileProps {
   onPress: (month: YearMonth) => void;
 }
 
-function YearMonthTile({ month, days, onPress }: YearMonthTileProps): ReactElement {
+const YearMonthTile = memo(function YearMonthTile({ month, days, onPress }: YearMonthTileProps) {
   const format = useFormat();
   const today = useToday();
   const currency = useSetting('homeCurrency');
@@ -56,7 +56,7 @@ function YearMonthTile({ month, days, onPress }: YearMonthTileProps): ReactEleme
       />
     </Touchable>
   );
-}
+});
 
 interface YearViewProps {
   initialMonth: YearMonth;
@@ -70,7 +70,11 @@ export function YearView({ initialMonth, onShowMonth }: YearViewProps): ReactEle
   const contentPadding = useContentPadding();
   const hasDueItems = useHasDueItems();
   const [year, setYear] = useState(getYear(initialMonth));
-  const days = useCalendarDays(getMonthSpan(`${year}-01`, MONTHS_PER_YEAR), useCalendarFilters());
+  const shownYear = useDeferredValue(year);
+  const days = useCalendarDays(
+    getMonthSpan(`${shownYear}-01`, MONTHS_PER_YEAR),
+    useDeferredFilters(),
+  );
   const months = useMemo(() => splitByMonth(days), [days]);
   const { dueTotal, missingCurrencies } = sumDays(days);
   const firstEstimatedDay = days.find(({ status }) => status === 'estimated');
@@ -110,10 +114,10 @@ export function YearView({ initialMonth, onShowMonth }: YearViewProps): ReactEle
           <HeatScale />
         </HStack>
       </Card>
-      <HolidayCoverageNote year={year} />
+      <HolidayCoverageNote year={shownYear} />
       <MissingRateBanner currencies={missingCurrencies} />
       {hasDueItems || days.some(({ milestones }) => milestones.length > 0) ? (
-        <YearEndings key={year} year={year} days={days} />
+        <YearEndings year={shownYear} days={days} />
       ) : (
         <CalendarEmptyState />
       )}

@@ -1,7 +1,11 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useScheduleSources } from '@/hooks/useSchedule';
 import { useSetting, useStores } from '@/hooks/useStores';
-import type { CalendarFilters } from '@/stores/calendar/calendarDays';
+import {
+  createMonthReader,
+  type CalendarFilters,
+  type MonthReader,
+} from '@/stores/calendar/calendarDays';
 import { getCashOutlook, type CashOutlook } from '@/stores/calendar/cashProjection';
 
 export function useCalendarFilters(): CalendarFilters {
@@ -11,9 +15,24 @@ export function useCalendarFilters(): CalendarFilters {
   };
 }
 
+/** Lags behind `useCalendarFilters`, so that a switch moves before the view behind it is redrawn. */
+export function useDeferredFilters(): CalendarFilters {
+  const { amountMode, hiddenKinds } = useCalendarFilters();
+  return { amountMode: useDeferredValue(amountMode), hiddenKinds: useDeferredValue(hiddenKinds) };
+}
+
+export function useMonthReader(): MonthReader {
+  const sources = useScheduleSources();
+  const { amountMode, hiddenKinds } = useDeferredFilters();
+  return useMemo(
+    () => createMonthReader(sources, { amountMode, hiddenKinds }),
+    [sources, amountMode, hiddenKinds],
+  );
+}
+
 export function useCashOutlook(): CashOutlook | null {
   const stores = useStores();
   const sources = useScheduleSources();
-  const amountMode = useSetting('calendarAmountMode');
+  const { amountMode } = useDeferredFilters();
   return useMemo(() => getCashOutlook(stores, sources, amountMode), [stores, sources, amountMode]);
 }

@@ -3,7 +3,6 @@ import { getMonthSpan } from '@/domain/calendar/monthSpan';
 import { getCardSchedule } from '@/domain/cards/cardSchedule';
 import {
   addMonths,
-  compareDates,
   getMonthRange,
   getYearMonth,
   MONTHS_PER_YEAR,
@@ -13,28 +12,22 @@ import {
 import { getRecurringSchedule } from '@/domain/ledger/recurringSchedule';
 import { getLoanSchedule } from '@/domain/loans/loanSchedule';
 import { getRewardSchedule } from '@/domain/rewards/reward';
-import type { DueItem, Schedule } from '@/domain/schedule';
+import { compareDueItems, type Schedule } from '@/domain/schedule';
 import { getSubscriptionSchedule } from '@/domain/subscriptions/subscriptionSchedule';
 import type { Stores } from '@/stores/createStores';
 import { getScheduleSources, memoizeBySources, type ScheduleSources } from './scheduleSources';
 
 const EARLIEST_DATE = '1970-01-01';
 
-/** Orders by the scheduled amount within a day, so that a row stays in position when it is paid. */
-function compareDueItems(left: DueItem, right: DueItem): number {
-  return compareDates(left.date, right.date) || right.scheduledAmount - left.scheduledAmount;
-}
-
 function mergeSchedules(schedules: readonly Schedule[]): Schedule {
-  return {
-    dueItems: schedules.flatMap(({ dueItems }) => dueItems).sort(compareDueItems),
-    milestones: schedules
-      .flatMap(({ milestones }) => milestones)
-      .sort((left, right) => compareDates(left.date, right.date)),
-  };
+  // `concat` copies whole arrays, which is several times faster than `flatMap` for a year's items.
+  return schedules.reduce((merged, { dueItems, milestones }) => ({
+    dueItems: merged.dueItems.concat(dueItems),
+    milestones: merged.milestones.concat(milestones),
+  }));
 }
 
-/** Returns everything that is dated in `range`, in date order. */
+/** Returns everything that is dated in `range`, in no particular order. */
 export function collectSchedule(sources: ScheduleSources, range: DateRange): Schedule {
   const query = { range, today: sources.today, region: sources.region };
   return mergeSchedules([
@@ -46,8 +39,10 @@ export function collectSchedule(sources: ScheduleSources, range: DateRange): Sch
   ]);
 }
 
+/** Returns everything that is dated in `range`, with the due items in date order. */
 export function getSchedule(stores: Stores, range: DateRange): Schedule {
-  return collectSchedule(getScheduleSources(stores), range);
+  const { dueItems, milestones } = collectSchedule(getScheduleSources(stores), range);
+  return { dueItems: dueItems.sort(compareDueItems), milestones };
 }
 
 /** Returns the twelve months that start with the month of `today`. */
