@@ -13,6 +13,9 @@ defineScene('budgets', { seed: startDemo }, async ({ page, t, capture }) => {
   await page.getByRole('button', { name: t('actions.close') }).click();
   await page.getByRole('button', { name: t('actions.hideAmounts') }).click();
   await capture('privacy');
+  await page.getByRole('button', { name: t('ledger:categoryNames.food') }).click();
+  await page.getByRole('button', { name: t('budgets:form.showTransactions') }).click();
+  await capture('transactions');
 });
 
 defineScene('budgets-empty', {}, async ({ page, t, capture }) => {

@@ -48,6 +48,9 @@ defineScene('ledger', { seed: startDemo }, async (scene) => {
   await capture('adjust');
   await click(scene, t('actions.close'));
   await click(scene, t('ledger:accountTypes.checking'), 'checkbox');
+  await click(scene, t('ledger:kinds.payment'));
+  await capture('payment');
+  await click(scene, t('actions.back'));
 
   await click(scene, t('ledger:search.open'));
   await page.getByRole('searchbox').fill(t('ledger:categoryNames.shopping'));
@@ -116,9 +119,15 @@ defineScene('ledger-extremes', { seed: seedExtremes }, async (scene) => {
   await capture('goals');
   await openLink(page, 'TransactionForm?transactionId=exchange');
   await capture('exchange');
+  await click(scene, t('actions.back'));
+  await click(scene, t('actions.back'));
+  await click(scene, t('actions.back'));
   await openLink(page, 'AccountForm?accountId=checking');
   await click(scene, t('ledger:accounts.delete'));
   await capture('account-delete');
+  await page.getByRole('button', { name: t('actions.delete'), exact: true }).click();
+  await page.getByRole('tab', { name: t('tabs.ledger') }).waitFor();
+  await capture('after-delete');
 });
 
 defineScene(

@@ -88,8 +88,21 @@ export function SuggestSheet({ suggestions, budgets, onClose }: SuggestSheetProp
     );
   }
 
+  const applyButton = (
+    <Button
+      label={t('suggest.apply')}
+      isDisabled={chosen.length === 0}
+      isBusy={isRunning}
+      onPress={() => void run(applySuggestions)}
+    />
+  );
+
   return (
-    <Sheet title={t('suggest.title')} onClose={onClose}>
+    <Sheet
+      title={t('suggest.title')}
+      footer={suggestions.length > 0 && applyButton}
+      onClose={onClose}
+    >
       {suggestions.length === 0 ? (
         <EmptyState
           icon={CalendarClock}
@@ -102,12 +115,6 @@ export function SuggestSheet({ suggestions, budgets, onClose }: SuggestSheetProp
           <Footnote>{t('suggest.explanation')}</Footnote>
           <MissingRateBanner currencies={suggestions.flatMap((item) => item.missingCurrencies)} />
           <RowGroup>{suggestions.map(renderSuggestion)}</RowGroup>
-          <Button
-            label={t('suggest.apply')}
-            isDisabled={chosen.length === 0}
-            isBusy={isRunning}
-            onPress={() => void run(applySuggestions)}
-          />
         </>
       )}
     </Sheet>
