@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Money } from '@/domain/money';
 import { useFormat } from '@/hooks/useStores';
+import { useTheme } from '@/hooks/useTheme';
 import type { AmountOptions } from '@/i18n/numberFormatter';
 import { Text, type TextProps } from './Text';
 
 const LONG_HERO_LENGTH = 10;
+// Android ignores `writingDirection`, and would put the sign and the symbol after the digits.
+const LEFT_TO_RIGHT_MARK = '\u200e';
 
 interface AmountProps extends Money, AmountOptions, Omit<TextProps, 'children'> {}
 
@@ -19,6 +22,7 @@ export function Amount({
   ...textProps
 }: AmountProps): ReactElement {
   const format = useFormat();
+  const { isRightToLeft } = useTheme();
   const options = { showsPlus, hidesCents };
 
   if (textProps.variant !== 'hero') {
@@ -45,6 +49,7 @@ export function Amount({
       variant={variant}
       style={[styles.amount, styles.hero, style]}
     >
+      {isRightToLeft && LEFT_TO_RIGHT_MARK}
       {sign}
       <AmountAffix text={prefix} />
       {integer}

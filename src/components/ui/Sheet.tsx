@@ -74,12 +74,20 @@ function SheetPanel({ title, onClose, children, footer }: SheetProps): ReactElem
     });
 
   return (
-    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
       <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
         <Pressable tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom inset, which the panel already pads.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.frame, { paddingTop: insets.top + SPACING.xl }]}
       >
         <Animated.View

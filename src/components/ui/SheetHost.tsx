@@ -16,7 +16,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <SheetCountContext value={setOpenSheetCount}>
       <PortalProvider shouldAddRootHost={false}>
-        <View aria-hidden={openSheetCount > 0} style={styles.content}>
+        {/* A flattened view that gains `aria-hidden` detaches and reattaches the native stack. */}
+        <View collapsable={false} aria-hidden={openSheetCount > 0} style={styles.content}>
           {children}
         </View>
         <PortalHost name="root" />

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import {
+  PixelRatio,
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
@@ -13,6 +15,7 @@ import {
 import { useTheme } from '@/hooks/useTheme';
 
 export const MAX_FONT_SCALE = 1.6;
+const FITTING_TOLERANCE = 0.5;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,11 +24,21 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
+/**
+ * `adjustsFontSizeToFit` shrinks the font but not the line height. If pixel rounding leaves the frame
+ * a fraction shorter than the line, no size fits and the platform falls back to 4 points.
+ */
+function addFittingTolerance(style: TextStyle, maxFontScale: number): TextStyle {
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
+  return { ...style, minHeight: (style.lineHeight ?? 0) * fontScale + FITTING_TOLERANCE };
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
   weight,
   isCentered = false,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps): ReactElement {
@@ -40,7 +53,9 @@ export function Text({
     // Aligns a Latin name with the Arabic text around it.
     writingDirection: theme.isRightToLeft ? 'rtl' : 'ltr',
   };
-  return (
-    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} style={[baseStyle, style]} />
-  );
+  const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE;
+  const textStyle = props.adjustsFontSizeToFit
+    ? addFittingTolerance(StyleSheet.flatten([baseStyle, style]), maxFontScale)
+    : [baseStyle, style];
+  return <NativeText {...props} maxFontSizeMultiplier={maxFontScale} style={textStyle} />;
 }

@@ -1,4 +1,5 @@
 import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
 import { TEXT_VARIANTS, TOUCH_TARGET } from '@/constants/theme';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
@@ -11,11 +12,14 @@ export interface TextInputProps extends NativeProps {
 
 export function TextInput({ align = 'start', style, ...props }: TextInputProps): ReactElement {
   const styles = useStyles();
+  const { t } = useTranslation();
   const { colors, scheme, isRightToLeft } = useTheme();
   // Unlike Text, TextInput does not swap left and right in a mirrored layout.
   const textAlign = (align === 'start') === isRightToLeft ? 'right' : 'left';
   return (
     <NativeTextInput
+      // The button above iOS's number pads, which have no return key, is otherwise in English.
+      inputAccessoryViewButtonLabel={t('actions.done')}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}

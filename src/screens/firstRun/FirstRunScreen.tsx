@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { SpringTouchable } from '@/components/ui/Touchable';
 import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createDefaultSettings } from '@/domain/settings';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSetting, useStores } from '@/hooks/useStores';
 import { createStyleHook } from '@/hooks/useTheme';
 import { SetupPage } from './SetupPage';
@@ -27,22 +28,7 @@ export function FirstRunScreen(): ReactElement {
   // Choosing Arabic reloads the app, which then resumes on the page where it was chosen.
   const [isSetupVisible, setIsSetupVisible] = useState(useSetting('language') !== deviceLanguage);
 
-  if (isSetupVisible) {
-    return (
-      <Screen glow="strong">
-        <HStack justify="space-between" style={styles.header}>
-          <IconButton
-            icon={ArrowLeft}
-            label={t('common:actions.back')}
-            isDirectional
-            onPress={() => setIsSetupVisible(false)}
-          />
-          <PageDots count={PAGE_COUNT} activeIndex={1} />
-        </HStack>
-        <SetupPage />
-      </Screen>
-    );
-  }
+  if (isSetupVisible) return <SetupScreen onBack={() => setIsSetupVisible(false)} />;
 
   return (
     <Screen glow="strong">
@@ -68,6 +54,21 @@ export function FirstRunScreen(): ReactElement {
           <Icon icon={ArrowRight} color="onAccent" size={24} isDirectional />
         </SpringTouchable>
       </HStack>
+    </Screen>
+  );
+}
+
+function SetupScreen({ onBack }: { onBack: () => void }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  useAndroidBack(onBack);
+  return (
+    <Screen glow="strong">
+      <HStack justify="space-between" style={styles.header}>
+        <IconButton icon={ArrowLeft} label={t('actions.back')} isDirectional onPress={onBack} />
+        <PageDots count={PAGE_COUNT} activeIndex={1} />
+      </HStack>
+      <SetupPage />
     </Screen>
   );
 }

@@ -10,7 +10,12 @@ export function AppLockGuard({ children }: { children: ReactNode }): ReactElemen
   const isHidden = useStore(useStores().lock, isContentHidden);
   return (
     <>
-      <View aria-hidden={isHidden} style={[styles.content, isHidden && styles.hidden]}>
+      {/* A flattened view that gains `aria-hidden` detaches and reattaches the native stack. */}
+      <View
+        collapsable={false}
+        aria-hidden={isHidden}
+        style={[styles.content, isHidden && styles.hidden]}
+      >
         {children}
       </View>
       {isHidden && (

@@ -7,6 +7,8 @@ export function createDeviceDatabaseFile(): DatabaseFile {
   return {
     open: () => openSqliteConnection(),
     readBytes: () => new File(directory, DATABASE_NAME).bytes(),
-    remove: async () => directory.delete(),
+    async remove() {
+      if (directory.exists) directory.delete();
+    },
   };
 }
