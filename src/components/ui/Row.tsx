@@ -7,6 +7,9 @@ import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** A long amount leaves the labels a narrow column, in which a long name would run on. */
+const MAX_NARROW_LINE_COUNT = 5;
+
 export interface RowProps extends Pick<
   TouchableProps,
   'role' | 'aria-checked' | 'aria-label' | 'disabled'
@@ -50,7 +53,11 @@ export function Row({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="subtitle" color={subtitleColor}>
+          <Text
+            variant="subtitle"
+            color={subtitleColor}
+            numberOfLines={trailing && icon ? MAX_NARROW_LINE_COUNT : undefined}
+          >
             {subtitle}
           </Text>
         ) : null}

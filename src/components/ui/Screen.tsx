@@ -1,5 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  useContext,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +24,9 @@ export function useContentPadding(): ViewStyle {
     [bottomBarHeight],
   );
 }
+
+/** About what fills the top half of a phone. */
+const FIRST_FRAME_CHILD_COUNT = 2;
 
 export interface ScreenProps {
   children: ReactNode;
@@ -38,6 +49,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const contentPadding = useContentPadding();
   const [footerHeight, setFooterHeight] = useState(0);
+  // The first frame answers the tap with the top of the screen. The rest follows without blocking.
+  const isFirstFrame = useDeferredValue(false, true);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -50,10 +63,10 @@ export function Screen({
           showsVerticalScrollIndicator={false}
           contentContainerStyle={[styles.content, contentPadding]}
         >
-          {children}
+          {Children.toArray(children).slice(0, isFirstFrame ? FIRST_FRAME_CHILD_COUNT : undefined)}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={styles.list}>{children}</View>
+        <View style={styles.list}>{!isFirstFrame && children}</View>
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
