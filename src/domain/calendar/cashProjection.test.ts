@@ -6,7 +6,7 @@ const TODAY = '2027-01-12';
 
 function projectFrom500({ dueItems = [], milestones = [] }: Partial<Schedule>) {
   return projectCash({
-    cashBalance: 500_00,
+    cashBalance: { total: 500_00, missingCurrencies: [] },
     schedule: { dueItems, milestones },
     range: { startDate: TODAY, endDate: '2027-01-31' },
     amountMode: 'full',
@@ -45,6 +45,12 @@ describe('projectCash', () => {
       date: '2027-01-20',
       balance: -100_00,
     });
+  });
+
+  it('names the currency of a payment that it leaves out', () => {
+    const dueItems = [buildDueItem('2027-01-20', 300_00, { currency: 'TRY' })];
+
+    expect(projectFrom500({ dueItems }).missingCurrencies).toEqual(['TRY']);
   });
 
   it('reports no shortfall at exactly zero', () => {

@@ -1,7 +1,7 @@
 import { groupBy } from '@/domain/collections';
 import { listDates, type DateRange, type IsoDate } from '@/domain/dates';
-import { sumInHomeCurrency, type ExchangeRates } from '@/domain/exchangeRates';
-import type { MinorUnits } from '@/domain/money';
+import { sumInHomeCurrency, type ExchangeRates, type HomeTotal } from '@/domain/exchangeRates';
+import type { Currency, MinorUnits } from '@/domain/money';
 import type { Milestone, Schedule } from '@/domain/schedule';
 import { getOutstandingAmount, sumCashItems, type AmountMode } from './dueAmounts';
 
@@ -10,22 +10,24 @@ export interface CashProjection {
   balances: Map<IsoDate, MinorUnits>;
   /** The first date that ends below zero. */
   shortfall: { date: IsoDate; balance: MinorUnits } | null;
+  /** The currencies that the balances leave out for lack of a rate. */
+  missingCurrencies: Currency[];
 }
 
 interface CashProjectionInput {
   /** The balance on `range.startDate`, which already includes that date's income. */
-  cashBalance: MinorUnits;
+  cashBalance: HomeTotal;
   schedule: Schedule;
   range: DateRange;
   amountMode: AmountMode;
   rates: ExchangeRates;
 }
 
-function sumIncome(milestones: readonly Milestone[], rates: ExchangeRates): MinorUnits {
+function sumIncome(milestones: readonly Milestone[], rates: ExchangeRates): HomeTotal {
   const amounts = milestones.flatMap(({ kind, amount, currency }) =>
     kind === 'payday' && currency ? [{ amount, currency }] : [],
   );
-  return sumInHomeCurrency(amounts, rates).total;
+  return sumInHomeCurrency(amounts, rates);
 }
 
 /** Items that are outstanding from before `range` are taken as paid on its first date. */
@@ -38,16 +40,20 @@ export function projectCash(input: CashProjectionInput): CashProjection {
     schedule.milestones.filter(({ date }) => date > range.startDate),
     ({ date }) => date,
   );
-  const projection: CashProjection = { balances: new Map(), shortfall: null };
-  let balance = input.cashBalance;
+  const balances = new Map<IsoDate, MinorUnits>();
+  const missingCurrencies = [...input.cashBalance.missingCurrencies];
+  let shortfall: CashProjection['shortfall'] = null;
+  let balance = input.cashBalance.total;
 
   for (const date of listDates(range)) {
-    balance += sumIncome(milestonesByDate.get(date) ?? [], rates);
-    balance -= sumCashItems(dueItemsByDate.get(date) ?? [], rates, (item) =>
+    const income = sumIncome(milestonesByDate.get(date) ?? [], rates);
+    const payments = sumCashItems(dueItemsByDate.get(date) ?? [], rates, (item) =>
       getOutstandingAmount(item, amountMode),
-    ).total;
-    projection.balances.set(date, balance);
-    if (balance < 0) projection.shortfall ??= { date, balance };
+    );
+    balance += income.total - payments.total;
+    balances.set(date, balance);
+    missingCurrencies.push(...income.missingCurrencies, ...payments.missingCurrencies);
+    if (balance < 0) shortfall ??= { date, balance };
   }
-  return projection;
+  return { balances, shortfall, missingCurrencies: [...new Set(missingCurrencies)] };
 }

@@ -3,13 +3,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OverdueItems } from '@/components/schedule/OverdueItems';
 import { Banner } from '@/components/ui/Banner';
+import type { CashProjection } from '@/domain/calendar/cashProjection';
 import type { IsoDate } from '@/domain/dates';
 import type { DueItem } from '@/domain/schedule';
 import { useFormat, useSetting } from '@/hooks/useStores';
-import type { CashOutlook } from '@/stores/calendar/cashProjection';
 
 export interface CalendarViewProps {
-  cash: CashOutlook | null;
+  cash: CashProjection | null;
   onShowDate: (date: IsoDate) => void;
   onOpenItem: (item: DueItem) => void;
 }

@@ -12,11 +12,11 @@ import { CalendarToolbar, type CalendarView } from './CalendarToolbar';
 import { DueItemSheet } from './DueItemSheet';
 import { ExportSheet } from './ExportSheet';
 import { MonthView, type MonthPosition } from './MonthView';
-import { useCashOutlook } from './useCalendarData';
+import { useCashProjection } from './useCalendarData';
 import { YearView } from './YearView';
 
 const CalendarContent = memo(function CalendarContent({ initialDate }: { initialDate: IsoDate }) {
-  const cash = useCashOutlook();
+  const cash = useCashProjection();
   const [view, setView] = useState<CalendarView>('month');
   // The switch answers a tap at once, and the view that it selects follows.
   const shownView = useDeferredValue(view);
@@ -34,13 +34,24 @@ const CalendarContent = memo(function CalendarContent({ initialDate }: { initial
     setPosition({ month: getYearMonth(date), date });
     setView('month');
   }, []);
+  // Ignores a press that ends on the outgoing grid after a swipe has changed the month.
+  const chooseDate = useCallback((date: IsoDate) => {
+    setPosition((current) =>
+      getYearMonth(date) === current.month ? { ...current, date } : current,
+    );
+  }, []);
   const viewProps = { cash, onShowDate: showDate, onOpenItem: setOpenItem };
 
   return (
     <>
       <CalendarToolbar view={view} onChangeView={setView} />
       {shownView === 'month' && (
-        <MonthView {...viewProps} position={position} onShowMonth={showMonth} />
+        <MonthView
+          {...viewProps}
+          position={position}
+          onChooseDate={chooseDate}
+          onShowMonth={showMonth}
+        />
       )}
       {shownView === 'agenda' && <AgendaView {...viewProps} />}
       {shownView === 'year' && <YearView initialMonth={position.month} onShowMonth={showMonth} />}

@@ -23,10 +23,12 @@ export interface MonthPosition {
 
 interface MonthViewProps extends CalendarViewProps {
   position: MonthPosition;
+  onChooseDate: (date: IsoDate) => void;
   onShowMonth: (month: YearMonth) => void;
 }
 
-export function MonthView({ position, onShowMonth, ...viewProps }: MonthViewProps): ReactElement {
+export function MonthView(props: MonthViewProps): ReactElement {
+  const { position, onChooseDate, onShowMonth, ...viewProps } = props;
   const { month } = position;
   const { cash, onShowDate } = viewProps;
   const contentPadding = useContentPadding();
@@ -39,10 +41,10 @@ export function MonthView({ position, onShowMonth, ...viewProps }: MonthViewProp
 
   const selectDate = useCallback(
     (date: IsoDate) => {
-      onShowDate(date);
+      onChooseDate(date);
       scrollIntoView();
     },
-    [onShowDate, scrollIntoView],
+    [onChooseDate, scrollIntoView],
   );
 
   return (
@@ -51,7 +53,7 @@ export function MonthView({ position, onShowMonth, ...viewProps }: MonthViewProp
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[styles.content, contentPadding]}
     >
-      <CalendarAlerts {...viewProps} onShowDate={selectDate} />
+      <CalendarAlerts {...viewProps} />
       <Card style={styles.card}>
         <MonthHeader month={month} days={readMonth(month)} onShowMonth={onShowMonth} />
         <MonthPager

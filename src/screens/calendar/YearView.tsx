@@ -19,7 +19,6 @@ import { HeatScale } from './HeatScale';
 import { HolidayCoverageNote } from './HolidayCoverageNote';
 import { MiniMonth } from './MiniMonth';
 import { PeriodArrows } from './PeriodArrows';
-import { SwipePager } from './SwipePager';
 import { useDeferredFilters } from './useCalendarData';
 import { YearEndings } from './YearEndings';
 
@@ -78,7 +77,6 @@ export function YearView({ initialMonth, onShowMonth }: YearViewProps): ReactEle
   const months = useMemo(() => splitByMonth(days), [days]);
   const { dueTotal, missingCurrencies } = sumDays(days);
   const firstEstimatedDay = days.find(({ status }) => status === 'estimated');
-  const changeYear = (step: number): void => setYear(year + step);
 
   return (
     <ScrollView
@@ -95,15 +93,13 @@ export function YearView({ initialMonth, onShowMonth }: YearViewProps): ReactEle
               {t('year.total', { amount: format.amount(dueTotal, currency) })}
             </Text>
           </VStack>
-          <PeriodArrows unit="Year" onStep={changeYear} />
+          <PeriodArrows unit="Year" onStep={(step) => setYear(year + step)} />
         </HStack>
-        <SwipePager onTurnPage={changeYear}>
-          <HStack gap="none" align="flex-start" wraps>
-            {months.map(([month, monthDays], index) => (
-              <YearMonthTile key={index} month={month} days={monthDays} onPress={onShowMonth} />
-            ))}
-          </HStack>
-        </SwipePager>
+        <HStack gap="none" align="flex-start" wraps>
+          {months.map(([month, monthDays], index) => (
+            <YearMonthTile key={index} month={month} days={monthDays} onPress={onShowMonth} />
+          ))}
+        </HStack>
         <HStack justify="space-between" wraps style={styles.footer}>
           <Text variant="caption" color="textSecondary">
             {firstEstimatedDay &&

@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo } from 'react';
+import type { CashProjection } from '@/domain/calendar/cashProjection';
 import { useScheduleSources } from '@/hooks/useSchedule';
 import { useSetting, useStores } from '@/hooks/useStores';
 import {
@@ -6,7 +7,7 @@ import {
   type CalendarFilters,
   type MonthReader,
 } from '@/stores/calendar/calendarDays';
-import { getCashOutlook, type CashOutlook } from '@/stores/calendar/cashProjection';
+import { getCashProjection } from '@/stores/calendar/cashProjection';
 
 export function useCalendarFilters(): CalendarFilters {
   return {
@@ -30,9 +31,12 @@ export function useMonthReader(): MonthReader {
   );
 }
 
-export function useCashOutlook(): CashOutlook | null {
+export function useCashProjection(): CashProjection | null {
   const stores = useStores();
   const sources = useScheduleSources();
   const { amountMode } = useDeferredFilters();
-  return useMemo(() => getCashOutlook(stores, sources, amountMode), [stores, sources, amountMode]);
+  return useMemo(
+    () => getCashProjection(stores, sources, amountMode),
+    [stores, sources, amountMode],
+  );
 }
