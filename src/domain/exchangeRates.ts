@@ -61,6 +61,14 @@ export function convertAmount(
   return roundAmount((amount * sourceRate) / targetRate);
 }
 
+export function canConvert(
+  currency: Currency,
+  targetCurrency: Currency,
+  rates: ExchangeRates,
+): boolean {
+  return convertAmount({ amount: 0, currency }, targetCurrency, rates) !== null;
+}
+
 /** Adds amounts in the home currency and rounds once. */
 export function sumInHomeCurrency(amounts: readonly Money[], rates: ExchangeRates): HomeTotal {
   const missingCurrencies = new Set<Currency>();

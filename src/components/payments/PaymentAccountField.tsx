@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '@/components/form/FieldFrame';
 import { SelectField } from '@/components/form/SelectField';
 import type { OptionValue } from '@/components/ui/OptionSheet';
-import { convertAmount } from '@/domain/exchangeRates';
+import { canConvert } from '@/domain/exchangeRates';
 import type { Currency } from '@/domain/money';
 import { useLedger } from '@/hooks/useLedger';
 import { useRates } from '@/hooks/useStores';
@@ -29,9 +29,7 @@ export function PaymentAccountField<Input extends FieldValues, Output>({
   const rates = useRates();
   const accountOptions = useLedger()
     .assetAccounts.filter(
-      (account) =>
-        account.isDemo === isDemo &&
-        convertAmount({ amount: 0, currency }, account.currency, rates) !== null,
+      (account) => account.isDemo === isDemo && canConvert(currency, account.currency, rates),
     )
     .map((account) => ({ value: account.id, label: account.name, subtitle: account.currency }));
   return (

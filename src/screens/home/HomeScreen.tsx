@@ -23,6 +23,7 @@ import { useClearDemo } from '@/hooks/useClearDemo';
 import { useNextDueItems } from '@/hooks/useSchedule';
 import { useFormat, useRates, useStores, useToday } from '@/hooks/useStores';
 import { CardStack } from './CardStack';
+import { PaymentRateBanners } from './PaymentRateBanners';
 import { TotalsCard } from './TotalsCard';
 
 const NEXT_DUE_COUNT = 5;
@@ -73,6 +74,7 @@ export function HomeScreen(): ReactElement {
       <DemoBanner />
       <TotalsCard totals={totals} />
       <MissingRateBanner currencies={totals.missingCurrencies} />
+      <PaymentRateBanners />
       <OverdueItems maxRowCount={MAX_OVERDUE_ROW_COUNT} />
       {nextDueItems.length > 0 && (
         <>

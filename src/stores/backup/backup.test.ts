@@ -7,7 +7,7 @@ import {
   restoreBackupText,
 } from '@test/fixtures/backup';
 import { addCard } from '@test/fixtures/cards';
-import { addAccount, addTransaction } from '@test/fixtures/ledger';
+import { addAccount, addTransaction, CHECKING_ID, getBalance } from '@test/fixtures/ledger';
 import { PROPERTY_OPTIONS } from '@test/propertyOptions';
 import { MAX_BACKUP_BYTES } from '@/domain/backup';
 import { startDemo } from '@/stores/demo/demoActions';
@@ -59,6 +59,18 @@ describe('backup and restore', () => {
     await restoreBackupText(destination, await exportBackupText(source));
 
     expect(destination.settings.getState()).toMatchObject({ language: 'de', tier: 'free' });
+  });
+
+  it('run elapsed autopay with the rates of the restored home currency', async () => {
+    const source = await createTestStores({ settings: { homeCurrency: 'EUR' } });
+    await addAccount(source, { currency: 'EUR', openingBalance: 2000_00 });
+    await setManualRate(source, 'GBP', 1.2);
+    await addCard(source, { currency: 'GBP', autopay: 'full', paymentAccountId: CHECKING_ID });
+    const destination = await createTestStores({ today: '2027-01-16' });
+
+    await restoreBackupText(destination, await exportBackupText(source));
+
+    expect(getBalance(destination)).toBe(2000_00 - 1500_00);
   });
 
   it.each([

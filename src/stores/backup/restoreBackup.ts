@@ -12,11 +12,12 @@ export async function restoreBackup(
   onProgress?: ProgressListener,
 ): Promise<void> {
   await stores.database.write((db) => replaceTables(db, backup.tables, onProgress));
-  await updateToCurrentDate(stores);
-  // The preferences come last, because a change of layout direction reloads the app.
+  // The preferences follow the records, because a change of layout direction reloads the app.
   await stores.settings.update({ ...backup.settings, isFirstRunComplete: true }).catch(() => {
     throw new UserError('privacy:restore.errors.preferences');
   });
+  // The elapsed days need the restored region's holidays and home currency's rates.
+  await updateToCurrentDate(stores);
 }
 
 /** Replaces a database that does not open with a new one that holds `backup`. */

@@ -10,10 +10,11 @@ import {
 } from '@/domain/cards/cardStatus';
 import type { CardStatus } from '@/domain/cards/cardSummary';
 import type { IsoDate } from '@/domain/dates';
-import { roundAmount, type MinorUnits } from '@/domain/money';
+import type { MinorUnits } from '@/domain/money';
 import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
-import { updateCardRecord, type TransferOptions, type Undo } from './writeCardRecord';
+import { getEditedTransfer, type TransferOptions } from '@/stores/payments/paymentRecord';
+import { updateCardRecord, type Undo } from './writeCardRecord';
 
 interface CardPaymentInput extends TransferOptions {
   /** A form passes one id per mount, so that a second submit replaces the first. */
@@ -81,21 +82,14 @@ export function clearCardOverdue(stores: Stores, cardId: string): Promise<Undo> 
   return updateCardRecord(stores, cardId, clearOverdue);
 }
 
-/** The transfer keeps its account and note unless `changes` names others. */
 export async function updateCardPayment(
   stores: Stores,
   changes: CardPaymentChanges,
 ): Promise<Undo> {
-  const { paymentId, amount, date, ...transfer } = changes;
+  const { paymentId, amount, date } = changes;
   const stored = await stores.database.read((db) => findPaymentRecord(db, paymentId));
   if (!stored) throw new UserError('common:notFound.title');
-  const { payment, source, note } = stored;
-  const { sourceAccountId = source?.accountId ?? null } = transfer;
-  // The same account keeps the exchange rate at which the payment was made.
-  const sourceAmount =
-    source?.accountId === sourceAccountId
-      ? roundAmount((source.amount * amount) / payment.amount)
-      : undefined;
+  const { payment } = stored;
   const kind = amount === payment.amount ? payment.kind : 'other';
   return updateCardRecord(
     stores,
@@ -104,11 +98,7 @@ export async function updateCardPayment(
       assertValidPayment(amount, date, context.today);
       return addPayment(record, { ...payment, amount, date, kind }, context);
     },
-    {
-      sourceAccountId,
-      sourceAmount: transfer.sourceAmount ?? sourceAmount,
-      note: transfer.note ?? (note || undefined),
-    },
+    getEditedTransfer(stored, changes),
   );
 }
 

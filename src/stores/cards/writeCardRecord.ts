@@ -1,48 +1,19 @@
 import type { Sql } from '@/database/database';
 import { replaceCashBackRates, replaceStatements, upsertCard } from '@/database/repositories/cards';
-import {
-  deletePayment,
-  findPaymentRecord,
-  savePayment,
-  type PaymentRecord,
-} from '@/database/repositories/payments';
+import { deletePayment, findPaymentRecord, savePayment } from '@/database/repositories/payments';
 import type { CardRecord, DateContext } from '@/domain/cards/card';
 import type { ExchangeRates } from '@/domain/exchangeRates';
-import type { Payment } from '@/domain/payments';
 import type { Stores } from '@/stores/createStores';
-import { resolvePaymentSource } from '@/stores/payments/paymentSource';
+import { createPaymentRecord, type TransferOptions } from '@/stores/payments/paymentRecord';
 import { getCardRecord, getDateContext } from './cardsStore';
 
 export type Undo = () => Promise<void>;
-
-/** Overrides for the ledger transfer that mirrors a payment. */
-export interface TransferOptions {
-  /** Defaults to the card's payment account. `null` debits no account. */
-  sourceAccountId?: string | null;
-  /** The debit in the source account's currency. Defaults to the payment at the latest rate. */
-  sourceAmount?: number;
-  /** Defaults to the card's name. */
-  note?: string;
-}
 
 interface RecordChange {
   previous: CardRecord | undefined;
   next: CardRecord;
   rates: ExchangeRates;
   transfer?: TransferOptions;
-}
-
-async function createPaymentRecord(
-  db: Sql,
-  payment: Payment,
-  { next: { card }, rates, transfer = {} }: RecordChange,
-): Promise<PaymentRecord> {
-  const { sourceAccountId = card.paymentAccountId, sourceAmount, note = card.name } = transfer;
-  if (sourceAccountId !== null && sourceAmount !== undefined) {
-    return { payment, note, source: { accountId: sourceAccountId, amount: sourceAmount } };
-  }
-  const money = { amount: payment.amount, currency: card.currency };
-  return { payment, note, source: await resolvePaymentSource(db, sourceAccountId, money, rates) };
 }
 
 async function writeCardRows(
@@ -60,7 +31,7 @@ export async function writeCardRecord(
   db: Sql,
   change: RecordChange,
 ): Promise<(db: Sql) => Promise<void>> {
-  const { previous, next } = change;
+  const { previous, next, rates, transfer } = change;
   const previousPayments = previous?.payments ?? [];
   const addedPayments = next.payments.filter((payment) => !previousPayments.includes(payment));
   const removedPayments = previousPayments.filter((payment) => !next.payments.includes(payment));
@@ -71,7 +42,10 @@ export async function writeCardRecord(
   await writeCardRows(db, previous, next);
   for (const { id } of removedPayments) await deletePayment(db, id);
   for (const payment of addedPayments) {
-    await savePayment(db, await createPaymentRecord(db, payment, change));
+    await savePayment(
+      db,
+      await createPaymentRecord(db, payment, { target: next.card, rates, transfer }),
+    );
   }
 
   return async (undoDb) => {

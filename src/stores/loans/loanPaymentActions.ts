@@ -13,20 +13,14 @@ import type { MinorUnits } from '@/domain/money';
 import type { Payment } from '@/domain/payments';
 import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
-import { resolvePaymentSource } from '@/stores/payments/paymentSource';
+import {
+  createPaymentRecord,
+  getEditedTransfer,
+  type TransferOptions,
+} from '@/stores/payments/paymentRecord';
 import { getLoanSummary } from './loansStore';
 
 type Undo = () => Promise<void>;
-
-/** Overrides for the ledger transfer that mirrors a payment. */
-interface TransferOptions {
-  /** The default is the loan's payment account. `null` debits no account. */
-  sourceAccountId?: string | null;
-  /** The debit in the source account's currency. The default is the payment at the latest rate. */
-  sourceAmount?: MinorUnits;
-  /** The default is the loan's name. */
-  note?: string;
-}
 
 type PaymentDetails = Omit<Payment, 'targetType' | 'targetId' | 'createdAt' | 'isDemo'>;
 
@@ -36,7 +30,7 @@ export async function writeLoanPayment(
   stores: Stores,
   loan: Loan,
   details: PaymentDetails,
-  { sourceAccountId = loan.paymentAccountId, sourceAmount, note = loan.name }: TransferOptions = {},
+  transfer?: TransferOptions,
 ): Promise<void> {
   const payment: Payment = {
     ...details,
@@ -45,12 +39,8 @@ export async function writeLoanPayment(
     createdAt: stores.services.clock.now().getTime(),
     isDemo: loan.isDemo,
   };
-  const money = { amount: payment.amount, currency: loan.currency };
-  const source =
-    sourceAccountId !== null && sourceAmount !== undefined
-      ? { accountId: sourceAccountId, amount: sourceAmount }
-      : await resolvePaymentSource(db, sourceAccountId, money, stores.rates.getState());
-  await savePayment(db, { payment, source, note });
+  const context = { target: loan, rates: stores.rates.getState(), transfer };
+  await savePayment(db, await createPaymentRecord(db, payment, context));
 }
 
 /** Runs `work` in a transaction, and returns the undo that restores the payment as it was. */
@@ -95,11 +85,8 @@ export function logLoanPayment(stores: Stores, input: LoanPaymentInput): Promise
     if (amount > getPayoffAmount(tracked, draft)) throw new UserError('loans:errors.aboveBalance');
     const isAutomatic = saved?.isAutomatic ?? false;
     const details = { ...allocatePayment(tracked, draft), id, amount, date, isAutomatic };
-    const savedTransfer = record && {
-      sourceAccountId: record.source?.accountId ?? null,
-      note: record.note || undefined,
-    };
-    await writeLoanPayment(db, stores, tracked.loan, details, { ...savedTransfer, ...input });
+    const transfer = record ? getEditedTransfer(record, input) : input;
+    await writeLoanPayment(db, stores, tracked.loan, details, transfer);
   });
 }
 

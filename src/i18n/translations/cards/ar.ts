@@ -136,6 +136,7 @@ export const ar: Translation<typeof en> = {
     saved: 'حُفظت دفعة بقيمة {{amount}}',
     deleted: 'تم حذف الدفعة',
     beforeBalanceEntry: 'الرصيد الذي أدخلته بتاريخ {{date}} يشمل هذه الدفعة، فلن يتغير.',
+    missingRate: 'لا يمكن خصم دفعات {{names}} من {{account}}: لا يوجد سعر صرف بعد.',
   },
   errors: {
     last4: 'أدخل أربعة أرقام',
@@ -143,5 +144,6 @@ export const ar: Translation<typeof en> = {
     minimumAboveBalance: 'لا يمكن أن يتجاوز الحد الأدنى رصيد الكشف',
     futurePayment: 'لا يمكن تسجيل دفعة بتاريخ قادم.',
     notIssued: 'لم يصدر هذا الكشف بعد.',
+    missingRate: 'يحتاج {{account}} إلى سعر صرف أولًا. أضفه من المزيد أو ادفع من حساب آخر.',
   },
 };

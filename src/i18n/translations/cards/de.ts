@@ -137,6 +137,8 @@ export const de: Translation<typeof en> = {
     saved: 'Zahlung über {{amount}} gespeichert',
     deleted: 'Zahlung gelöscht',
     beforeBalanceEntry: 'Dein Saldo vom {{date}} enthält diese Zahlung schon und bleibt gleich.',
+    missingRate:
+      'Zahlungen für {{names}} können nicht von {{account}} abgezogen werden: Der Wechselkurs fehlt.',
   },
   errors: {
     last4: 'Gib genau vier Ziffern ein',
@@ -144,5 +146,7 @@ export const de: Translation<typeof en> = {
     minimumAboveBalance: 'Der Mindestbetrag darf den Rechnungsbetrag nicht übersteigen',
     futurePayment: 'Eine Zahlung kann nicht in der Zukunft liegen.',
     notIssued: 'Diese Abrechnung liegt noch nicht vor.',
+    missingRate:
+      'Für {{account}} fehlt ein Wechselkurs. Trag einen unter Mehr ein oder zahle von einem anderen Konto.',
   },
 };

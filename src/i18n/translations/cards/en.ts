@@ -135,6 +135,7 @@ export const en = {
     deleted: 'Payment deleted',
     beforeBalanceEntry:
       'The balance you entered for {{date}} already includes this payment, so it stays.',
+    missingRate: 'Payments for {{names}} cannot be taken from {{account}}: no exchange rate yet.',
   },
   errors: {
     last4: 'Enter exactly four digits',
@@ -142,5 +143,7 @@ export const en = {
     minimumAboveBalance: 'The minimum cannot be more than the statement balance',
     futurePayment: 'A payment cannot be dated in the future.',
     notIssued: 'This statement has not been issued yet.',
+    missingRate:
+      '{{account}} needs an exchange rate first. Add one under More, or pay from another account.',
   },
 };

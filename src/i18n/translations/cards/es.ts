@@ -136,6 +136,8 @@ export const es: Translation<typeof en> = {
     saved: 'Pago de {{amount}} guardado',
     deleted: 'Pago eliminado',
     beforeBalanceEntry: 'El saldo que indicaste para el {{date}} ya incluye este pago y no cambia.',
+    missingRate:
+      'Los pagos de {{names}} no se pueden descontar de {{account}}: falta el tipo de cambio.',
   },
   errors: {
     last4: 'Escribe cuatro dígitos',
@@ -143,5 +145,7 @@ export const es: Translation<typeof en> = {
     minimumAboveBalance: 'El mínimo no puede superar el saldo del extracto',
     futurePayment: 'Un pago no puede tener fecha futura.',
     notIssued: 'Este extracto aún no se ha emitido.',
+    missingRate:
+      'Falta un tipo de cambio para {{account}}. Añádelo en Más o paga desde otra cuenta.',
   },
 };

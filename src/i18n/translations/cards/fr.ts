@@ -138,6 +138,8 @@ export const fr: Translation<typeof en> = {
     deleted: 'Paiement supprimé',
     beforeBalanceEntry:
       'Le solde saisi pour le {{date}} inclut déjà ce paiement : il ne change pas.',
+    missingRate:
+      'Les paiements de {{names}} ne peuvent pas être débités de {{account}} : il manque un taux de change.',
   },
   errors: {
     last4: 'Saisissez quatre chiffres',
@@ -145,5 +147,7 @@ export const fr: Translation<typeof en> = {
     minimumAboveBalance: 'Le minimum ne peut pas dépasser le solde du relevé',
     futurePayment: 'Un paiement ne peut pas être daté dans le futur.',
     notIssued: 'Ce relevé n’a pas encore été émis.',
+    missingRate:
+      'Il manque un taux de change pour {{account}}. Ajoutez-en un dans Plus, ou payez depuis un autre compte.',
   },
 };

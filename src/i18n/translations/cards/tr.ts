@@ -136,6 +136,7 @@ export const tr: Translation<typeof en> = {
     saved: '{{amount}} ödeme kaydedildi',
     deleted: 'Ödeme silindi',
     beforeBalanceEntry: '{{date}} için girdiğin borç bu ödemeyi zaten içeriyor; değişmez.',
+    missingRate: '{{names}} ödemeleri {{account}} hesabından düşülemiyor: henüz döviz kuru yok.',
   },
   errors: {
     last4: 'Tam dört rakam gir',
@@ -143,5 +144,7 @@ export const tr: Translation<typeof en> = {
     minimumAboveBalance: 'Asgari tutar dönem borcundan fazla olamaz',
     futurePayment: 'Ödeme ileri tarihli olamaz.',
     notIssued: 'Bu ekstre henüz kesilmedi.',
+    missingRate:
+      '{{account}} için önce döviz kuru gerekiyor. Diğer sekmesinden kur ekle veya başka bir hesaptan öde.',
   },
 };
