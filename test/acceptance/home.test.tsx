@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { addCard } from '@test/fixtures/cards';
 import { press, renderApp } from '@test/renderApp';
 import { startDemo } from '@/stores/demo/demoActions';
@@ -39,6 +40,20 @@ describe('Home', () => {
 
     expect(await screen.findByText('You are looking at sample data.')).toBeOnTheScreen();
   });
+
+  (Platform.OS === 'android' ? it : it.skip)(
+    "returns to the welcome page on Android's back button",
+    async () => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      await renderApp({ settings: null });
+      await press('Get started');
+
+      const [, handleBack] = addListener.mock.lastCall;
+      act(() => handleBack());
+
+      expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+    },
+  );
 
   it('preselects the language, region and currency of the device', async () => {
     const deviceLocales = [{ languageCode: 'tr', regionCode: 'TR' }];

@@ -84,7 +84,7 @@ export const ar: Translation<typeof en> = {
   },
   status: {
     label: 'حالة السداد',
-    changed: '{{name}}: {{status}}',
+    changed: '\u200f{{name}}: {{status}}',
     removeTitle: 'إزالة دفعات هذا الكشف؟',
     removeMessage:
       'لتعيين الحالة «{{status}}» يُزال مبلغ {{amount}} المسجّل لهذا الكشف ويعود إلى الرصيد.',

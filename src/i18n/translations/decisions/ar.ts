@@ -83,10 +83,10 @@ export const ar: Translation<typeof en> = {
     totalInterest: 'فائدة 3 أشهر',
     interest: 'الفائدة {{amount}}',
     interestUnknown: 'الفائدة غير معروفة',
-    noApr: '{{names}}: الفائدة غير معروفة فلم تُحتسب. أضف الفائدة السنوية للبطاقة لاحتسابها.',
+    noApr: '\u200f{{names}}: الفائدة غير معروفة فلم تُحتسب. أضف الفائدة السنوية للبطاقة لاحتسابها.',
     overLimit: 'تتجاوز {{name}} حدها بـ {{amount}} بحلول {{date}}.',
     underpaid:
-      '{{name}}: دفعة {{payment}} لا تزيد على الفائدة الشهرية {{interest}}، فلن ينخفض الرصيد.',
+      '\u200f{{name}}: دفعة {{payment}} لا تزيد على الفائدة الشهرية {{interest}}، فلن ينخفض الرصيد.',
     kinds: {
       spend: 'إنفاق',
       payment: 'دفعة',

@@ -99,7 +99,7 @@ export const ar: Translation<typeof en> = {
     budgetsChannel: 'تنبيهات الميزانية',
   },
   markPaid: {
-    done: '{{name}}: تم دفع {{amount}}',
+    done: '\u200f{{name}}: تم دفع {{amount}}',
     alreadyPaid: 'تم دفع هذا بالفعل',
     notPayable: 'تغيّر هذا منذ التذكير، فلم تُسجَّل أي دفعة',
   },
