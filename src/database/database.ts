@@ -51,7 +51,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
 
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = queue.then(task);
     queue = result.catch(() => undefined);
     return result;
@@ -73,8 +73,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   }
 
   return {
-    read: (query) => enqueue(() => query(db)),
-    write: (work) => enqueue(() => commitAndPublish(work)),
+    read: (query) => enqueueTask(() => query(db)),
+    write: (work) => enqueueTask(() => commitAndPublish(work)),
     observe(query, onResult) {
       const observer: Observer = {
         tableNames: query.tables.map((table) => getTableName(table)),
@@ -88,6 +88,6 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       observers.add(observer);
       return () => observers.delete(observer);
     },
-    close: () => enqueue(() => connection.close()),
+    close: () => enqueueTask(() => connection.close()),
   };
 }

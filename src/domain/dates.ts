@@ -30,7 +30,7 @@ export function getYear(date: IsoDate | YearMonth): number {
 }
 
 /** Returns 1 for January to 12 for December. */
-export function getMonth(date: IsoDate | YearMonth): number {
+function getMonth(date: IsoDate | YearMonth): number {
   return Number(date.slice(5, 7));
 }
 

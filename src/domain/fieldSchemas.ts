@@ -4,7 +4,7 @@ import type { MinorUnits, Region } from '@duemap/contracts';
 import { z } from 'zod';
 import { analyzeAmountInput, normalizeDigits } from './amountInput';
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 const MAX_RATE_PERCENT = 1000;
 
 type FieldSchema<Value> = z.ZodType<Value, string>;

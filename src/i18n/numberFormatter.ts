@@ -61,7 +61,7 @@ export function createNumberFormatter({
   const { decimalSeparator, groupSeparator, currencyPosition } = REGION_PROFILES[region];
 
   /** Keeps signs and symbols on their side of the digits inside right-to-left text. */
-  function isolate(text: string): string {
+  function isolateDirection(text: string): string {
     return isRightToLeft(language) ? `\u2066${text}\u2069` : text;
   }
 
@@ -113,7 +113,7 @@ export function createNumberFormatter({
     const digits = formatNumber(value, hasFraction ? 1 : 0) + COMPACT_UNITS[unitIndex];
     const symbol = CURRENCY_SYMBOLS[currency].length > 1 ? '' : CURRENCY_SYMBOLS[currency];
     const text = currencyPosition === 'before' ? symbol + digits : digits + symbol;
-    return isolate(amount < 0 ? MINUS + text : text);
+    return isolateDirection(amount < 0 ? MINUS + text : text);
   }
 
   function formatPercent(ratio: number, maxFractionDigits = 0): string {
@@ -121,13 +121,13 @@ export function createNumberFormatter({
     const sign = ratio < 0 && digits !== '0' ? MINUS : '';
     if (language === 'tr') return `${sign}%${digits}`;
     const space = ['de', 'fr', 'es'].includes(language) ? NO_BREAK_SPACE : '';
-    return isolate(`${sign}${digits}${space}%`);
+    return isolateDirection(`${sign}${digits}${space}%`);
   }
 
   return {
     amount(amount, currency, options) {
       const { sign, prefix, integer, suffix } = getAmountParts(amount, currency, options);
-      return isolate(sign + prefix + integer + suffix);
+      return isolateDirection(sign + prefix + integer + suffix);
     },
     amountParts: getAmountParts,
     compactAmount: formatCompactAmount,

@@ -25,7 +25,7 @@ export const FEED_PATHS = {
 /** Room in a page for everything but its products. */
 const PAGE_HEADER_BYTES = 200;
 
-export function createVersion(content: object): string {
+function createVersion(content: object): string {
   return createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 20);
 }
 

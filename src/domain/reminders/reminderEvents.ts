@@ -20,7 +20,7 @@ function needsReminder(item: DueItem, today: IsoDate): boolean {
   return isOverdue(item) || (isOutstanding(item, 'full') && item.date >= today);
 }
 
-function getPaymentKind(
+function getEventKind(
   item: DueItem,
   endMilestone: Milestone | undefined,
 ): Exclude<ReminderEvent['kind'], 'expiry'> {
@@ -53,7 +53,7 @@ export function listReminderEvents(
     const { targetId, nominalDate, date } = entry;
     const reminder = remindersByTargetId.get(targetId);
     if (!reminder?.enabled || !needsReminder(entry, today)) continue;
-    const kind = getPaymentKind(entry, endMilestones.get(targetId));
+    const kind = getEventKind(entry, endMilestones.get(targetId));
     events.push({ kind, entry, reminder, nominalDate, date });
   }
   return events;
