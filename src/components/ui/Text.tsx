@@ -3,6 +3,7 @@ import {
   PixelRatio,
   StyleSheet,
   Text as NativeText,
+  type StyleProp,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
@@ -12,7 +13,8 @@ import {
   type FontWeight,
   type TextVariant,
 } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { mapValues } from '@/domain/collections';
+import { createStyleHook } from '@/hooks/useTheme';
 
 export const MAX_FONT_SCALE = 1.6;
 const FITTING_TOLERANCE = 0.5;
@@ -28,9 +30,10 @@ export interface TextProps extends NativeTextProps {
  * `adjustsFontSizeToFit` shrinks the font but not the line height. If pixel rounding leaves the frame
  * a fraction shorter than the line, no size fits and the platform falls back to 4 points.
  */
-function addFittingTolerance(style: TextStyle, maxFontScale: number): TextStyle {
+function getFittingStyle(style: StyleProp<TextStyle>, maxFontScale: number): TextStyle {
+  const { lineHeight = 0 } = StyleSheet.flatten(style);
   const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
-  return { ...style, minHeight: (style.lineHeight ?? 0) * fontScale + FITTING_TOLERANCE };
+  return { minHeight: lineHeight * fontScale + FITTING_TOLERANCE };
 }
 
 export function Text({
@@ -42,20 +45,38 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const theme = useTheme();
-  const { size, weight: defaultWeight } = TEXT_VARIANTS[variant];
-  const baseStyle: TextStyle = {
-    color: theme.colors[color],
-    fontFamily: theme.fonts[weight ?? defaultWeight],
-    fontSize: size,
-    lineHeight: Math.round(size * theme.lineHeightRatio),
-    textAlign: isCentered ? 'center' : undefined,
-    // Aligns a Latin name with the Arabic text around it.
-    writingDirection: theme.isRightToLeft ? 'rtl' : 'ltr',
-  };
+  const styles = useStyles();
+  const weightStyle = useWeightStyles()[weight ?? TEXT_VARIANTS[variant].weight];
+  const colorStyle = useColorStyles()[color];
+  const textStyle = [
+    styles[variant],
+    weightStyle,
+    colorStyle,
+    isCentered && styles.centered,
+    style,
+  ];
   const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE;
-  const textStyle = props.adjustsFontSizeToFit
-    ? addFittingTolerance(StyleSheet.flatten([baseStyle, style]), maxFontScale)
-    : [baseStyle, style];
-  return <NativeText {...props} maxFontSizeMultiplier={maxFontScale} style={textStyle} />;
+  return (
+    <NativeText
+      {...props}
+      maxFontSizeMultiplier={maxFontScale}
+      style={[textStyle, props.adjustsFontSizeToFit && getFittingStyle(textStyle, maxFontScale)]}
+    />
+  );
 }
+
+const useStyles = createStyleHook(({ lineHeightRatio, isRightToLeft }) => ({
+  ...mapValues(TEXT_VARIANTS, ({ size }): TextStyle => ({
+    fontSize: size,
+    lineHeight: Math.round(size * lineHeightRatio),
+    // Aligns a Latin name with the Arabic text around it.
+    writingDirection: isRightToLeft ? 'rtl' : 'ltr',
+  })),
+  centered: { textAlign: 'center' as const },
+}));
+
+const useWeightStyles = createStyleHook(({ fonts }) =>
+  mapValues(fonts, (fontFamily) => ({ fontFamily })),
+);
+
+const useColorStyles = createStyleHook(({ colors }) => mapValues(colors, (color) => ({ color })));
