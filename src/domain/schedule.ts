@@ -93,3 +93,25 @@ export interface ScheduleQuery {
   today: IsoDate;
   region: Region;
 }
+
+/** The fields of a charge that is taken in full on its date, with nothing for the user to pay. */
+export function getAutomaticChargeFields(
+  amount: MinorUnits,
+  isCharged: boolean,
+): Omit<
+  DueItem,
+  keyof ScheduleEntry | keyof DueDate | 'kind' | 'cycleKey' | 'currency' | 'billedToCardId'
+> {
+  const remainingAmount = isCharged ? 0 : amount;
+  return {
+    status: isCharged ? 'paid' : 'unpaid',
+    scheduledAmount: amount,
+    paidAmount: amount - remainingAmount,
+    remainingAmount,
+    remainingMinimum: remainingAmount,
+    isEstimate: false,
+    isAutopay: true,
+    isPayable: false,
+    installment: null,
+  };
+}

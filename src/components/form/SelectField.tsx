@@ -4,7 +4,7 @@ import type { Option, OptionValue } from '@/components/ui/OptionSheet';
 import { SelectRow } from '@/components/ui/SelectRow';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
-interface SelectFieldProps<Input extends FieldValues, Output, Value> extends FieldProps<
+export interface SelectFieldProps<Input extends FieldValues, Output, Value> extends FieldProps<
   Input,
   Output,
   OptionValue

@@ -1,6 +1,12 @@
 import { isDateInRange, type IsoDate } from '@/domain/dates';
 import type { MinorUnits } from '@/domain/money';
-import type { DueItem, Milestone, Schedule, ScheduleQuery } from '@/domain/schedule';
+import {
+  getAutomaticChargeFields,
+  type DueItem,
+  type Milestone,
+  type Schedule,
+  type ScheduleQuery,
+} from '@/domain/schedule';
 import type { Account } from './accounts';
 import { getOccurrenceId, listPendingDates, type RecurringRule } from './recurring';
 import { getEntryKind } from './transactions';
@@ -50,7 +56,6 @@ function listOccurrences(state: RecurringState, { range }: ScheduleQuery): Occur
 }
 
 function createBill({ id, rule, account, date, amount, isPosted }: Occurrence): DueItem {
-  const remainingAmount = isPosted ? 0 : amount;
   return {
     id: `bill:${id}`,
     kind: 'bill',
@@ -61,16 +66,8 @@ function createBill({ id, rule, account, date, amount, isPosted }: Occurrence): 
     nominalDate: date,
     date,
     currency: account.currency,
-    status: isPosted ? 'paid' : 'unpaid',
-    scheduledAmount: amount,
-    paidAmount: amount - remainingAmount,
-    remainingAmount,
-    remainingMinimum: remainingAmount,
-    isEstimate: false,
-    isAutopay: true,
-    isPayable: false,
+    ...getAutomaticChargeFields(amount, isPosted),
     billedToCardId: account.type === 'card' ? account.id : null,
-    installment: null,
   };
 }
 

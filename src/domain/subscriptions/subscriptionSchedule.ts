@@ -7,7 +7,13 @@ import {
   getOccurrenceDate,
   listOccurrenceDates,
 } from '@/domain/recurrence';
-import type { DueDate, DueItem, Schedule, ScheduleQuery } from '@/domain/schedule';
+import {
+  getAutomaticChargeFields,
+  type DueDate,
+  type DueItem,
+  type Schedule,
+  type ScheduleQuery,
+} from '@/domain/schedule';
 import {
   getSubscriptionRecurrence,
   type Subscription,
@@ -55,8 +61,6 @@ export function getNextCharge(subscription: Subscription, today: IsoDate, region
 
 function createDueItem(name: string, charge: SubscriptionCharge, today: IsoDate): DueItem {
   const { subscriptionId, nominalDate, date, amount } = charge;
-  const isCharged = date < today;
-  const remainingAmount = isCharged ? 0 : amount;
   return {
     id: `subscription:${subscriptionId}:${nominalDate}`,
     kind: 'subscription',
@@ -67,16 +71,8 @@ function createDueItem(name: string, charge: SubscriptionCharge, today: IsoDate)
     date,
     cycleKey: nominalDate,
     currency: charge.currency,
-    status: isCharged ? 'paid' : 'unpaid',
-    scheduledAmount: amount,
-    paidAmount: amount - remainingAmount,
-    remainingAmount,
-    remainingMinimum: remainingAmount,
-    isEstimate: false,
-    isAutopay: true,
-    isPayable: false,
+    ...getAutomaticChargeFields(amount, date < today),
     billedToCardId: charge.billedToCardId,
-    installment: null,
   };
 }
 

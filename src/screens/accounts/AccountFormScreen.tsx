@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CurrencyField } from '@/components/form/CurrencyField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { SwitchField } from '@/components/form/SwitchField';
@@ -15,7 +16,6 @@ import { Footnote } from '@/components/ui/Section';
 import type { RootScreenProps } from '@/constants/routes';
 import { createAccountSchema } from '@/domain/ledger/accountForm';
 import { ASSET_ACCOUNT_TYPES, type AccountWithBalance } from '@/domain/ledger/accounts';
-import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
 import { useFormId } from '@/hooks/useFormId';
 import { useLedger } from '@/hooks/useLedger';
 import { useFormat, useSetting, useStores } from '@/hooks/useStores';
@@ -35,7 +35,6 @@ function AccountForm({ account }: { account: AccountWithBalance | undefined }): 
   const stores = useStores();
   const format = useFormat();
   const homeCurrency = useSetting('homeCurrency');
-  const currencyOptions = useCurrencyOptions();
   const id = useFormId(account?.id);
   const [isDeleting, setIsDeleting] = useState(false);
   const form = useZodForm(createAccountSchema(useSetting('region')), {
@@ -70,13 +69,7 @@ function AccountForm({ account }: { account: AccountWithBalance | undefined }): 
           autoFocus={!account}
         />
         <SelectField control={control} name="type" label={t('entry.kind')} options={typeOptions} />
-        <SelectField
-          control={control}
-          name="currency"
-          label={t('common:fields.currency')}
-          options={currencyOptions}
-          isDisabled={account !== undefined}
-        />
+        <CurrencyField control={control} name="currency" isDisabled={account !== undefined} />
       </RowGroup>
       <RowGroup>
         <AmountField

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { CurrencyField } from '@/components/form/CurrencyField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { AmountField, TextField } from '@/components/form/TextField';
@@ -13,7 +14,6 @@ import type { RootScreenProps } from '@/constants/routes';
 import { createProductFormSchema } from '@/domain/deals/productForm';
 import type { OwnProduct } from '@/domain/deals/product';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
 import { useSetting, useStores } from '@/hooks/useStores';
 import { useZodForm } from '@/hooks/useZodForm';
 import { addOwnProduct, updateOwnProduct } from '@/stores/deals/ownProductActions';
@@ -35,7 +35,6 @@ function ProductForm({ product }: { product: OwnProduct | undefined }): ReactEle
   const { t } = useTranslation(['deals', 'common']);
   const stores = useStores();
   const navigation = useAppNavigation();
-  const currencyOptions = useCurrencyOptions();
   const homeCurrency = useSetting('homeCurrency');
   const [id] = useState(() => product?.id ?? stores.services.crypto.createId());
   const form = useZodForm(createProductFormSchema(useSetting('region'), !product), {
@@ -76,13 +75,7 @@ function ProductForm({ product }: { product: OwnProduct | undefined }): ReactEle
         {!product && (
           <AmountField control={control} name="price" label={t('form.price')} currency={currency} />
         )}
-        <SelectField
-          control={control}
-          name="currency"
-          label={t('common:fields.currency')}
-          options={currencyOptions}
-          isDisabled={product !== undefined}
-        />
+        <CurrencyField control={control} name="currency" isDisabled={product !== undefined} />
       </RowGroup>
       <RowGroup>
         <TextField

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CurrencyField } from '@/components/form/CurrencyField';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
-import { SelectField } from '@/components/form/SelectField';
 import { AmountField, TextField } from '@/components/form/TextField';
 import { useGoalPlan } from '@/components/ledger/useGoalPlan';
 import { NotFoundScreen } from '@/components/ui/HeaderScreens';
@@ -13,7 +13,6 @@ import type { RootScreenProps } from '@/constants/routes';
 import { parseAmountInput } from '@/domain/amountInput';
 import { createGoalSchema } from '@/domain/ledger/goalForm';
 import { getGoalProgress, type SavingsGoal } from '@/domain/ledger/goals';
-import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
 import { useFormId } from '@/hooks/useFormId';
 import { useLedger } from '@/hooks/useLedger';
 import { useFormat, useSetting, useStores, useToday } from '@/hooks/useStores';
@@ -33,7 +32,6 @@ function GoalForm({ goal }: { goal: SavingsGoal | undefined }): ReactElement {
   const today = useToday();
   const region = useSetting('region');
   const homeCurrency = useSetting('homeCurrency');
-  const currencyOptions = useCurrencyOptions();
   const describePlan = useGoalPlan();
   const id = useFormId(goal?.id);
   const form = useZodForm(createGoalSchema(region), {
@@ -65,13 +63,7 @@ function GoalForm({ goal }: { goal: SavingsGoal | undefined }): ReactElement {
           placeholder={t('demo.emergencyFund')}
           autoFocus={!goal}
         />
-        <SelectField
-          control={control}
-          name="currency"
-          label={t('common:fields.currency')}
-          options={currencyOptions}
-          isDisabled={goal !== undefined}
-        />
+        <CurrencyField control={control} name="currency" isDisabled={goal !== undefined} />
       </RowGroup>
       <RowGroup>
         <AmountField

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CurrencyField } from '@/components/form/CurrencyField';
 import { DateField } from '@/components/form/DateField';
 import { SelectField } from '@/components/form/SelectField';
 import { AmountField, TextField } from '@/components/form/TextField';
@@ -10,7 +11,6 @@ import { addDays } from '@/domain/dates';
 import { LOAN_FREQUENCIES } from '@/domain/loans/amortization';
 import { createLoanFiguresSchema, type LoanFormContext } from '@/domain/loans/loanFigures';
 import type { Currency } from '@/domain/money';
-import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
 import { useFormat, useSetting, useToday } from '@/hooks/useStores';
 import type { LoanForm } from './useLoanForm';
 
@@ -51,13 +51,7 @@ export function BasicFields({
           currency={currency}
         />
       )}
-      <SelectField
-        control={control}
-        name="currency"
-        label={t('common:fields.currency')}
-        options={useCurrencyOptions()}
-        isDisabled={isCurrencyLocked}
-      />
+      <CurrencyField control={control} name="currency" isDisabled={isCurrencyLocked} />
     </RowGroup>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { CurrencyField } from '@/components/form/CurrencyField';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
@@ -16,7 +17,6 @@ import type { RootScreenProps } from '@/constants/routes';
 import { SUBSCRIPTION_CYCLES, type Subscription } from '@/domain/subscriptions/subscription';
 import { createSubscriptionSchema } from '@/domain/subscriptions/subscriptionForm';
 import { getNextCharge } from '@/domain/subscriptions/subscriptionSchedule';
-import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
 import { useFormId } from '@/hooks/useFormId';
 import { useFormat, useSetting, useStores, useToday } from '@/hooks/useStores';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -85,12 +85,7 @@ function SubscriptionForm({ saved }: { saved: Subscription | undefined }): React
           label={t('common:fields.amount')}
           currency={currency}
         />
-        <SelectField
-          control={control}
-          name="currency"
-          label={t('common:fields.currency')}
-          options={useCurrencyOptions()}
-        />
+        <CurrencyField control={control} name="currency" />
         <SelectField
           control={control}
           name="cycle"

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CurrencyField } from '@/components/form/CurrencyField';
 import { SelectField } from '@/components/form/SelectField';
 import { AmountField } from '@/components/form/TextField';
 import { useCategoryOptions } from '@/components/ledger/useCategoryOptions';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
 import type { PurchaseForm } from './usePurchaseForm';
 
 export function PurchaseFields({ form }: { form: PurchaseForm }): ReactElement {
@@ -22,12 +22,7 @@ export function PurchaseFields({ form }: { form: PurchaseForm }): ReactElement {
         autoFocus={form.formState.defaultValues?.amount === ''}
         onChangeText={() => void form.trigger('amount')}
       />
-      <SelectField
-        control={control}
-        name="currency"
-        label={t('common:fields.currency')}
-        options={useCurrencyOptions()}
-      />
+      <CurrencyField control={control} name="currency" />
       <SelectField
         control={control}
         name="categoryId"
