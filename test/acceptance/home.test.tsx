@@ -41,9 +41,8 @@ describe('Home', () => {
     expect(await screen.findByText('You are looking at sample data.')).toBeOnTheScreen();
   });
 
-  (Platform.OS === 'android' ? it : it.skip)(
-    "returns to the welcome page on Android's back button",
-    async () => {
+  if (Platform.OS === 'android') {
+    it("returns to the welcome page on Android's back button", async () => {
       const addListener = jest.spyOn(BackHandler, 'addEventListener');
       await renderApp({ settings: null });
       await press('Get started');
@@ -52,8 +51,8 @@ describe('Home', () => {
       act(() => handleBack());
 
       expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
-    },
-  );
+    });
+  }
 
   it('preselects the language, region and currency of the device', async () => {
     const deviceLocales = [{ languageCode: 'tr', regionCode: 'TR' }];

@@ -23,7 +23,7 @@ export function DeleteButton({
   message,
   onDelete,
 }: DeleteButtonProps): ReactElement {
-  const { t } = useTranslation(['debts', 'common']);
+  const { t } = useTranslation();
   const stores = useStores();
   const navigation = useAppNavigation();
   const { run, isRunning } = useAction();
@@ -48,7 +48,7 @@ export function DeleteButton({
         <ConfirmSheet
           title={t('delete.title', { name })}
           message={message}
-          confirmLabel={t('common:actions.delete')}
+          confirmLabel={t('actions.delete')}
           isDestructive
           isBusy={isRunning}
           onConfirm={() => void run(deleteItem)}

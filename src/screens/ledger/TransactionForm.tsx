@@ -64,7 +64,7 @@ export function TransactionForm({
   const [kind, destinationId] = useWatch({ control, name: ['kind', 'destinationId'] });
   const paidDebt = debts.find((debt) => kind === 'transfer' && debt.id === destinationId);
 
-  async function save(values: Omit<TransactionInput, 'id'>): Promise<void> {
+  async function submitTransaction(values: Omit<TransactionInput, 'id'>): Promise<void> {
     const undo = await saveTransaction(stores, { ...values, id });
     showToast(stores, { message: t('entry.saved'), undo });
   }
@@ -81,7 +81,7 @@ export function TransactionForm({
     <FormScreen
       title={t(isNew ? 'entry.new' : 'entry.edit')}
       form={form}
-      onSubmit={save}
+      onSubmit={submitTransaction}
       actions={!isNew && deleteButton}
     >
       <FormProvider {...form}>

@@ -24,7 +24,7 @@ interface AdjustmentRowProps {
 }
 
 function AdjustmentRow({ adjustment, currency }: AdjustmentRowProps): ReactElement {
-  const { t } = useTranslation(['loans', 'debts']);
+  const { t } = useTranslation(['loans', 'common']);
   const stores = useStores();
   const { run } = useAction();
   const name = t(`adjustments.${adjustment.kind}`);
@@ -32,7 +32,7 @@ function AdjustmentRow({ adjustment, currency }: AdjustmentRowProps): ReactEleme
 
   async function deleteAdjustment(): Promise<void> {
     const undo = await deleteLoanAdjustment(stores, adjustment);
-    showToast(stores, { message: t('debts:delete.done', { name }), undo });
+    showToast(stores, { message: t('common:delete.done', { name }), undo });
   }
 
   return (

@@ -39,7 +39,7 @@ export function PlanOffer({
       ? 1 - price.amount / (monthlyPlan.price.amount * MONTHS_PER_YEAR)
       : 0;
 
-  async function purchase(): Promise<void> {
+  async function handlePurchase(): Promise<void> {
     setFailure(null);
     const result = await purchasePlan(stores, tier, term);
     if (result.status !== 'ok') return setFailure(result.status);
@@ -63,7 +63,7 @@ export function PlanOffer({
         label={t('choose', { name: t(`names.${tier}`) })}
         variant={isRecommended ? 'primary' : 'tinted'}
         isBusy={isRunning}
-        onPress={() => void run(purchase)}
+        onPress={() => void run(handlePurchase)}
       />
     </>
   );

@@ -18,7 +18,7 @@ export function RestoreButton(): ReactElement {
     return { message: t('restored', { name: t(`names.${result.tier}`) }) };
   }
 
-  async function restore(): Promise<void> {
+  async function handleRestore(): Promise<void> {
     showToast(stores, describeResult(await restorePurchases(stores)));
   }
 
@@ -27,7 +27,7 @@ export function RestoreButton(): ReactElement {
       label={t('restore')}
       variant="plain"
       isBusy={isRunning}
-      onPress={() => void run(restore)}
+      onPress={() => void run(handleRestore)}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { SignInAttempt } from '@duemap/contracts';
 import type { Stores } from '@/stores/createStores';
 import { withdrawServerAlerts } from '@/stores/deals/serverAlerts';
-import { forgetAccount, refreshSession } from './session';
+import { clearAccountState, refreshSession } from './session';
 import { uploadReminderRows } from './uploadReminderRows';
 
 export function requestSignInCode({ services, settings }: Stores, email: string): Promise<void> {
@@ -35,7 +35,7 @@ export function signOut(stores: Stores): Promise<void> {
       }
     }
     await services.server.signOut();
-    await forgetAccount(stores);
+    await clearAccountState(stores);
   });
 }
 
@@ -45,6 +45,6 @@ export function deleteAccount(stores: Stores): Promise<void> {
     await stores.services.server.deleteAccount();
     // The opt-in would otherwise upload the targets again under a new anonymous account.
     await stores.settings.update({ serverPriceAlerts: false });
-    await forgetAccount(stores);
+    await clearAccountState(stores);
   });
 }

@@ -18,7 +18,7 @@ import { findCardRecord } from '@/stores/cards/cardsStore';
 import type { Stores } from '@/stores/createStores';
 
 /** A file's language need not be the app's, so a built-in category answers to all six names. */
-function nameCategory({ i18n }: Stores, { id, kind, name }: Category): NamedCategory {
+function toNamedCategory({ i18n }: Stores, { id, kind, name }: Category): NamedCategory {
   const builtIn = BUILT_IN_CATEGORIES.find((category) => category.id === id);
   const translations = builtIn
     ? LANGUAGES.map((lng) => i18n.t(`ledger:categoryNames.${builtIn.id}`, { lng }))
@@ -54,7 +54,7 @@ export async function loadLedgerContext(
     importedCounts: await countImportedHashes(db, account.id, hashes),
     entries: await listRecordedEntries(db, account.id, range),
     unsourcedPayments: await listUnsourcedPayments(db, range),
-    categories: (await listCategories(db)).map((category) => nameCategory(stores, category)),
+    categories: (await listCategories(db)).map((category) => toNamedCategory(stores, category)),
     categorizedNotes: await listCategorizedNotes(db),
   };
 }

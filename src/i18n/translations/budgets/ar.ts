@@ -49,8 +49,8 @@ export const ar: Translation<typeof en> = {
     import: 'استيراد كشف حساب',
   },
   alert: {
-    threshold: '{{category}}: اقتربت من حد الميزانية',
-    limit: '{{category}}: نفدت الميزانية',
+    threshold: '\u200f{{category}}: اقتربت من حد الميزانية',
+    limit: '\u200f{{category}}: نفدت الميزانية',
     text: 'أنفقت {{spent}} من {{limit}} هذا الشهر.',
   },
 };

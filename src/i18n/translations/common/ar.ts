@@ -114,4 +114,8 @@ export const ar: Translation<typeof en> = {
     diskFull: 'مساحة الهاتف ممتلئة ولم يُحفظ شيء. وفّر مساحة وحاول مرة أخرى.',
     limitReached: 'لقد بلغت حد باقتك.',
   },
+  delete: {
+    title: 'حذف {{name}}؟',
+    done: 'تم حذف {{name}}',
+  },
 };

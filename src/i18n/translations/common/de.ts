@@ -108,4 +108,8 @@ export const de: Translation<typeof en> = {
       'Der Speicher ist voll, nichts wurde gespeichert. Schaffe Platz und versuche es erneut.',
     limitReached: 'Du hast das Limit deines Tarifs erreicht.',
   },
+  delete: {
+    title: '{{name}} löschen?',
+    done: '{{name}} gelöscht',
+  },
 };

@@ -104,4 +104,8 @@ export const en = {
       'Your phone is out of storage, so nothing was saved. Free up some space and try again.',
     limitReached: 'You have reached your plan’s limit.',
   },
+  delete: {
+    title: 'Delete {{name}}?',
+    done: '{{name}} deleted',
+  },
 };

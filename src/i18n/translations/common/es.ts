@@ -109,4 +109,8 @@ export const es: Translation<typeof en> = {
       'No queda espacio en el teléfono y no se guardó nada. Libera espacio e inténtalo de nuevo.',
     limitReached: 'Has alcanzado el límite de tu plan.',
   },
+  delete: {
+    title: '¿Eliminar {{name}}?',
+    done: 'Se eliminó {{name}}',
+  },
 };

@@ -110,4 +110,8 @@ export const fr: Translation<typeof en> = {
     diskFull: 'Le stockage est plein, rien n’a été enregistré. Libérez de l’espace et réessayez.',
     limitReached: 'Vous avez atteint la limite de votre formule.',
   },
+  delete: {
+    title: 'Supprimer {{name}} ?',
+    done: '{{name}} : supprimé',
+  },
 };

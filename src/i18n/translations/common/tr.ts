@@ -107,4 +107,8 @@ export const tr: Translation<typeof en> = {
     diskFull: 'Telefonunuzda yer kalmadığı için kaydedilemedi. Yer açıp yeniden deneyin.',
     limitReached: 'Paketinizin sınırına ulaştınız.',
   },
+  delete: {
+    title: '{{name}} silinsin mi?',
+    done: '{{name}} silindi',
+  },
 };

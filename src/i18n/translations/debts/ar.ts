@@ -59,10 +59,6 @@ export const ar: Translation<typeof en> = {
       action: 'أضف برنامجًا',
     },
   },
-  delete: {
-    title: 'حذف {{name}}؟',
-    done: 'تم حذف {{name}}',
-  },
   shift: {
     label: 'النقل إلى يوم عمل',
     hint: 'إذا وافق التاريخ عطلة أسبوعية أو رسمية',

@@ -60,10 +60,6 @@ export const de: Translation<typeof en> = {
       action: 'Erstes Programm anlegen',
     },
   },
-  delete: {
-    title: '{{name}} löschen?',
-    done: '{{name}} gelöscht',
-  },
   shift: {
     label: 'Auf Werktag verschieben',
     hint: 'Wenn der Termin auf ein Wochenende oder einen Feiertag fällt',

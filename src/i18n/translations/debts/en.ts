@@ -57,10 +57,6 @@ export const en = {
       action: 'Add a program',
     },
   },
-  delete: {
-    title: 'Delete {{name}}?',
-    done: '{{name}} deleted',
-  },
   shift: {
     label: 'Move to a business day',
     hint: 'When the date is a weekend or a bank holiday',

@@ -60,10 +60,6 @@ export const es: Translation<typeof en> = {
       action: 'Añadir un programa',
     },
   },
-  delete: {
-    title: '¿Eliminar {{name}}?',
-    done: 'Se eliminó {{name}}',
-  },
   shift: {
     label: 'Pasar a día hábil',
     hint: 'Si la fecha cae en fin de semana o festivo',

@@ -60,10 +60,6 @@ export const fr: Translation<typeof en> = {
       action: 'Saisir un programme',
     },
   },
-  delete: {
-    title: 'Supprimer {{name}} ?',
-    done: '{{name}} : supprimé',
-  },
   shift: {
     label: 'Reporter au jour ouvré',
     hint: 'Si la date tombe un week-end ou un jour férié',

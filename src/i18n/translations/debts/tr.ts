@@ -60,10 +60,6 @@ export const tr: Translation<typeof en> = {
       action: 'İlk programı ekle',
     },
   },
-  delete: {
-    title: '{{name}} silinsin mi?',
-    done: '{{name}} silindi',
-  },
   shift: {
     label: 'İş gününe kaydır',
     hint: 'Tarih hafta sonuna veya resmî tatile denk gelirse',
