@@ -34,7 +34,11 @@ export function useDueItemSubtitle(
   }
 
   if (isOverdue(item)) {
-    return dayCount < 0 ? t('item.daysOverdue', { count: -dayCount }) : t('common:status.overdue');
+    const delay =
+      dayCount < 0 ? t('item.daysOverdue', { count: -dayCount }) : t('common:status.overdue');
+    const isMinimumPaid =
+      item.status === 'overdue' && item.paidAmount > 0 && item.remainingMinimum === 0;
+    return isMinimumPaid ? `${delay} · ${t('common:status.min_paid')}` : delay;
   }
   if (item.status === 'carried') return t('item.carried');
   if (item.status !== 'unpaid' && !showsDate) return t(`common:status.${item.status}`);

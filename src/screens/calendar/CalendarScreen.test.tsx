@@ -60,6 +60,15 @@ describe('the month view', () => {
     drawTile.mockRestore();
   });
 
+  it('says that the minimum of an overdue card was paid', async () => {
+    await openCalendar(async (stores) => {
+      await addCard(stores, { autopay: 'minimum' });
+      await advanceToDate(stores, '2027-01-16');
+    });
+
+    expect(screen.getAllByText('1 day overdue · Min paid')).not.toHaveLength(0);
+  });
+
   it('says when a year lies beyond the holiday table', async () => {
     const services = await renderApp();
 
