@@ -98,6 +98,11 @@ const CARD_BILL = matchAnywhere(
   'paiement carte de crédit|سداد (ال)?بطاقة',
 );
 
+export function hasCardName(text: string, cardName: string): boolean {
+  const name = toWords(cardName);
+  return name !== '' && ` ${toWords(text)} `.includes(` ${name} `);
+}
+
 /** Whether a description on an ordinary account's statement names a payment to a tracked card. */
 export function isCardBillLabel(text: string, cardNames: readonly string[]): boolean {
   if (cardNames.length === 0) return false;

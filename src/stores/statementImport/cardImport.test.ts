@@ -1,6 +1,6 @@
 import { advanceToDate, createTestStores } from '@test/createTestStores';
 import { addCard } from '@test/fixtures/cards';
-import { addAccount, CHECKING_ID } from '@test/fixtures/ledger';
+import { addAccount, CHECKING_ID, getBalance } from '@test/fixtures/ledger';
 import { createCsv, importFile, previewFile } from '@test/fixtures/statements';
 import { logCardPayment } from '@/stores/cards/cardPaymentActions';
 import { getCardSummaries } from '@/stores/cards/cardsStore';
@@ -86,6 +86,44 @@ it.each([
   const content = createCsv(`2027-01-14,${description},-80.00`);
 
   expect((await previewFile(await createCardLedger(), content)).rows).toMatchObject([{ type }]);
+});
+
+describe('a checking debit that names a card', () => {
+  const content = createCsv('2027-01-14,SUMMIT VISA AUTOPAY,-1250.00');
+
+  it('pays the card and debits the account once', async () => {
+    const stores = await createCardLedger();
+
+    await importFile(stores, content);
+
+    expect([getCardSummaries(stores)[0].status, getBalance(stores)]).toEqual(['paid', -250_00]);
+  });
+
+  it('is imported once', async () => {
+    const stores = await createCardLedger();
+    await importFile(stores, content);
+
+    expect(await importFile(stores, content)).toBeNull();
+  });
+
+  it('leaves the card and the account on undo', async () => {
+    const stores = await createCardLedger();
+    const record = await importFile(stores, content);
+
+    await undoImport(stores, record.id);
+
+    expect([getCardSummaries(stores)[0].balance, getBalance(stores)]).toEqual([1250_00, 1000_00]);
+  });
+
+  it('does not pay again what the user logged a week later', async () => {
+    const stores = await createCardLedger();
+    await advanceToDate(stores, '2027-01-21');
+    await logCardPayment(stores, { cardId: CARD_ID, amount: 1250_00 });
+
+    await importFile(stores, content);
+
+    expect(getCardSummaries(stores)[0].balance).toBe(0);
+  });
 });
 
 describe('a logged payment', () => {

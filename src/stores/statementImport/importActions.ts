@@ -22,6 +22,7 @@ import {
 } from '@/domain/statements/planImport';
 import type { Stores } from '@/stores/createStores';
 import { requireAccount } from '@/stores/ledger/ledgerSelectors';
+import { createCardPayments } from './importedPayments';
 import { getDateRange, loadLedgerContext } from './ledgerContext';
 import type { ImportPreview, ProgressListener } from './previewImport';
 
@@ -48,30 +49,18 @@ function createCategories(stores: Stores, { rows, unknownLabels }: ImportPreview
   });
 }
 
-function createPayment(record: ImportRecord, { index, date, amount }: PlannedRow): Payment {
-  return {
-    id: getImportedRowId(record.id, index),
-    targetType: 'card',
-    targetId: record.accountId,
-    date,
-    amount,
-    kind: 'other',
-    cycleKey: null,
-    isAutomatic: false,
-    createdAt: record.createdAt,
-    isDemo: record.isDemo,
-  };
-}
-
 async function insertTransactions(
   db: Sql,
   record: ImportRecord,
   rows: readonly PlannedRow[],
+  paymentsByRow: ReadonlyMap<PlannedRow, Payment>,
   onProgress?: ProgressListener,
 ): Promise<void> {
   const { id: importId, accountId, createdAt, isDemo } = record;
-  const records = rows.map(({ index, date, amount, type, categoryId, description, hash }) =>
-    createTransactionRecord({
+  const records = rows.map((row) => {
+    const { index, date, amount, type, categoryId, description, hash } = row;
+    const payment = paymentsByRow.get(row);
+    return createTransactionRecord({
       id: getImportedRowId(importId, index),
       accountId,
       date,
@@ -79,12 +68,15 @@ async function insertTransactions(
       type,
       categoryId,
       note: description,
+      paymentId: payment?.id ?? null,
+      toAccountId: payment?.targetId ?? null,
+      toAmount: payment?.amount ?? null,
       importId,
       importHash: hash,
       createdAt,
       isDemo,
-    }),
-  );
+    });
+  });
   await insertRows(db, transactions, records, (rowCount) => onProgress?.(rowCount / rows.length));
 }
 
@@ -127,14 +119,11 @@ export function commitImport(
     };
     await insertImport(db, record);
 
-    // A card payment after the entered balance counts toward its statement, as a logged one does.
-    const { today } = stores.today.getState();
-    const isNewPayment = ({ type, date }: PlannedRow): boolean =>
-      isCard && type === 'transfer' && date > balanceDate && date <= today;
-    const newPayments = rows.filter(isNewPayment).map((row) => createPayment(record, row));
-    await insertRows(db, payments, newPayments);
-    const ledgerRows = rows.filter((row) => !isNewPayment(row));
-    await insertTransactions(db, record, ledgerRows, onProgress);
+    const paymentsByRow = createCardPayments(stores, { record, account, balanceDate, rows });
+    await insertRows(db, payments, [...paymentsByRow.values()]);
+    // A card's balance counts the payment itself. Another account needs the debit as well.
+    const ledgerRows = isCard ? rows.filter((row) => !paymentsByRow.has(row)) : rows;
+    await insertTransactions(db, record, ledgerRows, paymentsByRow, onProgress);
     return record;
   });
 }
