@@ -182,3 +182,12 @@ it('changes no other account’s balance when a card is deleted', async () => {
 
   expect([getSummary(), getBalance(stores)]).toEqual([undefined, 2960_00]);
 });
+
+describe('an undo', () => {
+  it('is refused once the card was edited, which it would take back', async () => {
+    const undo = await setCardStatus(stores, { cardId, status: 'overdue' });
+    await saveCard(stores, buildCardInput({ name: 'Renamed' }));
+
+    await expect(undo()).rejects.toThrow('cards:errors.changedSince');
+  });
+});

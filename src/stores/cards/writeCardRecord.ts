@@ -3,6 +3,7 @@ import { replaceCashBackRates, replaceStatements, upsertCard } from '@/database/
 import { deletePayment, findPaymentRecord, savePayment } from '@/database/repositories/payments';
 import type { CardRecord, DateContext } from '@/domain/cards/card';
 import type { ExchangeRates } from '@/domain/exchangeRates';
+import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
 import { createPaymentRecord, type TransferOptions } from '@/stores/payments/paymentRecord';
 import { getCardRecord, getDateContext } from './cardsStore';
@@ -55,6 +56,10 @@ export async function writeCardRecord(
   };
 }
 
+function serializeFigures({ card, statements }: CardRecord): string {
+  return JSON.stringify([card, statements]);
+}
+
 /** Applies a domain function to the last committed state of a card, in one transaction. */
 export async function updateCardRecord(
   stores: Stores,
@@ -67,10 +72,13 @@ export async function updateCardRecord(
     const next = update(previous, getDateContext(stores));
     return writeCardRecord(db, { previous, next, rates: stores.rates.getState(), transfer });
   });
+  const savedFigures = serializeFigures(getCardRecord(stores, cardId));
   return () =>
     stores.database.write((db) => {
-      // Throws when the card was deleted in the meantime, which an undo must not reverse.
-      getCardRecord(stores, cardId);
+      // The undo rewrites whole rows, which would also take back any later change to them.
+      if (serializeFigures(getCardRecord(stores, cardId)) !== savedFigures) {
+        throw new UserError('cards:errors.changedSince');
+      }
       return revert(db);
     });
 }

@@ -3,7 +3,7 @@ import { addAccount, CHECKING_ID, getBalance } from '@test/fixtures/ledger';
 import { buildLoanInput } from '@test/fixtures/loans';
 import type { LoanInput } from '@/domain/loans/loanInput';
 import { listLoanPaymentOutcomes } from '@/domain/loans/loanSchedule';
-import { saveLoan } from './loanActions';
+import { deleteLoan, saveLoan } from './loanActions';
 import { deleteLoanPayment, logLoanPayment, payLoanInstallment } from './loanPaymentActions';
 import { getLoanSummary } from './loansStore';
 
@@ -182,5 +182,16 @@ describe('autopay', () => {
     await advanceToDate(stores, '2027-02-20');
 
     expect(getSummary().overdueInstallments).toMatchObject([{ index: 0 }]);
+  });
+});
+
+describe('an undo', () => {
+  it('does not restore a payment of a deleted loan', async () => {
+    await addLoan();
+    await logLoanPayment(stores, { id: 'payment', loanId, amount: 100_00 });
+    const undo = await deleteLoanPayment(stores, 'payment');
+    await deleteLoan(stores, loanId);
+
+    await expect(undo()).rejects.toThrow('common:notFound.title');
   });
 });

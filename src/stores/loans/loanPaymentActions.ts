@@ -18,7 +18,7 @@ import {
   getEditedTransfer,
   type TransferOptions,
 } from '@/stores/payments/paymentRecord';
-import { getLoanSummary } from './loansStore';
+import { findLoanSummary, getLoanSummary } from './loansStore';
 
 type Undo = () => Promise<void>;
 
@@ -45,17 +45,22 @@ export async function writeLoanPayment(
 
 /** Runs `work` in a transaction, and returns the undo that restores the payment as it was. */
 async function changePayment(
-  { database }: Stores,
+  stores: Stores,
   paymentId: string,
   work: (db: Sql, record: PaymentRecord | null) => Promise<void>,
 ): Promise<Undo> {
-  const previous = await database.write(async (db) => {
+  const previous = await stores.database.write(async (db) => {
     const record = await findPaymentRecord(db, paymentId);
     await work(db, record);
     return record;
   });
   return () =>
-    database.write((db) => (previous ? savePayment(db, previous) : deletePayment(db, paymentId)));
+    stores.database.write((db) => {
+      if (!previous) return deletePayment(db, paymentId);
+      if (!findLoanSummary(stores, previous.payment.targetId))
+        throw new UserError('common:notFound.title');
+      return savePayment(db, previous);
+    });
 }
 
 export interface LoanPaymentInput extends TransferOptions {

@@ -145,5 +145,6 @@ export const ar: Translation<typeof en> = {
     futurePayment: 'لا يمكن تسجيل دفعة بتاريخ قادم.',
     notIssued: 'لم يصدر هذا الكشف بعد.',
     missingRate: 'يحتاج {{account}} إلى سعر صرف أولًا. أضفه من المزيد أو ادفع من حساب آخر.',
+    changedSince: 'تغيّرت البطاقة منذ ذلك الحين، لذا لا يمكن التراجع.',
   },
 };

@@ -148,5 +148,7 @@ export const de: Translation<typeof en> = {
     notIssued: 'Diese Abrechnung liegt noch nicht vor.',
     missingRate:
       'Für {{account}} fehlt ein Wechselkurs. Trag einen unter Mehr ein oder zahle von einem anderen Konto.',
+    changedSince:
+      'Die Karte wurde inzwischen geändert. Das lässt sich nicht mehr rückgängig machen.',
   },
 };

@@ -145,5 +145,6 @@ export const en = {
     notIssued: 'This statement has not been issued yet.',
     missingRate:
       '{{account}} needs an exchange rate first. Add one under More, or pay from another account.',
+    changedSince: 'The card has changed since, so this cannot be undone.',
   },
 };

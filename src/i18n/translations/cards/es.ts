@@ -147,5 +147,6 @@ export const es: Translation<typeof en> = {
     notIssued: 'Este extracto aún no se ha emitido.',
     missingRate:
       'Falta un tipo de cambio para {{account}}. Añádelo en Más o paga desde otra cuenta.',
+    changedSince: 'La tarjeta ha cambiado desde entonces y ya no se puede deshacer.',
   },
 };

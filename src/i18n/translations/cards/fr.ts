@@ -149,5 +149,6 @@ export const fr: Translation<typeof en> = {
     notIssued: 'Ce relevé n’a pas encore été émis.',
     missingRate:
       'Il manque un taux de change pour {{account}}. Ajoutez-en un dans Plus, ou payez depuis un autre compte.',
+    changedSince: 'La carte a changé depuis : impossible d’annuler.',
   },
 };

@@ -146,5 +146,6 @@ export const tr: Translation<typeof en> = {
     notIssued: 'Bu ekstre henüz kesilmedi.',
     missingRate:
       '{{account}} için önce döviz kuru gerekiyor. Diğer sekmesinden kur ekle veya başka bir hesaptan öde.',
+    changedSince: 'Kart o zamandan beri değişti, bu işlem geri alınamaz.',
   },
 };
