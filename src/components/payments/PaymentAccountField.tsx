@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '@/components/form/FieldFrame';
 import { SelectField } from '@/components/form/SelectField';
@@ -11,7 +11,7 @@ import { useRates } from '@/hooks/useStores';
 
 interface PaymentAccountFieldProps<Input extends FieldValues, Output> extends Omit<
   FieldProps<Input, Output, OptionValue>,
-  'label'
+  'label' | 'hint'
 > {
   /** The currency of the card or loan. */
   currency: Currency;
@@ -19,7 +19,7 @@ interface PaymentAccountFieldProps<Input extends FieldValues, Output> extends Om
   isDemo: boolean;
 }
 
-/** Chooses the ledger account that payments debit. Accounts with no exchange rate are left out. */
+/** Chooses the ledger account that payments debit. */
 export function PaymentAccountField<Input extends FieldValues, Output>({
   currency,
   isDemo,
@@ -27,15 +27,20 @@ export function PaymentAccountField<Input extends FieldValues, Output>({
 }: PaymentAccountFieldProps<Input, Output>): ReactElement {
   const { t } = useTranslation(['cards', 'common']);
   const rates = useRates();
-  const accountOptions = useLedger()
-    .assetAccounts.filter(
-      (account) => account.isDemo === isDemo && canConvert(currency, account.currency, rates),
-    )
-    .map((account) => ({ value: account.id, label: account.name, subtitle: account.currency }));
+  const selectedId: OptionValue = useWatch({ control: fieldProps.control, name: fieldProps.name });
+  const accounts = useLedger().assetAccounts.filter((account) => account.isDemo === isDemo);
+  const selectedAccount = accounts.find(({ id }) => id === selectedId);
+  const isRateMissing = selectedAccount && !canConvert(currency, selectedAccount.currency, rates);
+  const accountOptions = accounts.map((account) => ({
+    value: account.id,
+    label: account.name,
+    subtitle: account.currency,
+  }));
   return (
     <SelectField
       {...fieldProps}
       label={t('payments.account')}
+      hint={isRateMissing ? t('errors.missingRate', { account: selectedAccount.name }) : undefined}
       options={[{ value: null, label: t('common:fields.none') }, ...accountOptions]}
     />
   );

@@ -71,7 +71,6 @@ export function CardAmountFields({
           options={useCurrencyOptions()}
           isDisabled={isCurrencyLocked}
           hint={isCurrencyLocked ? t('form.currencyLocked') : undefined}
-          onChange={() => form.setValue('paymentAccountId', null)}
         />
         <AmountField
           control={control}

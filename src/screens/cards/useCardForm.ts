@@ -10,6 +10,7 @@ import type { CardSummary } from '@/domain/cards/cardSummary';
 import type { ReminderTarget } from '@/domain/reminders/reminder';
 import { useCardSummaries } from '@/hooks/useCardSummaries';
 import { useFormat, useSetting } from '@/hooks/useStores';
+import { useUsualPaymentAccountId } from '@/hooks/useUsualPaymentAccountId';
 import { useZodForm, type ZodForm } from '@/hooks/useZodForm';
 import type { Formatter } from '@/i18n/formatter';
 
@@ -26,7 +27,6 @@ const EMPTY_VALUES = {
   aprPercent: '',
   shiftsToBusinessDay: true,
   autopay: 'off',
-  paymentAccountId: null,
   cashBackRates: [],
 } satisfies Partial<CardFormValues>;
 
@@ -61,9 +61,10 @@ export function useCardForm(summary: CardSummary | undefined, target: ReminderTa
   const region = useSetting('region');
   const currency = useSetting('homeCurrency');
   const colorIndex = useCardSummaries().length % ITEM_COLORS.length;
+  const paymentAccountId = useUsualPaymentAccountId();
   const schema = useMemo(() => createCardSchema(region), [region]);
   const values = summary
     ? toFormValues(summary, format)
-    : { ...EMPTY_VALUES, currency, colorIndex };
+    : { ...EMPTY_VALUES, currency, colorIndex, paymentAccountId };
   return useZodForm(schema, { ...values, reminder: useReminderDefaults(target) });
 }

@@ -11,6 +11,7 @@ import { toLoanInput } from '@/domain/loans/loanInput';
 import type { TrackedLoan } from '@/domain/loans/trackLoan';
 import type { ReminderTarget } from '@/domain/reminders/reminder';
 import { useFormat, useSetting, useToday } from '@/hooks/useStores';
+import { useUsualPaymentAccountId } from '@/hooks/useUsualPaymentAccountId';
 import { useZodForm, type ZodForm } from '@/hooks/useZodForm';
 
 export type LoanForm = ZodForm<LoanFormValues, LoanFormOutput>;
@@ -30,6 +31,7 @@ function useDefaultValues(
   const format = useFormat();
   const today = useToday();
   const currency = useSetting('homeCurrency');
+  const paymentAccountId = useUsualPaymentAccountId();
   if (saved) {
     const input = toLoanInput(saved, today);
     const { annualRatePercent } = input;
@@ -56,7 +58,7 @@ function useDefaultValues(
     nextDueDate: null,
     shiftsToBusinessDay: kind !== 'plan',
     isAutopay: false,
-    paymentAccountId: null,
+    paymentAccountId,
     ...(kind === 'plan' && getPayInFourValues(today)),
   };
 }
