@@ -17,7 +17,7 @@ export interface ServerPush {
 }
 
 /** What the dev panel and the tests can do to a running backend. It needs only `fetch`. */
-export interface BackendControls {
+interface BackendControls {
   /** Publishes the content of a feed file, as `npm run feed:publish` does. */
   publishFeed(file: object): Promise<void>;
   /** Publishes a new price, in major units, for a product of the feed. */

@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 import { LOOPBACK_HOST } from './addresses';
 import type { ReceivedMail } from './controls';
 
-export interface MailSink {
+interface MailSink {
   port: number;
   stop(): Promise<void>;
 }

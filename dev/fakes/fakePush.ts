@@ -6,7 +6,7 @@ import type {
   ScheduledNotification,
 } from '@/services/push';
 
-export interface DeliveredNotification {
+interface DeliveredNotification {
   id: string;
   body: NotificationBody;
 }

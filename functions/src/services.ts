@@ -27,7 +27,7 @@ export interface PushSender {
   send(token: string, message: PushMessage): Promise<'sent' | 'deadToken'>;
 }
 
-export interface VerifiedPurchase {
+interface VerifiedPurchase {
   /** Identifies the subscription across renewals and plan changes. */
   purchaseId: string;
   tier: PaidTier;

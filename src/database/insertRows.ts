@@ -4,7 +4,7 @@ import type { Sql } from './database';
 
 const BATCH_ROW_COUNT = 1000;
 
-export type InsertProgressListener = (insertedCount: number) => void;
+type InsertProgressListener = (insertedCount: number) => void;
 
 /**
  * Inserts rows of driver values, ordered as `columnNames`. Each batch travels as one JSON parameter,

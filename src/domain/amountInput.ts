@@ -1,7 +1,7 @@
 import { MAX_AMOUNT, type MinorUnits, type Region } from '@duemap/contracts';
 import { REGION_PROFILES } from './regions';
 
-export type AmountInputError =
+type AmountInputError =
   | 'required'
   | 'amountInvalid'
   | 'amountNegative'
@@ -9,7 +9,7 @@ export type AmountInputError =
   | 'amountDecimals'
   | 'amountTooLarge';
 
-export type AmountInputResult = { amount: MinorUnits } | { error: AmountInputError };
+type AmountInputResult = { amount: MinorUnits } | { error: AmountInputError };
 
 const ARABIC_DECIMAL_SEPARATOR = '٫';
 const DIRECTION_MARKS = /[\u200e\u200f\u061c\u2066-\u2069]/g;

@@ -2,7 +2,7 @@ import type { Currency, Region } from '@duemap/contracts';
 
 export type DateOrder = 'MDY' | 'DMY' | 'YMD';
 
-export interface RegionProfile {
+interface RegionProfile {
   currency: Currency;
   dateOrder: DateOrder;
   /** 0 for Sunday, 1 for Monday. */

@@ -2,7 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import { showErrorToast } from '@/stores/toasts/toastStore';
 import { useStores } from './useStores';
 
-export interface ActionRunner {
+interface ActionRunner {
   /** Runs `action` unless one is running, and shows a failure as a toast. Resolves to its success. */
   run(action: () => Promise<unknown>): Promise<boolean>;
   isRunning: boolean;

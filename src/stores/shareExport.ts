@@ -1,6 +1,6 @@
 import type { AppServices } from '@/services/services';
 
-export interface ExportFile {
+interface ExportFile {
   name: string;
   mimeType: string;
   bytes: Uint8Array;

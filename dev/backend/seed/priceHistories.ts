@@ -1,5 +1,5 @@
 /** A price as a share of the list price, in force from `daysAgo` on. */
-export type PriceStep = readonly [daysAgo: number, share: number];
+type PriceStep = readonly [daysAgo: number, share: number];
 
 const HISTORY_DAYS = 400;
 

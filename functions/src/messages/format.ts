@@ -7,7 +7,7 @@ import {
   type Region,
 } from '@duemap/contracts';
 
-export interface Locale {
+interface Locale {
   language: Language;
   region: Region;
 }

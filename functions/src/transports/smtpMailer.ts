@@ -5,7 +5,7 @@ import type { Mailer } from '../services';
 const CONNECTION_TIMEOUT_MS = 8_000;
 const SOCKET_TIMEOUT_MS = 30_000;
 
-export interface SmtpSettings {
+interface SmtpSettings {
   host: string;
   port: number;
   requireTLS: boolean;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet, type OptionListProps, type OptionValue } from './OptionSheet';
 import { Row, type RowProps } from './Row';
 
-export interface SelectRowProps<Value>
+interface SelectRowProps<Value>
   extends
     OptionListProps<Value>,
     Pick<RowProps, 'title' | 'subtitle' | 'subtitleColor' | 'icon' | 'iconColor'> {

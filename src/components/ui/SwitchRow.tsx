@@ -8,10 +8,7 @@ import { Row, type RowProps } from './Row';
 
 const THUMB_TRAVEL = 20;
 
-export interface SwitchRowProps extends Pick<
-  RowProps,
-  'title' | 'subtitle' | 'icon' | 'iconColor'
-> {
+interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'iconColor'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   isDisabled?: boolean;

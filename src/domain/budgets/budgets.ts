@@ -27,7 +27,7 @@ export interface BudgetInput extends Pick<Budget, 'categoryId' | 'monthlyLimit' 
   isDemo?: boolean;
 }
 
-export interface CategorySpending {
+interface CategorySpending {
   spent: MinorUnits;
   /** Currencies that `spent` leaves out for lack of a rate. */
   missingCurrencies: Currency[];
@@ -116,7 +116,7 @@ export function getRearmedLevel({ budget, level }: BudgetProgress): BudgetLevel 
   return compareLevels(level, budget.alertedLevel) < 0 ? level : budget.alertedLevel;
 }
 
-export interface BudgetTotals {
+interface BudgetTotals {
   limit: MinorUnits;
   spent: MinorUnits;
   missingCurrencies: Currency[];

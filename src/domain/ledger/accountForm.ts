@@ -5,12 +5,12 @@ import type { Currency, MinorUnits } from '@/domain/money';
 import { ACCOUNT_TYPES, type Account, type AccountType } from './accounts';
 
 /** A decimal keypad has no minus key, so a switch gives the sign. */
-export interface BalanceFormValues {
+interface BalanceFormValues {
   amount: string;
   isOverdrawn: boolean;
 }
 
-export interface AccountFormValues extends BalanceFormValues {
+interface AccountFormValues extends BalanceFormValues {
   name: string;
   type: AccountType;
   currency: Currency;

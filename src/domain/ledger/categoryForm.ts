@@ -3,7 +3,7 @@ import { nameField } from '@/domain/fieldSchemas';
 import { normalizeSearchText } from '@/domain/searchText';
 import { CATEGORY_ICON_NAMES, type CategoryIconName } from './categories';
 
-export interface CategoryFormValues {
+interface CategoryFormValues {
   name: string;
   icon: CategoryIconName;
   colorIndex: number;

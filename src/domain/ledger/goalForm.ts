@@ -10,7 +10,7 @@ import {
 import type { Currency, MinorUnits } from '@/domain/money';
 import type { SavingsGoal } from './goals';
 
-export interface GoalFormValues {
+interface GoalFormValues {
   name: string;
   currency: Currency;
   target: string;

@@ -40,7 +40,7 @@ export interface LoanFigureValues {
   paymentAmount: string;
 }
 
-export type LoanFigures = Pick<LoanInput, Exclude<keyof LoanFigureValues, 'paymentCount'>>;
+type LoanFigures = Pick<LoanInput, Exclude<keyof LoanFigureValues, 'paymentCount'>>;
 
 const paymentCountField = createIntegerField(1, MAX_PAYMENT_COUNT, 'loans:errors.paymentCount');
 

@@ -57,7 +57,7 @@ export function omitPayment(tracked: TrackedLoan, paymentId: string): TrackedLoa
     : trackLoan({ ...tracked, payments });
 }
 
-export interface PaymentPreview {
+interface PaymentPreview {
   balance: MinorUnits;
   /** What the covered installment would still lack. */
   stillDueAmount: MinorUnits;

@@ -7,7 +7,7 @@ import { getMonthlyPayment } from './amortization';
 import { findInstallment, findOpenInstallment, getEndIndex } from './installments';
 import type { Installment, TrackedLoan } from './trackLoan';
 
-export interface DayContext {
+interface DayContext {
   today: IsoDate;
   region: Region;
 }

@@ -7,7 +7,7 @@ const MAX_PENDING_NOTIFICATIONS = 60;
 
 export const MAX_QUEUED_DAYS = MAX_PENDING_NOTIFICATIONS - 1;
 
-export interface NotificationQueue {
+interface NotificationQueue {
   /** One notification each. */
   days: ReminderDay[];
   /** The date of the last notification, which asks the user to open the app. */

@@ -13,7 +13,7 @@ export interface SegmentProps {
   onAdd: () => void;
 }
 
-export interface ItemGroup<Item> {
+interface ItemGroup<Item> {
   title?: string;
   items: readonly Item[];
 }

@@ -9,7 +9,7 @@ import { useScheduleSources } from '@/hooks/useSchedule';
 import { useStores, useToday } from '@/hooks/useStores';
 import { getReminderSchedule } from '@/stores/reminders/getReminderEvents';
 
-export type UpcomingEntry =
+type UpcomingEntry =
   | { type: 'day'; key: string; date: IsoDate }
   | {
       type: 'event';

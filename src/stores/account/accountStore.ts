@@ -14,13 +14,13 @@ const uploadRecordSchema = z.object({
 /** What the server holds for this device. */
 export type UploadRecord = z.infer<typeof uploadRecordSchema>;
 
-export interface AccountState {
+interface AccountState {
   upload: UploadRecord | null;
   /** The last upload failed, so the server's rows are out of date until a retry succeeds. */
   isUploadPending: boolean;
 }
 
-export interface AccountStore extends StoreApi<AccountState> {
+interface AccountStore extends StoreApi<AccountState> {
   saveUploadRecord(record: UploadRecord | null): Promise<void>;
   /** Runs one task at a time, so that a slow refresh cannot undo a later sign-out or purchase. */
   runExclusively<Result>(task: () => Promise<Result>): Promise<Result>;

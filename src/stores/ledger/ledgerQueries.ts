@@ -19,7 +19,7 @@ import type { Transaction } from '@/domain/ledger/transactions';
 
 export const PAGE_ROW_COUNT = 60;
 
-export interface TransactionPages {
+interface TransactionPages {
   transactions: Transaction[];
   hasMore: boolean;
 }

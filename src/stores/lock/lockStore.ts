@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CoreStores, Stores } from '@/stores/createStores';
 
-export interface LockState {
+interface LockState {
   isLocked: boolean;
   /** True in the background, so that no content is on screen when the app returns to lock. */
   isCovered: boolean;

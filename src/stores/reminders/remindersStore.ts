@@ -6,11 +6,11 @@ import type { CoreStores } from '@/stores/createStores';
 import { createQueryStore } from '@/stores/queryStore';
 import { createPermissionStore, type PermissionState } from './notificationPermission';
 
-export interface RemindersState {
+interface RemindersState {
   remindersByTargetId: ReadonlyMap<string, Reminder>;
 }
 
-export interface RemindersStore extends StoreApi<RemindersState> {
+interface RemindersStore extends StoreApi<RemindersState> {
   permission: StoreApi<PermissionState>;
 }
 
