@@ -35,7 +35,9 @@ export const OverdueItems = memo(function OverdueItems({
   if (items.length === 0) return null;
 
   const hasSummary = items.length > maxRowCount;
-  const { total } = sumCashItems(items, rates, (item) => getListedAmount(item, 'full'));
+  const { total, missingCurrencies } = sumCashItems(items, rates, (item) =>
+    getListedAmount(item, 'full'),
+  );
   return (
     <View style={styles.frame}>
       <View style={styles.tint} />
@@ -46,7 +48,9 @@ export const OverdueItems = memo(function OverdueItems({
           title={t('overdue.summary', { count: items.length })}
           trailing={
             <View style={styles.total}>
-              <Amount amount={total} currency={rates.homeCurrency} color="negative" />
+              {missingCurrencies.length === 0 && (
+                <Amount amount={total} currency={rates.homeCurrency} color="negative" />
+              )}
               <View style={styles.chevron}>
                 <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />
               </View>

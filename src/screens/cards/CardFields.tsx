@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CurrencyField } from '@/components/form/CurrencyField';
 import { SelectField } from '@/components/form/SelectField';
 import { AmountField, TextField } from '@/components/form/TextField';
 import { PaymentAccountField } from '@/components/payments/PaymentAccountField';
@@ -10,7 +11,6 @@ import type { LiveQuery } from '@/database/database';
 import { hasCardTransactions } from '@/database/repositories/cards';
 import { transactions } from '@/database/schema';
 import { AUTOPAY_MODES } from '@/domain/cards/card';
-import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { CardColorField } from './CardColorField';
 import type { CardForm } from './useCardForm';
@@ -64,11 +64,9 @@ export function CardAmountFields({
   return (
     <Section title={t('form.amounts')}>
       <RowGroup>
-        <SelectField
+        <CurrencyField
           control={control}
           name="currency"
-          label={t('common:fields.currency')}
-          options={useCurrencyOptions()}
           isDisabled={isCurrencyLocked}
           hint={isCurrencyLocked ? t('form.currencyLocked') : undefined}
         />
