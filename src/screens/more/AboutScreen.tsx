@@ -29,7 +29,7 @@ export function AboutScreen(): ReactElement {
       </Card>
       <Section title={t('about.licenses')}>
         <RowGroup>
-          <Row title="CC BY-SA 3.0" subtitle={t('about.holidayCredit')} />
+          <Row title="CC BY-SA 4.0" subtitle={t('about.holidayCredit')} />
           {LIBRARIES_BY_LICENSE.map(([license, members]) => (
             <Row
               key={license}
