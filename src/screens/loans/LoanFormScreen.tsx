@@ -91,7 +91,7 @@ function LoanForm({ kind, saved }: LoanFormProps): ReactElement {
         isCurrencyLocked={saved !== undefined && hasLoanActivity(saved)}
       />
       <TermFields {...fieldProps} showsDateOnly={preset === 'payInFour'} />
-      <LoanPreview control={control} context={context} />
+      <LoanPreview form={form} context={context} />
       {isNew && kind !== 'line' && preset === 'custom' && <PriorPaymentFields {...fieldProps} />}
       <Section title={t('form.paying')}>
         <RowGroup>

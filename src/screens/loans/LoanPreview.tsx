@@ -13,17 +13,21 @@ import { NeverEndsBanner } from './NeverEndsBanner';
 import type { LoanForm } from './useLoanForm';
 
 interface LoanPreviewProps {
-  control: LoanForm['control'];
+  form: LoanForm;
   context: LoanFormContext;
 }
 
 /** Says what the typed figures mean, as soon as they make a schedule. */
-export function LoanPreview({ control, context }: LoanPreviewProps): ReactElement | null {
+export function LoanPreview({ form, context }: LoanPreviewProps): ReactElement | null {
   const { t } = useTranslation('loans');
   const format = useFormat();
   const today = useToday();
   const describeShift = useShiftReason();
-  const { reminder, ...values } = useWatch({ control, compute: (formValues) => formValues });
+  // A change event's own values predate the payment that the form derives from that change.
+  const { reminder, ...values } = useWatch({
+    control: form.control,
+    compute: () => form.getValues(),
+  });
   const { data: figures } = createLoanFiguresSchema(context).safeParse(values);
   if (!figures || figures.balance === 0) return null;
 
