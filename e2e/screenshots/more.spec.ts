@@ -1,6 +1,7 @@
 import { createBackupText } from '@test/fixtures/backup';
 import { startDemo } from '@/stores/demo/demoActions';
 import { openLink } from '../support/app';
+import { pickFile } from '../support/pickFile';
 import { defineScene } from '../support/screenshots';
 
 defineScene('more', { seed: startDemo }, async ({ page, t, capture }) => {
@@ -27,10 +28,9 @@ defineScene('more', { seed: startDemo }, async ({ page, t, capture }) => {
     await openLink(page, route);
     await capture(route.toLowerCase(), { isFullHeight: true });
   }
-  const buffer = Buffer.from(await createBackupText(startDemo));
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: t('privacy:restore.title') }).click();
-  await (await fileChooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+  const restoreRow = page.getByRole('button', { name: t('privacy:restore.title') });
+  await pickFile(restoreRow, 'backup.json', await createBackupText(startDemo));
+  await page.getByRole('dialog').waitFor();
   await capture('restore');
 });
 

@@ -21,7 +21,7 @@ const REGIONAL_SETTINGS = {
   ar: { region: 'AE', homeCurrency: 'AED' },
 } as const;
 
-const SETTLE_DURATION_MS = 500;
+const SETTLE_DURATION_MS = 250;
 const MAX_PAGE_HEIGHT = 2400;
 
 export interface Scene {
@@ -30,6 +30,20 @@ export interface Scene {
   t: TFunction;
   /** Saves the viewport, or with `isFullHeight` the whole scrolling content. */
   capture(name: string, options?: { isFullHeight?: boolean }): Promise<void>;
+}
+
+/** Waits for deferred renders and queries, and then for the animations that they start. */
+async function waitUntilSettled(page: Page): Promise<void> {
+  let previousText;
+  let text;
+  do {
+    previousText = text;
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    text = await page.evaluate(async () => {
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }));
+      return document.body.textContent;
+    });
+  } while (text !== previousText);
 }
 
 async function measureOverflow(page: Page): Promise<number> {
@@ -74,11 +88,11 @@ export function defineScene(
       });
 
       async function capture(name: string, { isFullHeight = false } = {}): Promise<void> {
-        await page.waitForTimeout(SETTLE_DURATION_MS);
+        await waitUntilSettled(page);
         if (isFullHeight) {
           const height = Math.min(MAX_PAGE_HEIGHT, viewport.height + (await measureOverflow(page)));
           await page.setViewportSize({ width, height });
-          await page.waitForTimeout(SETTLE_DURATION_MS);
+          await waitUntilSettled(page);
         }
         await page.screenshot({ path: `screenshots/${variantName}/${title}-${name}.png` });
         if (language === 'en' && width === 390) {

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { withOpacity, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -14,20 +14,20 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = 20,
   isDirectional = false,
   isFilled = false,
-}: IconProps): ReactElement {
+}: IconProps) {
   const { colors, isRightToLeft } = useTheme();
   return (
     <View aria-hidden style={isDirectional && isRightToLeft && styles.mirrored}>
       <Glyph color={colors[color]} size={size} fill={isFilled ? colors[color] : 'none'} />
     </View>
   );
-}
+});
 
 interface IconTileProps {
   icon: LucideIcon;
@@ -35,7 +35,11 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, color = 'accent', size = 40 }: IconTileProps): ReactElement {
+export const IconTile = memo(function IconTile({
+  icon,
+  color = 'accent',
+  size = 40,
+}: IconTileProps) {
   const tileColor = useTheme().colors[color];
   return (
     <LinearGradient
@@ -45,7 +49,7 @@ export function IconTile({ icon, color = 'accent', size = 40 }: IconTileProps): 
       <Icon icon={icon} color={color} size={Math.round(size * 0.48)} />
     </LinearGradient>
   );
-}
+});
 
 const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },
