@@ -21,11 +21,17 @@ export async function insertValueRows(
     columnNames.map((name) => sql.identifier(name)),
     sql`, `,
   );
-  const values = sql.raw(columnNames.map((_, index) => `value ->> ${index}`).join(', '));
+  const values = sql.raw(
+    columnNames.map((_, index) => `json_extract(cells, '$[${index}]')`).join(', '),
+  );
   for (let offset = 0; offset < rows.length; offset += BATCH_ROW_COUNT) {
     const batch = rows.slice(offset, offset + BATCH_ROW_COUNT);
     const json = JSON.stringify(batch);
-    await db.run(sql`insert into ${table} (${names}) select ${values} from json_each(${json})`);
+    // Materializing each row as JSONB parses it once, and not once per column.
+    await db.run(sql`
+      insert into ${table} (${names})
+      with batch (cells) as materialized (select jsonb(value) from json_each(${json}))
+      select ${values} from batch`);
     onProgress?.(offset + batch.length);
   }
 }
