@@ -9,7 +9,7 @@ import { REGION_PROFILES } from '@/domain/regions';
 import type { Settings } from '@/domain/settings';
 import { isRightToLeft } from './createI18n';
 
-export const CURRENCY_SYMBOLS: Record<Currency, string> = {
+const CURRENCY_SYMBOLS: Record<Currency, string> = {
   USD: '$',
   EUR: '€',
   GBP: '£',

@@ -7,7 +7,6 @@ import { TextInput, type TextInputProps } from '@/components/ui/TextInput';
 import { SPACING } from '@/constants/theme';
 import type { Currency } from '@/domain/money';
 import { useFormat, useSetting } from '@/hooks/useStores';
-import { CURRENCY_SYMBOLS } from '@/i18n/numberFormatter';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 interface TextFieldProps<Input extends FieldValues, Output>
@@ -78,7 +77,7 @@ export function AmountField<Input extends FieldValues, Output>({
     <TextField
       inputMode="decimal"
       placeholder={format.amountInput(0)}
-      unit={CURRENCY_SYMBOLS[currency]}
+      unit={currency}
       isMasked={privacyMode}
       {...props}
     />

@@ -60,6 +60,7 @@ export function Button({
         isCompact && styles.compact,
         isDisabled && styles.disabled,
         { backgroundColor },
+        variant === 'secondary' && { borderWidth: 1, borderColor: theme.colors.border },
         style,
       ]}
     >

@@ -1,3 +1,4 @@
+import type { FeatureRoutes, RouteScreens } from '@/constants/routes';
 import { CALENDAR_SCREENS } from './calendar';
 import { CARD_SCREENS } from './cards';
 import { DEAL_SCREENS } from './deals';
@@ -18,4 +19,4 @@ export const FEATURE_SCREENS = {
   ...LOAN_SCREENS,
   ...REMINDER_SCREENS,
   ...SETTINGS_SCREENS,
-};
+} satisfies RouteScreens<FeatureRoutes>;
