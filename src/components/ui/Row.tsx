@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   mainBeforeControl: { paddingEnd: SPACING.xs },
   labels: { flex: 1, gap: 1 },
   labelsBeforeValue: { flexShrink: 1, gap: 1 },
-  value: { flex: 1, minWidth: '22%', alignItems: 'flex-end' },
+  value: { flex: 1, minWidth: 36, alignItems: 'flex-end' },
   valueText: { maxWidth: '100%' },
   trailing: { maxWidth: '55%', alignItems: 'flex-end', gap: 2 },
   control: { paddingEnd: 10 },

@@ -30,20 +30,7 @@ export function FirstRunScreen(): ReactElement {
 
   if (isSetupVisible) return <SetupScreen onBack={() => setIsSetupVisible(false)} />;
 
-  return (
-    <Screen glow="strong">
-      <HStack style={styles.header}>
-        <Logo cellSize={8} />
-        <Text variant="title">{t('common:appName')}</Text>
-      </HStack>
-      <PendingDeletionBanner />
-      <WelcomeIllustration />
-      <VStack>
-        <Text role="heading" variant="headline">
-          {t('welcome.title')}
-        </Text>
-        <Text color="textSecondary">{t('welcome.message')}</Text>
-      </VStack>
+  const footer = (
       <HStack justify="space-between">
         <PageDots count={PAGE_COUNT} activeIndex={0} />
         <SpringTouchable
@@ -69,6 +56,22 @@ function SetupScreen({ onBack }: { onBack: () => void }): ReactElement {
         <PageDots count={PAGE_COUNT} activeIndex={1} />
       </HStack>
       <SetupPage />
+  );
+
+  return (
+    <Screen glow="strong" footer={footer}>
+      <HStack style={styles.header}>
+        <Logo cellSize={8} />
+        <Text variant="title">{t('common:appName')}</Text>
+      </HStack>
+      <PendingDeletionBanner />
+      <WelcomeIllustration />
+      <VStack>
+        <Text role="heading" variant="headline">
+          {t('welcome.title')}
+        </Text>
+        <Text color="textSecondary">{t('welcome.message')}</Text>
+      </VStack>
     </Screen>
   );
 }

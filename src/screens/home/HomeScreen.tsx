@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { NoCardsState } from '@/components/cards/NoCardsState';
 import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
@@ -28,6 +29,7 @@ import { TotalsCard } from './TotalsCard';
 
 const NEXT_DUE_COUNT = 5;
 const MAX_OVERDUE_ROW_COUNT = 3;
+const MIN_WIDTH_FOR_FULL_WEEKDAY = 375;
 
 function DemoBanner(): ReactElement | null {
   const { t } = useTranslation();
@@ -52,6 +54,8 @@ export function HomeScreen(): ReactElement {
   const summaries = useCardSummaries();
   const totals = sumCards(summaries, useRates());
   const nextDueItems = useNextDueItems(NEXT_DUE_COUNT);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_WEEKDAY;
   const hasCards = summaries.length > 0;
 
   const actions = (
@@ -70,7 +74,10 @@ export function HomeScreen(): ReactElement {
   };
 
   return (
-    <TabScreen title={format.weekdayDate(today)} actions={actions}>
+    <TabScreen
+      title={isNarrow ? format.shortWeekdayDate(today) : format.weekdayDate(today)}
+      actions={actions}
+    >
       <DemoBanner />
       <TotalsCard totals={totals} />
       <MissingRateBanner currencies={totals.missingCurrencies} />

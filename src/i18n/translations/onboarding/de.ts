@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const de: Translation<typeof en> = {
   welcome: {
-    title: 'Sieh, was fällig ist.\nVerpasse nichts.',
+    title: 'Alles im Blick.\nNichts verpasst.',
     message:
       'Karten, Kredite und Abos in einem Kalender. Ohne Bank-Login, deine Zahlen bleiben auf diesem Handy.',
   },
