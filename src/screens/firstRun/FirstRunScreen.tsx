@@ -31,31 +31,16 @@ export function FirstRunScreen(): ReactElement {
   if (isSetupVisible) return <SetupScreen onBack={() => setIsSetupVisible(false)} />;
 
   const footer = (
-      <HStack justify="space-between">
-        <PageDots count={PAGE_COUNT} activeIndex={0} />
-        <SpringTouchable
-          aria-label={t('next')}
-          onPress={() => setIsSetupVisible(true)}
-          style={styles.next}
-        >
-          <Icon icon={ArrowRight} color="onAccent" size={24} isDirectional />
-        </SpringTouchable>
-      </HStack>
-    </Screen>
-  );
-}
-
-function SetupScreen({ onBack }: { onBack: () => void }): ReactElement {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  useAndroidBack(onBack);
-  return (
-    <Screen glow="strong">
-      <HStack justify="space-between" style={styles.header}>
-        <IconButton icon={ArrowLeft} label={t('actions.back')} isDirectional onPress={onBack} />
-        <PageDots count={PAGE_COUNT} activeIndex={1} />
-      </HStack>
-      <SetupPage />
+    <HStack justify="space-between">
+      <PageDots count={PAGE_COUNT} activeIndex={0} />
+      <SpringTouchable
+        aria-label={t('next')}
+        onPress={() => setIsSetupVisible(true)}
+        style={styles.next}
+      >
+        <Icon icon={ArrowRight} color="onAccent" size={24} isDirectional />
+      </SpringTouchable>
+    </HStack>
   );
 
   return (
@@ -72,6 +57,21 @@ function SetupScreen({ onBack }: { onBack: () => void }): ReactElement {
         </Text>
         <Text color="textSecondary">{t('welcome.message')}</Text>
       </VStack>
+    </Screen>
+  );
+}
+
+function SetupScreen({ onBack }: { onBack: () => void }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  useAndroidBack(onBack);
+  return (
+    <Screen glow="strong">
+      <HStack justify="space-between" style={styles.header}>
+        <IconButton icon={ArrowLeft} label={t('actions.back')} isDirectional onPress={onBack} />
+        <PageDots count={PAGE_COUNT} activeIndex={1} />
+      </HStack>
+      <SetupPage />
     </Screen>
   );
 }
