@@ -28,10 +28,14 @@ interface Observer {
   prepare(): Promise<() => void>;
 }
 
+/** Holds the indexes of a 50,000-row ledger, which a restore or an import writes in random order. */
+const PAGE_CACHE_KIBIBYTES = 16_384;
+
 const WRITTEN_TABLE = /^\s*(?:insert(?: or \w+)? into|update|delete from) "(\w+)"/i;
 
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await connection.query('pragma journal_mode = wal', []);
+  await connection.execute(`pragma cache_size = -${PAGE_CACHE_KIBIBYTES}`, []);
   await migrateDatabase(connection);
   await connection.execute('pragma foreign_keys = on', []);
 

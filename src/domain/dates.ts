@@ -16,6 +16,7 @@ export const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
 
 const EPOCH_WEEKDAY = 4;
+const SHORTEST_MONTH_DAYS = 28;
 
 function padTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : String(value);
@@ -105,7 +106,8 @@ export function countDaysInMonth(yearMonth: YearMonth): number {
 
 /** Returns `day` of the month, or the month's last day when the month is shorter. */
 export function getClampedDate(yearMonth: YearMonth, day: number): IsoDate {
-  return `${yearMonth}-${padTwoDigits(Math.min(day, countDaysInMonth(yearMonth)))}`;
+  const clampedDay = day <= SHORTEST_MONTH_DAYS ? day : Math.min(day, countDaysInMonth(yearMonth));
+  return `${yearMonth}-${padTwoDigits(clampedDay)}`;
 }
 
 export function getMonthRange(yearMonth: YearMonth): DateRange {
