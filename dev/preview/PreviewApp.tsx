@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { App } from '@/App';
+import { createI18n } from '@/i18n/createI18n';
 import { createPreviewServices, directionStore } from './createPreviewServices';
 import { DevPanel } from './panel/DevPanel';
 
@@ -9,6 +11,7 @@ const PHONE_MAX_WIDTH = 430;
 const PANEL_MIN_WINDOW_WIDTH = 860;
 
 const services = createPreviewServices();
+const panelI18n = createI18n('en');
 window.duemap = services;
 
 export function PreviewApp(): ReactElement {
@@ -21,7 +24,11 @@ export function PreviewApp(): ReactElement {
       <View {...directionProps} style={styles.phone}>
         <App services={services} />
       </View>
-      {width >= PANEL_MIN_WINDOW_WIDTH && <DevPanel services={services} />}
+      {width >= PANEL_MIN_WINDOW_WIDTH && (
+        <I18nextProvider i18n={panelI18n}>
+          <DevPanel services={services} />
+        </I18nextProvider>
+      )}
     </View>
   );
 }
