@@ -1,5 +1,6 @@
 import { getTableName, type Table } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { createSerialQueue } from '@/domain/serialQueue';
 import { migrateDatabase, runTransaction } from './migrate';
 import type { SqlConnection } from './sqlConnection';
 
@@ -41,7 +42,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
 
   const observers = new Set<Observer>();
   const writtenTableNames = new Set<string>();
-  let queue: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createSerialQueue();
 
   const db = drizzle(async (statement, parameters, method) => {
     const tableName = WRITTEN_TABLE.exec(statement)?.[1];
@@ -54,12 +55,6 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     // Drizzle expects `undefined` from a `get` that matches no row, although its types omit it.
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(task);
-    queue = result.catch(() => undefined);
-    return result;
-  }
 
   // Observers reload inside the transaction, so that a failed reload also rolls the write back.
   async function commitAndPublish<Result>(work: (db: Sql) => Promise<Result>): Promise<Result> {

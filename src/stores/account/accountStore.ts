@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CoreStores } from '@/stores/createStores';
 import { readStoredJson } from '@/stores/storedJson';
+import { createSerialQueue } from '@/domain/serialQueue';
 
 const UPLOAD_RECORD_KEY = 'emailReminders:upload';
 
@@ -30,7 +31,6 @@ export async function createAccountStore({ services }: CoreStores): Promise<Acco
   const { keyValueStore } = services;
   const upload = await readStoredJson(keyValueStore, UPLOAD_RECORD_KEY, uploadRecordSchema);
   const store = createStore<AccountState>(() => ({ upload, isUploadPending: false }));
-  let lastTask: Promise<unknown> = Promise.resolve();
 
   return {
     ...store,
@@ -39,10 +39,6 @@ export async function createAccountStore({ services }: CoreStores): Promise<Acco
       else await keyValueStore.removeItem(UPLOAD_RECORD_KEY);
       store.setState({ upload: record });
     },
-    runExclusively(task) {
-      const result = lastTask.then(task);
-      lastTask = result.catch(() => undefined);
-      return result;
-    },
+    runExclusively: createSerialQueue(),
   };
 }

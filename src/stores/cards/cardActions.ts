@@ -14,8 +14,9 @@ import type { ReminderSettings, ReminderTarget } from '@/domain/reminders/remind
 import type { Stores } from '@/stores/createStores';
 import { saveReminder } from '@/stores/reminders/reminderActions';
 import { assertItemWritable } from '@/stores/tiers/tierGuards';
+import type { Undo } from '@/stores/undo';
 import { findCardRecord, getDateContext } from './cardsStore';
-import { updateCardRecord, writeCardRecord, type Undo } from './writeCardRecord';
+import { updateCardRecord, writeCardRecord } from './writeCardRecord';
 
 export function getCardReminderTarget({ id, isDemo }: Pick<Card, 'id' | 'isDemo'>): ReminderTarget {
   return { targetType: 'card', targetId: id, isDemo };

@@ -14,7 +14,8 @@ import type { MinorUnits } from '@/domain/money';
 import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
 import { getEditedTransfer, type TransferOptions } from '@/stores/payments/paymentRecord';
-import { updateCardRecord, type Undo } from './writeCardRecord';
+import type { Undo } from '@/stores/undo';
+import { updateCardRecord } from './writeCardRecord';
 
 interface CardPaymentInput extends TransferOptions {
   /** A form passes one id per mount, so that a second submit replaces the first. */

@@ -6,9 +6,8 @@ import type { ExchangeRates } from '@/domain/exchangeRates';
 import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
 import { createPaymentRecord, type TransferOptions } from '@/stores/payments/paymentRecord';
+import type { Undo } from '@/stores/undo';
 import { getCardRecord, getDateContext } from './cardsStore';
-
-export type Undo = () => Promise<void>;
 
 interface RecordChange {
   previous: CardRecord | undefined;

@@ -10,10 +10,9 @@ import type { LoggedPrice, OwnProduct } from '@/domain/deals/product';
 import type { MinorUnits } from '@/domain/money';
 import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
+import type { Undo } from '@/stores/undo';
 import { checkPriceDrops } from './checkPriceDrops';
 import { getOwnProducts } from './dealsStore';
-
-type Undo = () => Promise<void>;
 
 type OwnProductInput = Omit<OwnProduct, 'createdAt' | 'isDemo'>;
 

@@ -20,9 +20,8 @@ import { findCardRecord } from '@/stores/cards/cardsStore';
 import type { Stores } from '@/stores/createStores';
 import { deleteLoanPayment, logLoanPayment } from '@/stores/loans/loanPaymentActions';
 import { findLoanSummary } from '@/stores/loans/loansStore';
+import type { Undo } from '@/stores/undo';
 import { requireAccount } from './ledgerSelectors';
-
-type Undo = () => Promise<void>;
 
 export interface TransactionInput extends EntryInput {
   id: string;

@@ -18,9 +18,8 @@ import {
   getEditedTransfer,
   type TransferOptions,
 } from '@/stores/payments/paymentRecord';
+import type { Undo } from '@/stores/undo';
 import { findLoanSummary, getLoanSummary } from './loansStore';
-
-type Undo = () => Promise<void>;
 
 type PaymentDetails = Omit<Payment, 'targetType' | 'targetId' | 'createdAt' | 'isDemo'>;
 

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createDefaultSettings, settingsSchema, type Settings } from '@/domain/settings';
 import type { AppServices } from '@/services/services';
+import { createSerialQueue } from '@/domain/serialQueue';
 
 export const SETTINGS_KEY = 'settings';
 
@@ -19,7 +20,7 @@ export async function loadSettings(services: AppServices): Promise<Settings> {
 export async function createSettingsStore(services: AppServices): Promise<SettingsStore> {
   const initialSettings = await loadSettings(services);
   const store = createStore(() => initialSettings);
-  let lastUpdate: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createSerialQueue();
 
   async function saveAndPublish(changes: Partial<Settings>): Promise<void> {
     const settings = { ...store.getState(), ...changes };
@@ -29,10 +30,6 @@ export async function createSettingsStore(services: AppServices): Promise<Settin
 
   return {
     ...store,
-    update(changes) {
-      const update = lastUpdate.then(() => saveAndPublish(changes));
-      lastUpdate = update.catch(() => undefined);
-      return update;
-    },
+    update: (changes) => enqueueTask(() => saveAndPublish(changes)),
   };
 }

@@ -1,0 +1,2 @@
+/** Reverts the action that returned it. */
+export type Undo = () => Promise<void>;
