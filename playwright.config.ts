@@ -20,7 +20,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', fullyParallel: true },
+    // Chromium scales text for the large-text variant only when it emulates a phone.
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      fullyParallel: true,
+      use: { isMobile: true },
+    },
   ],
   webServer: runningPreviewUrl
     ? undefined

@@ -1,25 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { createI18n } from '@/i18n/createI18n';
 import { launchApp, type LaunchOptions } from './app';
-
-const ALL_VARIANTS = (['dark', 'light'] as const).flatMap((appearance) =>
-  (['en', 'de', 'ar'] as const).flatMap((language) =>
-    [390, 320].map((width) => ({
-      name: `${appearance}-${language}-${width}`,
-      appearance,
-      language,
-      width,
-    })),
-  ),
-);
-
-const REGIONAL_SETTINGS = {
-  en: { region: 'US', homeCurrency: 'USD' },
-  de: { region: 'DE', homeCurrency: 'EUR' },
-  ar: { region: 'AE', homeCurrency: 'AED' },
-} as const;
+import { listAccessibilityViolations, listUndersizedControls } from './pageChecks';
+import { SCREENSHOT_VARIANTS } from './screenshotVariants';
 
 const SETTLE_DURATION_MS = 250;
 const MAX_PAGE_HEIGHT = 2400;
@@ -56,61 +40,51 @@ async function measureOverflow(page: Page): Promise<number> {
   });
 }
 
-async function listAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    // These concern keyboard focus in a browser, which a phone's screen reader does not use.
-    .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(-200)}`),
-    );
+function recordConsoleProblems(page: Page): string[] {
+  const problems: string[] = [];
+  page.on('pageerror', (error) => problems.push(error.message));
+  page.on('console', (message) => {
+    const isProblem = message.type() === 'error' || message.type() === 'warning';
+    const isNetworkFailure = message.text().startsWith('Failed to load resource');
+    if (isProblem && !isNetworkFailure) problems.push(message.text());
+  });
+  return problems;
 }
 
 /**
- * Runs `visit` in both themes, three languages and two widths. Select variants with Playwright's
- * --grep, such as `--grep dark-en-390`. Each English capture at 390 also gets an accessibility check.
+ * Runs `visit` in every variant; select some with Playwright's --grep, such as `--grep dark-en-390`.
+ * A scene fails on a console error or warning, on a control under 44 points, and in English at 390
+ * wide on a serious accessibility violation.
  */
 export function defineScene(
   title: string,
   options: LaunchOptions,
   visit: (scene: Scene) => Promise<void>,
 ): void {
-  for (const { name: variantName, appearance, language, width } of ALL_VARIANTS) {
+  for (const { name: variantName, settings, viewport, textScalePercent } of SCREENSHOT_VARIANTS) {
     test(`${title} ${variantName}`, async ({ page }) => {
-      const viewport = { width, height: width === 320 ? 640 : 844 };
-      const consoleErrors: string[] = [];
-      page.on('pageerror', (error) => consoleErrors.push(error.message));
-      page.on('console', (message) => {
-        const isNetworkFailure = message.text().startsWith('Failed to load resource');
-        if (message.type() === 'error' && !isNetworkFailure) consoleErrors.push(message.text());
-      });
+      const consoleProblems = recordConsoleProblems(page);
 
       async function capture(name: string, { isFullHeight = false } = {}): Promise<void> {
         await waitUntilSettled(page);
         if (isFullHeight) {
           const height = Math.min(MAX_PAGE_HEIGHT, viewport.height + (await measureOverflow(page)));
-          await page.setViewportSize({ width, height });
+          await page.setViewportSize({ ...viewport, height });
           await waitUntilSettled(page);
         }
         await page.screenshot({ path: `screenshots/${variantName}/${title}-${name}.png` });
-        if (language === 'en' && width === 390) {
+        expect.soft(await listUndersizedControls(page), name).toEqual([]);
+        if (variantName.endsWith('en-390')) {
           expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
         }
         await page.setViewportSize(viewport);
       }
 
       await page.setViewportSize(viewport);
-      const settings = {
-        appearance,
-        language,
-        ...REGIONAL_SETTINGS[language],
-        ...options.settings,
-      };
-      await launchApp(page, { ...options, settings });
-      await visit({ page, t: createI18n(language).t, capture });
-      expect(consoleErrors).toEqual([]);
+      await launchApp(page, { ...options, settings: { ...settings, ...options.settings } });
+      await page.addStyleTag({ content: `html { text-size-adjust: ${textScalePercent}% }` });
+      await visit({ page, t: createI18n(settings.language).t, capture });
+      expect(consoleProblems).toEqual([]);
     });
   }
 }
