@@ -49,7 +49,7 @@ function DatesPreview({ form, summary }: CardDateFieldsProps): ReactElement | nu
 }
 
 export function CardDateFields({ form, summary }: CardDateFieldsProps): ReactElement {
-  const { t } = useTranslation('cards');
+  const { t } = useTranslation(['cards', 'debts']);
   const { control } = form;
   return (
     <Section
@@ -67,8 +67,8 @@ export function CardDateFields({ form, summary }: CardDateFieldsProps): ReactEle
         <SwitchField
           control={control}
           name="shiftsToBusinessDay"
-          label={t('form.shift')}
-          hint={t('form.shiftHint')}
+          label={t('debts:shift.label')}
+          hint={t('debts:shift.hint')}
         />
       </RowGroup>
       <DatesPreview form={form} summary={summary} />

@@ -72,7 +72,7 @@ export const ar: Translation<typeof en> = {
     daysOverdue_few: 'متأخر {{count}} أيام',
     daysOverdue_many: 'متأخر {{count}} يومًا',
     minimum: 'الحد الأدنى {{amount}}',
-    minimumOf: 'الحد الأدنى من {{amount}}',
+    minimumOf: 'الحد الأدنى · الإجمالي {{amount}}',
     installmentOf: 'الدفعة {{number}} من {{total}}',
     installment: 'الدفعة {{number}}',
     estimate: 'تقديري',
@@ -148,7 +148,7 @@ export const ar: Translation<typeof en> = {
   },
   cash: {
     after: 'النقد المتوقع بعد هذا اليوم',
-    afterShort: 'النقد بعده {{amount}}',
+    afterShort: 'النقد المتوقع {{amount}}',
     shortfall: 'قد ينقصك {{amount}} في {{date}}.',
     view: 'عرض',
     belowZero: 'ينخفض النقد دون الصفر',

@@ -65,7 +65,7 @@ export const en = {
     daysOverdue_one: '{{count}} day overdue',
     daysOverdue_other: '{{count}} days overdue',
     minimum: 'Min {{amount}}',
-    minimumOf: 'Minimum of {{amount}}',
+    minimumOf: 'Minimum · total {{amount}}',
     installmentOf: 'Payment {{number}} of {{total}}',
     installment: 'Payment {{number}}',
     estimate: 'Estimate',
@@ -139,7 +139,7 @@ export const en = {
   },
   cash: {
     after: 'Projected cash after this day',
-    afterShort: 'Cash after {{amount}}',
+    afterShort: 'Projected cash {{amount}}',
     shortfall: 'Your cash may run {{amount}} short on {{date}}.',
     view: 'View',
     belowZero: 'Cash falls below zero',

@@ -68,7 +68,7 @@ export const es: Translation<typeof en> = {
     daysOverdue_one: '{{count}} día de retraso',
     daysOverdue_other: '{{count}} días de retraso',
     minimum: 'Mín. {{amount}}',
-    minimumOf: 'Mínimo de {{amount}}',
+    minimumOf: 'Mínimo · total {{amount}}',
     installmentOf: 'Cuota {{number}} de {{total}}',
     installment: 'Cuota {{number}}',
     estimate: 'Estimado',
@@ -145,7 +145,7 @@ export const es: Translation<typeof en> = {
   },
   cash: {
     after: 'Saldo previsto tras este día',
-    afterShort: 'Saldo después {{amount}}',
+    afterShort: 'Saldo previsto {{amount}}',
     shortfall: 'Podrían faltarte {{amount}} el {{date}}.',
     view: 'Ver',
     belowZero: 'El saldo baja de cero',

@@ -59,8 +59,8 @@ export const fr: Translation<typeof en> = {
   kinds: {
     card: 'Cartes',
     installment: 'Prêts',
-    line: 'Crédits renouvelables',
-    plan: 'Paiements fractionnés',
+    line: 'Réserves de crédit',
+    plan: 'Échéanciers',
     subscription: 'Abonnements',
     bill: 'Factures',
   },
@@ -68,7 +68,7 @@ export const fr: Translation<typeof en> = {
     daysOverdue_one: '{{count}} jour de retard',
     daysOverdue_other: '{{count}} jours de retard',
     minimum: 'Min. {{amount}}',
-    minimumOf: 'Minimum sur {{amount}}',
+    minimumOf: 'Minimum · total {{amount}}',
     installmentOf: 'Échéance {{number}} sur {{total}}',
     installment: 'Échéance {{number}}',
     estimate: 'Estimation',
@@ -145,7 +145,7 @@ export const fr: Translation<typeof en> = {
   },
   cash: {
     after: 'Solde prévu après ce jour',
-    afterShort: 'Solde après {{amount}}',
+    afterShort: 'Solde prévu {{amount}}',
     shortfall: 'Il pourrait vous manquer {{amount}} le {{date}}.',
     view: 'Voir',
     belowZero: 'Le solde passe sous zéro',

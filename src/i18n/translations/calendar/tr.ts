@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const tr: Translation<typeof en> = {
   holidays: {
-    allSaintsDay: 'Azizler Günü',
+    allSaintsDay: 'Azizler Yortusu',
     arafatDay: 'Arefe Günü',
     armisticeDay: 'Ateşkes Günü',
     ascensionDay: 'Göğe Yükseliş Günü',
@@ -59,7 +59,7 @@ export const tr: Translation<typeof en> = {
   kinds: {
     card: 'Kartlar',
     installment: 'Krediler',
-    line: 'Kredili hesaplar',
+    line: 'Ek hesaplar',
     plan: 'Taksitler',
     subscription: 'Abonelikler',
     bill: 'Faturalar',
@@ -68,7 +68,7 @@ export const tr: Translation<typeof en> = {
     daysOverdue_one: '{{count}} gün gecikti',
     daysOverdue_other: '{{count}} gün gecikti',
     minimum: 'Asgari {{amount}}',
-    minimumOf: '{{amount}} borcun asgarisi',
+    minimumOf: 'Asgari · toplam {{amount}}',
     installmentOf: 'Taksit {{number}}/{{total}}',
     installment: '{{number}}. taksit',
     estimate: 'Tahmini',
@@ -77,7 +77,7 @@ export const tr: Translation<typeof en> = {
     bill: 'Düzenli fatura',
     billedToCard: 'Karta yansır',
     carried: 'Sonraki ekstreye devretti',
-    checkStatement: 'Ekstreni kontrol et',
+    checkStatement: 'Ekstrenizi kontrol edin',
     shortInstallmentOf: 'Taksit {{number}}/{{total}}',
   },
   pay: {
@@ -94,9 +94,9 @@ export const tr: Translation<typeof en> = {
     due: 'Son ödeme: {{date}}',
     paidSoFar: '{{paid}} / {{total}} ödendi',
     estimateNote:
-      'Bu ekstre henüz kesilmedi. Tahmin; borcuna, son ödemelerine ve asgari tutara dayanır.',
+      'Bu ekstre henüz kesilmedi. Tahmin; borcunuza, son ödemelerinize ve asgari tutara dayanır.',
     billedNote:
-      'Takip ettiğin bir karta yansıdığı için bu günün toplamına değil, kartın ekstresine dahildir.',
+      'Takip ettiğiniz bir karta yansıdığı için bu günün toplamına değil, kartın ekstresine dahildir.',
     shiftNote: 'Bazı bankalar ek süre tanımaz. En geç {{date}} tarihinde ödemek daha güvenli.',
   },
   week: {
@@ -133,7 +133,7 @@ export const tr: Translation<typeof en> = {
     busiestWeek: 'En yoğun hafta',
   },
   day: {
-    nothingDue: 'Bu gün için ödeme yok.',
+    nothingDue: 'Bu günde ödeme yok.',
     nextPayment: 'Sıradaki: {{date}}',
     holiday: 'Resmî tatil: {{name}}',
     movedTo: '{{date}} gününe ertelendi',
@@ -142,8 +142,8 @@ export const tr: Translation<typeof en> = {
   },
   cash: {
     after: 'Gün sonu tahmini nakit',
-    afterShort: 'Kalan nakit {{amount}}',
-    shortfall: '{{date}} günü nakdin {{amount}} eksik kalabilir.',
+    afterShort: 'Tahmini nakit {{amount}}',
+    shortfall: '{{date}} günü nakdiniz {{amount}} eksik kalabilir.',
     view: 'Göster',
     belowZero: 'Nakit sıfırın altına iner',
   },
@@ -153,7 +153,7 @@ export const tr: Translation<typeof en> = {
     trialEnd: '{{name}} denemesi bitiyor',
     rewardExpiry: '{{name}} puanları sona eriyor',
     payday: 'Maaş günü',
-    utilization: 'Kullanımı %30’un altında tutmak için kesimden önce {{amount}} öde',
+    utilization: 'Kullanımı %30’un altında tutmak için kesimden önce {{amount}} ödeyin',
     frees: 'Ayda {{amount}} rahatlatır',
     firstCharge: 'İlk ödeme {{amount}}',
     points: '{{points}} puan',
@@ -171,11 +171,11 @@ export const tr: Translation<typeof en> = {
     milestone: 'Hesap kesimi, bitiş veya son kullanma',
   },
   empty: {
-    title: 'Ayın, tek bakışta',
-    message: 'Kart, kredi veya abonelik ekle; ödeme tarihleri burada görünsün.',
+    title: 'Ayınız, tek bakışta',
+    message: 'Kart, kredi veya abonelik ekleyin; ödeme tarihleri burada görünsün.',
     action: 'Kart ekle',
     filteredTitle: 'Eşleşen yok',
-    filteredMessage: 'Filtrelerin tüm ödemeleri gizliyor.',
+    filteredMessage: 'Filtreleriniz tüm ödemeleri gizliyor.',
   },
   filters: {
     title: 'Filtreler',
@@ -197,19 +197,19 @@ export const tr: Translation<typeof en> = {
   export: {
     title: 'Takvimi dışa aktar',
     message:
-      'Önümüzdeki on iki ayı; ad, tarih ve tutarlarla takvim uygulaman için .ics dosyası olarak paylaşır. Filtrelerin geçerlidir.',
+      'Önümüzdeki on iki ayı; ad, tarih ve tutarlarla takvim uygulamanız için .ics dosyası olarak paylaşır. Filtreleriniz geçerlidir.',
     privateMessage:
-      'Önümüzdeki on iki ayı; ad ve tarihlerle takvim uygulaman için .ics dosyası olarak paylaşır. Gizlilik Modu tutarları çıkarır. Filtrelerin geçerlidir.',
+      'Önümüzdeki on iki ayı; ad ve tarihlerle takvim uygulamanız için .ics dosyası olarak paylaşır. Gizlilik Modu tutarları çıkarır. Filtreleriniz geçerlidir.',
     share: 'Dosyayı paylaş',
     nothing: 'Önümüzdeki on iki ayda dışa aktarılacak bir şey yok.',
     eventTitle: '{{name}} ödemesi',
   },
   ease: {
     title: 'Yoğun haftayı hafiflet',
-    subtitle: 'Bir kart için başka ödeme günü dene',
+    subtitle: 'Bir kart için başka ödeme günü deneyin',
     before: 'Şimdi: {{day}}. gün',
     after: 'Yeni: {{day}}. gün',
-    unchanged: 'En yoğun haftan değişmez.',
+    unchanged: 'En yoğun haftanız değişmez.',
     dueDay: 'Son ödeme günü',
     day: '{{day}}. gün',
     suggested: 'Öneri: {{day}}. gün',
@@ -218,17 +218,17 @@ export const tr: Translation<typeof en> = {
     apply: 'Bankam değiştirdi',
     confirmTitle: 'Banka günü değiştirdi mi?',
     confirmMessage:
-      '{{name}} için henüz kesilmemiş ekstrelerin son ödemesi ayın {{day}}. günü olacak. Duemap bunu bankanda değiştiremez; yalnızca banka değiştirdiyse onayla.',
+      '{{name}} için henüz kesilmemiş ekstrelerin son ödemesi ayın {{day}}. günü olacak. Duemap bunu bankanızda değiştiremez; yalnızca banka değiştirdiyse onaylayın.',
     confirm: 'Evet, yeni günü kullan',
     notYet: 'Henüz değil',
     changed: '{{name}} artık ayın {{day}}. günü ödenecek',
     card: 'Kart',
     earlier: 'Bir gün önce',
     later: 'Bir gün sonra',
-    statementDayNote: 'Hesap kesim günü de değiştiyse karttan düzenle.',
+    statementDayNote: 'Hesap kesim günü de değiştiyse karttan düzenleyin.',
     busiestWeek: {
-      lighter: 'En yoğun haftan {{amount}} hafifler.',
-      heavier: 'En yoğun haftan {{amount}} ağırlaşır.',
+      lighter: 'En yoğun haftanız {{amount}} hafifler.',
+      heavier: 'En yoğun haftanız {{amount}} ağırlaşır.',
     },
     cardWeek: {
       title: 'Bu kartın haftası',

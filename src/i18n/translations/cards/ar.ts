@@ -37,8 +37,6 @@ export const ar: Translation<typeof en> = {
     statementDay: 'يوم الكشف',
     dueDay: 'يوم الاستحقاق',
     futureOnly: 'تسري الأيام الجديدة من الكشف القادم.',
-    shift: 'النقل إلى يوم عمل',
-    shiftHint: 'إذا صادف الاستحقاق نهاية الأسبوع أو عطلة',
     paying: 'السداد',
     autopayHint: 'يسجّل Duemap الدفعة يوم الاستحقاق ولا يحوّل أي أموال.',
     nextDue: 'الاستحقاق القادم {{date}}',
@@ -84,7 +82,7 @@ export const ar: Translation<typeof en> = {
   },
   status: {
     label: 'حالة السداد',
-    changed: '\u200f{{name}}: {{status}}',
+    changed: '‏{{name}}: {{status}}',
     removeTitle: 'إزالة دفعات هذا الكشف؟',
     removeMessage:
       'لتعيين الحالة «{{status}}» يُزال مبلغ {{amount}} المسجّل لهذا الكشف ويعود إلى الرصيد.',

@@ -34,8 +34,6 @@ export const en = {
     statementDay: 'Statement day',
     dueDay: 'Due day',
     futureOnly: 'New days apply from the next statement.',
-    shift: 'Move to a business day',
-    shiftHint: 'When the due date is a weekend or holiday',
     paying: 'Paying',
     autopayHint: 'Duemap logs the payment on the due date. It never moves money.',
     nextDue: 'Next due {{date}}',
@@ -65,7 +63,7 @@ export const en = {
     title: 'Dates',
     nextDue: 'Next due date',
     nextStatement: 'Next statement',
-    utilizationTip: 'Pay {{amount}} by then to report under {{percent}}',
+    utilizationTip: 'Pay {{amount}} by then to get under {{percent}} utilization',
   },
   detail: {
     terms: 'Details',

@@ -37,8 +37,6 @@ export const es: Translation<typeof en> = {
     statementDay: 'Día de cierre',
     dueDay: 'Día de pago',
     futureOnly: 'Los nuevos días se aplican desde el próximo extracto.',
-    shift: 'Pasar a día hábil',
-    shiftHint: 'Si vence en fin de semana o festivo',
     paying: 'Pago',
     autopayHint: 'Duemap anota el pago al vencer. Nunca mueve dinero.',
     nextDue: 'Próximo pago: {{date}}',

@@ -37,8 +37,6 @@ export const fr: Translation<typeof en> = {
     statementDay: 'Jour du relevé',
     dueDay: 'Jour d’échéance',
     futureOnly: 'Les nouveaux jours s’appliquent dès le prochain relevé.',
-    shift: 'Reporter au jour ouvré',
-    shiftHint: 'Si l’échéance tombe un week-end ou un jour férié',
     paying: 'Paiement',
     autopayHint: 'Duemap note le paiement à l’échéance, sans jamais déplacer d’argent.',
     nextDue: 'Prochaine échéance : {{date}}',
@@ -88,7 +86,7 @@ export const fr: Translation<typeof en> = {
     changed: '{{name}} : {{status}}',
     removeTitle: 'Retirer les paiements de ce relevé ?',
     removeMessage:
-      'Pour passer à « {{status}} », les {{amount}} notés pour ce relevé sont retirés et reviennent dans le solde.',
+      'Pour passer à « {{status}} », les {{amount}} saisis pour ce relevé sont retirés et reviennent dans le solde.',
     removeConfirm: 'Retirer les paiements',
   },
   overdue: {
@@ -120,7 +118,7 @@ export const fr: Translation<typeof en> = {
   },
   payments: {
     title: 'Paiements',
-    empty: 'Les paiements que vous notez apparaissent ici.',
+    empty: 'Les paiements que vous saisissez apparaissent ici.',
     showOlder: 'Voir les précédents',
     account: 'Compte débité',
     automatic: '{{date}} · Automatique',
@@ -130,7 +128,7 @@ export const fr: Translation<typeof en> = {
       other: 'Paiement',
       extra: 'Paiement anticipé',
     },
-    log: 'Noter un paiement',
+    log: 'Saisir un paiement',
     payCard: 'Payer {{name}}',
     edit: 'Modifier le paiement',
     delete: 'Supprimer le paiement',

@@ -61,7 +61,7 @@ export const de: Translation<typeof en> = {
     },
   },
   shift: {
-    label: 'Auf Werktag verschieben',
+    label: 'Auf Geschäftstag verschieben',
     hint: 'Wenn der Termin auf ein Wochenende oder einen Feiertag fällt',
   },
 };

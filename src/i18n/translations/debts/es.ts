@@ -21,7 +21,7 @@ export const es: Translation<typeof en> = {
   tools: {
     WhichCard: 'Qué tarjeta',
     Simulator: 'Simulador',
-    PayoffPlan: 'Plan de pago',
+    PayoffPlan: 'Amortizar',
   },
   totals: {
     owed: 'Deuda total',

@@ -16,7 +16,7 @@ export const fr: Translation<typeof en> = {
   borrowed: '{{amount}} empruntés',
   per: {
     weekly: '{{amount}} par semaine',
-    biweekly: '{{amount}} par quinzaine',
+    biweekly: '{{amount}} toutes les 2 semaines',
     monthly: '{{amount}} par mois',
   },
   due: 'Échéance {{date}}',

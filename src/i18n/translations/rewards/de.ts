@@ -4,7 +4,7 @@ import type { en } from './en';
 export const de: Translation<typeof en> = {
   status: {
     active: 'Aktiv',
-    expiring: 'Verfällt',
+    expiring: 'Verfällt bald',
     expired: 'Verfallen',
   },
   until: 'Bis {{date}}',

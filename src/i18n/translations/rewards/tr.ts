@@ -4,8 +4,8 @@ import type { en } from './en';
 export const tr: Translation<typeof en> = {
   status: {
     active: 'Etkin',
-    expiring: 'Siliniyor',
-    expired: 'Silindi',
+    expiring: 'Süresi doluyor',
+    expired: 'Süresi doldu',
   },
   until: 'Son gün {{date}}',
   noExpiry: 'Süresiz',
