@@ -13,6 +13,7 @@ import {
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePayoffDebts } from '@/hooks/usePayoffDebts';
 import { useFormat, useRates, useStores, useToday } from '@/hooks/useStores';
+import { joinLabels, joinNames } from '@/i18n/joinLabels';
 
 function ChosenPlanRow({ choice }: { choice: PayoffChoice }): ReactElement | null {
   const { t } = useTranslation('payoff');
@@ -30,10 +31,10 @@ function ChosenPlanRow({ choice }: { choice: PayoffChoice }): ReactElement | nul
 
   const details = [
     t(`methods.${method}.name`),
-    extraPayment &&
+    Boolean(extraPayment) &&
       t('home.extra', { amount: format.amount(choice.extraPayment, choice.currency) }),
     excludedDebts.length > 0 &&
-      t('home.without', { names: excludedDebts.map(({ name }) => name).join(', ') }),
+      t('home.without', { names: joinNames(excludedDebts.map(({ name }) => name)) }),
   ];
   return (
     <RowGroup>
@@ -45,7 +46,7 @@ function ChosenPlanRow({ choice }: { choice: PayoffChoice }): ReactElement | nul
             ? t('home.never')
             : t('home.title', { month: format.monthYear(getPlanMonth(today, monthCount)) })
         }
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinLabels(details)}
         showsChevron
         onPress={() => navigation.navigate('PayoffPlan')}
       />

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import type { ReminderSettings, ReminderTarget } from '@/domain/reminders/reminder';
+import { joinLabels } from '@/i18n/joinLabels';
 import { ReminderSheet } from './ReminderSheet';
 import { useReminder } from './useReminderAccess';
 
@@ -20,11 +21,11 @@ export function ReminderRow({ target, title }: ReminderRowProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
 
   function describeSettings({ offsetDays, repeatEveryDays, channels }: ReminderSettings): string {
-    return [
+    return joinLabels([
       ...offsetDays.map((count) => (count === 0 ? t('onTheDay') : t('daysBefore', { count }))),
-      ...(repeatEveryDays === null ? [] : [t('everyDays', { count: repeatEveryDays })]),
+      repeatEveryDays !== null && t('everyDays', { count: repeatEveryDays }),
       ...(channels.includes('email') ? channels.map((name) => t(`channels.${name}`)) : []),
-    ].join(' · ');
+    ]);
   }
 
   return (

@@ -10,9 +10,10 @@ import { countDaysBetween } from '@/domain/dates';
 import type { Offer } from '@/domain/deals/offer';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat, useToday } from '@/hooks/useStores';
+import { joinLabels } from '@/i18n/joinLabels';
 import { OFFER_APPEARANCES } from './dealAppearance';
 import { FeedText } from './FeedText';
-import { joinLabels, type ColoredLabel } from './productLabels';
+import { type ColoredLabel } from './productLabels';
 import { OfferStar } from './StarButtons';
 
 const ENDING_SOON_DAY_COUNT = 7;

@@ -8,7 +8,7 @@ import { toLocalDate } from '@/domain/dates';
 import type { PriceDrop } from '@/domain/deals/watch';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRelativeDay } from '@/hooks/useRelativeDay';
-import { joinLabels } from './productLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 
 export function PriceDropRow({ drop }: { drop: PriceDrop }): ReactElement {
   const { t } = useTranslation('deals');

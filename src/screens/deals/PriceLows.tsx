@@ -10,7 +10,8 @@ import { getWindowLow } from '@/domain/prices/priceLow';
 import { PRICE_WINDOWS, YEAR_WINDOW_DAYS } from '@/domain/prices/priceTimeline';
 import { useFormat } from '@/hooks/useStores';
 import { createStyleHook } from '@/hooks/useTheme';
-import { formatLowName, joinLabels } from './productLabels';
+import { joinLabels } from '@/i18n/joinLabels';
+import { formatLowName } from './productLabels';
 
 /** Four tiles share a row when the screen, the labels and the amount all leave room for it. */
 const SINGLE_ROW_LIMITS = { minWidth: 375, maxLabelLength: 10, maxAmountLength: 8 };

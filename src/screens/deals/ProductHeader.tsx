@@ -9,9 +9,10 @@ import { RADII } from '@/constants/theme';
 import type { Product } from '@/domain/deals/product';
 import { useFormat, useRates } from '@/hooks/useStores';
 import { createStyleHook } from '@/hooks/useTheme';
+import { joinLabels } from '@/i18n/joinLabels';
 import { FeedText } from './FeedText';
 import { ProductImage } from './ProductImage';
-import { formatDiscount, formatHomePrice, getProductBadge, joinLabels } from './productLabels';
+import { formatDiscount, formatHomePrice, getProductBadge } from './productLabels';
 
 export function ProductHeader({ product }: { product: Product }): ReactElement {
   const styles = useStyles();

@@ -13,9 +13,10 @@ import { isTargetMet } from '@/domain/deals/watch';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat, useRates, useStores } from '@/hooks/useStores';
 import { createStyleHook } from '@/hooks/useTheme';
+import { joinLabels } from '@/i18n/joinLabels';
 import { FeedText } from './FeedText';
 import { ProductImage } from './ProductImage';
-import { formatDiscount, formatHomePrice, getProductBadge, joinLabels } from './productLabels';
+import { formatDiscount, formatHomePrice, getProductBadge } from './productLabels';
 import { Sparkline } from './Sparkline';
 import { ProductStar } from './StarButtons';
 

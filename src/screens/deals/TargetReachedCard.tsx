@@ -8,7 +8,7 @@ import { RADII, withOpacity } from '@/constants/theme';
 import { isTargetMet } from '@/domain/deals/watch';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { createStyleHook } from '@/hooks/useTheme';
-import { joinLabels } from './productLabels';
+import { joinLabels } from '@/i18n/joinLabels';
 import { useWatchedProducts } from './useProducts';
 
 /** Opens the one product that is at or under its target, or Saved when there are several. */

@@ -43,7 +43,3 @@ export function formatHomePrice(
   const homePrice = convertAmount({ amount: price, currency }, rates.homeCurrency, rates);
   return homePrice === null ? null : `≈\u00a0${format.amount(homePrice, rates.homeCurrency)}`;
 }
-
-export function joinLabels(labels: readonly (string | null | undefined | false)[]): string {
-  return labels.filter(Boolean).join(' · ');
-}

@@ -15,6 +15,7 @@ import { getPlanMonth } from '@/domain/payoff/payoffChoice';
 import type { NamedDebt } from '@/domain/payoff/payoffDebts';
 import type { PayoffMonth, PayoffPlan } from '@/domain/payoff/payoffPlan';
 import { useFormat, useSetting, useToday } from '@/hooks/useStores';
+import { joinNames } from '@/i18n/joinLabels';
 import { MonthSheet } from './MonthSheet';
 
 /** One year of the plan at a time. A month opens its payment to each debt. */
@@ -44,7 +45,7 @@ export const MonthlyPayments = memo(function MonthlyPayments({
       <Row
         key={yearMonth}
         title={format.month(yearMonth)}
-        subtitle={names.length > 0 ? t('monthly.ends', { names: names.join(' · ') }) : undefined}
+        subtitle={names.length > 0 ? t('monthly.ends', { names: joinNames(names) }) : undefined}
         subtitleColor="positive"
         trailing={
           <>

@@ -10,6 +10,7 @@ import { findRequiredExtraPayment, getPlanMonth } from '@/domain/payoff/payoffCh
 import type { NamedDebt } from '@/domain/payoff/payoffDebts';
 import type { PayoffMethod, PayoffPlan } from '@/domain/payoff/payoffPlan';
 import { useFormat, useSetting, useToday } from '@/hooks/useStores';
+import { joinLabels } from '@/i18n/joinLabels';
 
 interface PlanResultProps {
   debts: readonly NamedDebt[];
@@ -71,7 +72,7 @@ export function PlanResult(props: PlanResultProps): ReactElement {
           {format.shortMonthYear(getPlanMonth(today, monthCount))}
         </Text>
         <Text variant="subtitle" color="textSecondary">
-          {duration.filter(Boolean).join(' · ')}
+          {joinLabels(duration)}
         </Text>
       </VStack>
       <StatRow>

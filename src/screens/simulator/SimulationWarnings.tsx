@@ -10,6 +10,7 @@ import {
 } from '@/domain/decisions/simulation';
 import type { Simulation } from '@/domain/decisions/simulationTotals';
 import { useFormat } from '@/hooks/useStores';
+import { joinNames } from '@/i18n/joinLabels';
 import { useMonthLabel } from './useMonthLabel';
 
 function CardWarnings({ simulation }: { simulation: CardSimulation }): ReactElement {
@@ -58,7 +59,7 @@ export function SimulationWarnings({ simulation }: { simulation: Simulation }): 
         <CardWarnings key={card.summary.card.id} simulation={card} />
       ))}
       {unknownNames.length > 0 && (
-        <Banner message={t('simulator.noApr', { names: unknownNames.join(', ') })} />
+        <Banner message={t('simulator.noApr', { names: joinNames(unknownNames) })} />
       )}
     </>
   );
