@@ -1,9 +1,11 @@
+import type { Tier } from '@duemap/contracts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { HStack } from '@/components/ui/Stack';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MONTHS_PER_YEAR } from '@/domain/dates';
 import { useAction } from '@/hooks/useAction';
@@ -19,7 +21,7 @@ interface PlanOfferProps {
   /** The monthly plan of the same tier, which an annual price is compared with. */
   monthlyPlan: BillingPlan | undefined;
   isRecommended: boolean;
-  onPurchased: () => void;
+  onPurchased: (tier: Tier) => void;
 }
 
 /** A plan's price and its purchase button, with the outcome of a purchase that did not complete. */
@@ -44,7 +46,7 @@ export function PlanOffer({
     const result = await purchasePlan(stores, tier, term);
     if (result.status !== 'ok') return setFailure(result.status);
     showToast(stores, { message: t('purchased', { name: t(`names.${result.tier}`) }) });
-    onPurchased();
+    onPurchased(result.tier);
   }
 
   return (
@@ -66,5 +68,17 @@ export function PlanOffer({
         onPress={() => void run(handlePurchase)}
       />
     </>
+  );
+}
+
+export function PlanOfferSkeleton(): ReactElement {
+  const { t } = useTranslation('tiers');
+  return (
+    <Skeleton label={t('loading')}>
+      <VStack gap="md">
+        <SkeletonBlock width="45%" height={34} />
+        <SkeletonBlock width="100%" height={52} />
+      </VStack>
+    </Skeleton>
   );
 }

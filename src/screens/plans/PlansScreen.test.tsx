@@ -34,3 +34,12 @@ it('offers no purchase while no store is connected', async () => {
   expect(screen.getByText('Upgrades aren’t available right now')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Choose/ })).toBeNull();
 });
+
+it('opens the form that a limit blocked once the purchase completes', async () => {
+  const services = await renderApp();
+  await openLink(services, 'Plans?reachedLimit=subscriptions');
+
+  await press('Choose Pro');
+
+  expect(screen.getByRole('heading', { name: 'New subscription' })).toBeOnTheScreen();
+});

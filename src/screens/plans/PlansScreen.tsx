@@ -1,4 +1,13 @@
-import { BILLING_TERMS, TIER_LIMITS, TIERS, type BillingTerm, type Tier } from '@duemap/contracts';
+import {
+  BILLING_TERMS,
+  LIMITED_RESOURCES,
+  TIER_LIMITS,
+  TIERS,
+  type BillingTerm,
+  type LimitedResource,
+  type Tier,
+} from '@duemap/contracts';
+import { StackActions, type NavigationAction } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactElement } from 'react';
@@ -6,7 +15,6 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { PrivacyModeButton } from '@/components/notices/PrivacyModeButton';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/HeaderScreens';
 import { Footnote } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -15,11 +23,19 @@ import { useStores } from '@/hooks/useStores';
 import type { BillingPlan } from '@/services/billing';
 import { getCurrentTier } from '@/stores/tiers/tierGuards';
 import { LimitGrid } from './LimitGrid';
-import { PlanOffer } from './PlanOffer';
+import { PlanOffer, PlanOfferSkeleton } from './PlanOffer';
 import { RestoreButton } from './RestoreButton';
 import { TierCard } from './TierCard';
 import { useBillingPlans } from './useBillingPlans';
 import { useUsedCounts } from './useUsedCounts';
+
+const RESUME_ACTIONS: Record<LimitedResource, NavigationAction> = {
+  cards: StackActions.replace('CardForm'),
+  subscriptions: StackActions.replace('SubscriptionForm'),
+  plans: StackActions.replace('LoanForm', { kind: 'plan' }),
+  // A reminder is turned on in the screen that opened Plans.
+  reminders: StackActions.pop(),
+};
 
 export function PlansScreen({ route, navigation }: RootScreenProps<'Plans'>): ReactElement {
   const { t } = useTranslation('tiers');
@@ -28,23 +44,26 @@ export function PlansScreen({ route, navigation }: RootScreenProps<'Plans'>): Re
   const usedCounts = useUsedCounts();
   const plans = useBillingPlans();
   const [term, setTerm] = useState<BillingTerm>('monthly');
-  const reachedLimit = route.params?.reachedLimit;
-  const limits = TIER_LIMITS[currentTier];
+  const reachedLimit = LIMITED_RESOURCES.find((name) => name === route.params?.reachedLimit);
   const isStoreUnavailable = plans?.length === 0;
+
+  function isLimitReached(tier: Tier, resource: LimitedResource): boolean {
+    return usedCounts[resource] >= TIER_LIMITS[tier][resource];
+  }
 
   function findPlan(tier: Tier, planTerm: BillingTerm): BillingPlan | undefined {
     return plans?.find((plan) => plan.tier === tier && plan.term === planTerm);
   }
 
-  /** A user who was stopped at a limit continues where they were. */
-  function handlePurchased(): void {
-    if (reachedLimit && navigation.isFocused()) navigation.goBack();
+  /** Continues with the item that the limit blocked, once `tier` has room for it. */
+  function resumeAdding(tier: Tier): void {
+    if (!reachedLimit || isLimitReached(tier, reachedLimit) || !navigation.isFocused()) return;
+    navigation.dispatch(RESUME_ACTIONS[reachedLimit]);
   }
 
   function renderOffer(tier: Tier): ReactElement | null {
     if (tier === 'free' || tier === currentTier) return null;
-    if (!plans)
-      return <Button label={t('loading')} variant="secondary" isBusy onPress={() => undefined} />;
+    if (!plans) return <PlanOfferSkeleton />;
     const plan = findPlan(tier, term);
     if (!plan) return null;
     return (
@@ -52,21 +71,21 @@ export function PlansScreen({ route, navigation }: RootScreenProps<'Plans'>): Re
         plan={plan}
         monthlyPlan={findPlan(tier, 'monthly')}
         isRecommended={TIERS.indexOf(tier) === TIERS.indexOf(currentTier) + 1}
-        onPurchased={handlePurchased}
+        onPurchased={resumeAdding}
       />
     );
   }
 
   return (
     <StackScreen title={t('title')} actions={<PrivacyModeButton />}>
-      {reachedLimit && usedCounts[reachedLimit] >= limits[reachedLimit] && (
+      {reachedLimit && isLimitReached(currentTier, reachedLimit) && (
         <Banner
           icon={Lock}
           color="warning"
           title={t(`reached.${reachedLimit}`)}
           message={t('reached.message', {
             name: t(`names.${currentTier}`),
-            limit: limits[reachedLimit],
+            limit: TIER_LIMITS[currentTier][reachedLimit],
           })}
         />
       )}
@@ -86,7 +105,7 @@ export function PlansScreen({ route, navigation }: RootScreenProps<'Plans'>): Re
           {renderOffer(tier)}
         </TierCard>
       ))}
-      <RestoreButton />
+      <RestoreButton onRestored={resumeAdding} />
       <Footnote>{t('notes.limits')}</Footnote>
       {!isStoreUnavailable && <Footnote>{t('notes.billing')}</Footnote>}
     </StackScreen>

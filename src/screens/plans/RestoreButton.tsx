@@ -1,3 +1,4 @@
+import type { Tier } from '@duemap/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -7,7 +8,7 @@ import type { BillingResult } from '@/services/billing';
 import { restorePurchases } from '@/stores/tiers/entitlement';
 import { showToast, type Toast } from '@/stores/toasts/toastStore';
 
-export function RestoreButton(): ReactElement {
+export function RestoreButton({ onRestored }: { onRestored: (tier: Tier) => void }): ReactElement {
   const { t } = useTranslation('tiers');
   const stores = useStores();
   const { run, isRunning } = useAction();
@@ -19,7 +20,9 @@ export function RestoreButton(): ReactElement {
   }
 
   async function handleRestore(): Promise<void> {
-    showToast(stores, describeResult(await restorePurchases(stores)));
+    const result = await restorePurchases(stores);
+    showToast(stores, describeResult(result));
+    if (result.status === 'ok') onRestored(result.tier);
   }
 
   return (
