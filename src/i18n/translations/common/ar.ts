@@ -28,6 +28,7 @@ export const ar: Translation<typeof en> = {
     nextYear: 'السنة التالية',
     hideAmounts: 'إخفاء المبالغ',
     showAmounts: 'إظهار المبالغ',
+    showAll: 'عرض الكل ({{number}})',
   },
   fields: {
     name: 'الاسم',

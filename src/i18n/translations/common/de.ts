@@ -28,6 +28,7 @@ export const de: Translation<typeof en> = {
     nextYear: 'Nächstes Jahr',
     hideAmounts: 'Beträge ausblenden',
     showAmounts: 'Beträge anzeigen',
+    showAll: 'Alle {{number}} anzeigen',
   },
   fields: {
     name: 'Name',

@@ -25,6 +25,7 @@ export const en = {
     nextYear: 'Next year',
     hideAmounts: 'Hide amounts',
     showAmounts: 'Show amounts',
+    showAll: 'Show all {{number}}',
   },
   fields: {
     name: 'Name',

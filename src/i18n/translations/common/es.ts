@@ -28,6 +28,7 @@ export const es: Translation<typeof en> = {
     nextYear: 'Año siguiente',
     hideAmounts: 'Ocultar importes',
     showAmounts: 'Mostrar importes',
+    showAll: 'Ver todo ({{number}})',
   },
   fields: {
     name: 'Nombre',

@@ -28,6 +28,7 @@ export const fr: Translation<typeof en> = {
     nextYear: 'Année suivante',
     hideAmounts: 'Masquer les montants',
     showAmounts: 'Afficher les montants',
+    showAll: 'Tout afficher ({{number}})',
   },
   fields: {
     name: 'Nom',

@@ -28,6 +28,7 @@ export const tr: Translation<typeof en> = {
     nextYear: 'Sonraki yıl',
     hideAmounts: 'Tutarları gizle',
     showAmounts: 'Tutarları göster',
+    showAll: 'Tümünü göster ({{number}})',
   },
   fields: {
     name: 'Ad',
