@@ -9,7 +9,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import House from 'lucide-react-native/icons/house';
 import Tag from 'lucide-react-native/icons/tag';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useContext, useState, type ReactElement } from 'react';
+import { memo, useContext, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
@@ -33,21 +33,41 @@ const TABS = [
   { name: 'More', labelKey: 'tabs.more', icon: Ellipsis },
 ] as const;
 
+interface TabButtonProps {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+  onSelect: (name: string) => void;
+}
+
+const TabButton = memo(function TabButton({ tab, isSelected, onSelect }: TabButtonProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const color = isSelected ? 'accent' : 'textSecondary';
+
+  function selectTab(): void {
+    playSelectionHaptic();
+    onSelect(tab.name);
+  }
+
+  return (
+    <Touchable role="tab" aria-selected={isSelected} onPress={selectTab} style={styles.tab}>
+      <Icon icon={tab.icon} color={color} size={21} />
+      <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {t(tab.labelKey)}
+      </Text>
+    </Touchable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme, isRightToLeft } = useTheme();
-  const { t } = useTranslation();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const [trackWidth, setTrackWidth] = useState(0);
   const indicatorOffset = (state.index * trackWidth * (isRightToLeft ? -1 : 1)) / TABS.length;
   const indicatorStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(indicatorOffset, INDICATOR_SPRING) }],
   }));
-
-  function selectTab(name: string): void {
-    playSelectionHaptic();
-    navigation.navigate(name);
-  }
 
   return (
     <View
@@ -69,24 +89,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           style={styles.track}
         >
           <Animated.View aria-hidden style={[styles.indicator, indicatorStyle]} />
-          {TABS.map(({ name, labelKey, icon }, index) => {
-            const isSelected = index === state.index;
-            const color = isSelected ? 'accent' : 'textSecondary';
-            return (
-              <Touchable
-                key={name}
-                role="tab"
-                aria-selected={isSelected}
-                onPress={() => selectTab(name)}
-                style={styles.tab}
-              >
-                <Icon icon={icon} color={color} size={21} />
-                <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-                  {t(labelKey)}
-                </Text>
-              </Touchable>
-            );
-          })}
+          {TABS.map((tab, index) => (
+            <TabButton
+              key={tab.name}
+              tab={tab}
+              isSelected={index === state.index}
+              onSelect={navigation.navigate}
+            />
+          ))}
         </View>
       </View>
     </View>

@@ -26,9 +26,11 @@ export const LINKING = {
   },
 } satisfies LinkingOptions<RootRoutes>;
 
+// React Navigation caches its parsed patterns by the identity of this object.
+const PUSH_CONFIG = { screens: LINKING.config.screens };
+
 /** Returns the action that opens `url` on top of the current screen, so that no form is lost. */
 export function getLinkAction(url: string): NavigationAction | undefined {
-  const config = { screens: LINKING.config.screens };
-  const state = getStateFromPath<RootRoutes>(url.replace(LINK_PREFIX, ''), config);
-  return state && getActionFromState(state, config);
+  const state = getStateFromPath<RootRoutes>(url.replace(LINK_PREFIX, ''), PUSH_CONFIG);
+  return state && getActionFromState(state, PUSH_CONFIG);
 }

@@ -111,7 +111,7 @@ export function DateSheet(props: DateSheetProps): ReactElement {
         </Text>
         {FORWARD_STEPS.map(renderStep)}
       </HStack>
-      <HStack gap="none" wraps>
+      <HStack gap="none" style={styles.grid}>
         {dates.slice(0, DAYS_PER_WEEK).map((date) => (
           <Text
             key={date}
@@ -125,7 +125,7 @@ export function DateSheet(props: DateSheetProps): ReactElement {
           </Text>
         ))}
       </HStack>
-      <HStack gap="none" wraps>
+      <HStack gap="none" wraps style={styles.grid}>
         {dates.map(renderDay)}
       </HStack>
       {isOptional && value !== null && (
@@ -140,6 +140,8 @@ const COLUMN_WIDTH = '14.28%';
 
 const useStyles = createStyleHook(({ colors }) => ({
   month: { flex: 1 },
+  // On a narrow phone the grid extends into the gutters, so that each day is a full touch target.
+  grid: { width: '100%', minWidth: DAYS_PER_WEEK * TOUCH_TARGET, alignSelf: 'center' },
   weekday: { width: COLUMN_WIDTH },
   cell: {
     width: COLUMN_WIDTH,

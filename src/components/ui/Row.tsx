@@ -73,27 +73,28 @@ export function Row({
       {showsChevron && <Icon icon={ChevronRight} color="textSecondary" size={16} isDirectional />}
     </>
   );
+  const main = onPress ? (
+    <Touchable {...touchableProps} onPress={() => onPress()} style={mainStyle}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={mainStyle}>
+      {content}
+    </View>
+  );
 
+  if (!control) return main;
   return (
-    <View style={styles.row}>
-      {onPress ? (
-        <Touchable {...touchableProps} onPress={() => onPress()} style={mainStyle}>
-          {content}
-        </Touchable>
-      ) : (
-        <View accessible style={mainStyle}>
-          {content}
-        </View>
-      )}
-      {control ? <View style={styles.control}>{control}</View> : null}
+    <View style={styles.rowWithControl}>
+      {main}
+      {control}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  rowWithControl: { flexDirection: 'row', alignItems: 'center', paddingEnd: 10 },
   main: {
-    flex: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
@@ -101,11 +102,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
   },
-  mainBeforeControl: { paddingEnd: SPACING.xs },
+  mainBeforeControl: { flex: 1, paddingEnd: SPACING.xs },
   labels: { flex: 1, gap: 1 },
   labelsBeforeValue: { flexShrink: 1, gap: 1 },
   value: { flex: 1, minWidth: 36, alignItems: 'flex-end' },
   valueText: { maxWidth: '100%' },
   trailing: { maxWidth: '55%', alignItems: 'flex-end', gap: 2 },
-  control: { paddingEnd: 10 },
 });

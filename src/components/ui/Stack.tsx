@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACING } from '@/constants/theme';
+import { mapValues } from '@/domain/collections';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof SPACING | 'none';
@@ -10,33 +11,35 @@ interface StackProps extends ViewProps {
   isFlexible?: boolean;
 }
 
-export function VStack({
-  gap = 'sm',
-  align,
-  justify,
-  isFlexible = false,
-  style,
-  ...props
-}: StackProps): ReactElement {
-  const layout = {
-    gap: gap === 'none' ? 0 : SPACING[gap],
-    alignItems: align,
-    justifyContent: justify,
+function toViewProps(
+  { gap = 'sm', align, justify, isFlexible, style, ...viewProps }: StackProps,
+  baseStyle?: ViewProps['style'],
+): ViewProps {
+  return {
+    ...viewProps,
+    style: [
+      baseStyle,
+      gapStyles[gap],
+      align && { alignItems: align },
+      justify && { justifyContent: justify },
+      isFlexible && styles.flexible,
+      style,
+    ],
   };
-  return <View {...props} style={[layout, isFlexible && styles.flexible, style]} />;
 }
 
-export function HStack({
-  align = 'center',
-  wraps = false,
-  style,
-  ...props
-}: StackProps & { wraps?: boolean }): ReactElement {
-  return <VStack {...props} align={align} style={[styles.row, wraps && styles.wrapping, style]} />;
+export function VStack(props: StackProps): ReactElement {
+  return <View {...toViewProps(props)} />;
 }
+
+export function HStack({ wraps, ...props }: StackProps & { wraps?: boolean }): ReactElement {
+  return <View {...toViewProps(props, [styles.row, wraps && styles.wrapping])} />;
+}
+
+const gapStyles = StyleSheet.create(mapValues({ ...SPACING, none: 0 }, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   wrapping: { flexWrap: 'wrap' },
   flexible: { flex: 1, minWidth: 0 },
 });

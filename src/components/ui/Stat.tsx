@@ -28,6 +28,6 @@ export function StatRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stat: { gap: 2, maxWidth: '100%' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.md },
+  stat: { flexGrow: 1, gap: 2, maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
 });
