@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Gift from 'lucide-react-native/icons/gift';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Landmark from 'lucide-react-native/icons/landmark';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -21,3 +22,5 @@ export const KIND_APPEARANCES: Record<DueItemKind, IconAppearance> = {
   subscription: { icon: Repeat, iconColor: 'purple' },
   bill: { icon: ReceiptText, iconColor: 'gray' },
 };
+
+export const REWARD_APPEARANCE: IconAppearance = { icon: Gift, iconColor: 'yellow' };

@@ -12,7 +12,7 @@ import { SelectRow } from '@/components/ui/SelectRow';
 import type { RootScreenProps } from '@/constants/routes';
 import { sumDays } from '@/domain/calendar/periodSummary';
 import type { CardRecord } from '@/domain/cards/card';
-import { useLimitUsage } from '@/hooks/useLimitUsage';
+import { useCardLimitUsage } from '@/hooks/useCardSummaries';
 import { useStores } from '@/hooks/useStores';
 import { DueDayConfirmSheet } from './DueDayConfirmSheet';
 import { DueDayPreview } from './DueDayPreview';
@@ -30,7 +30,7 @@ function DueDayPlanner({ records, record, onChangeCard }: DueDayPlannerProps): R
   const { t } = useTranslation('calendar');
   const { card } = record;
   const cards = records.map((otherRecord) => otherRecord.card);
-  const isReadOnly = useLimitUsage('cards', cards).readOnlyIds.has(card.id);
+  const isReadOnly = useCardLimitUsage().readOnlyIds.has(card.id);
   const [chosenDueDay, setChosenDueDay] = useState<number | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
   const comparison = useDueDayComparison(record, chosenDueDay);

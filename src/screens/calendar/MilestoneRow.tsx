@@ -1,12 +1,11 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
-import Gift from 'lucide-react-native/icons/gift';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasRoomForIcon } from '@/components/schedule/DueItemRow';
-import type { IconAppearance } from '@/components/schedule/kindAppearance';
+import { REWARD_APPEARANCE, type IconAppearance } from '@/components/schedule/kindAppearance';
 import { Amount } from '@/components/ui/Amount';
 import { Row } from '@/components/ui/Row';
 import type { Milestone, MilestoneKind } from '@/domain/schedule';
@@ -18,7 +17,7 @@ const MILESTONE_APPEARANCES: Record<MilestoneKind, IconAppearance> = {
   statementClosing: { icon: FileText, iconColor: 'info' },
   debtEnd: { icon: Flag, iconColor: 'positive' },
   trialEnd: { icon: Hourglass, iconColor: 'purple' },
-  rewardExpiry: { icon: Gift, iconColor: 'warning' },
+  rewardExpiry: REWARD_APPEARANCE,
   payday: { icon: Banknote, iconColor: 'positive' },
 };
 

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AddButton } from '@/components/ui/AddButton';
@@ -8,11 +8,7 @@ import { TabScreen } from '@/components/ui/HeaderScreens';
 import type { TabRoutes } from '@/constants/routes';
 import { DEBT_SEGMENTS } from '@/constants/routes/loans';
 import { SPACING } from '@/constants/theme';
-import { CardsSegment } from './CardsSegment';
-import { LoansSegment } from './LoansSegment';
-import { RewardsSegment } from './RewardsSegment';
-import { SubscriptionsSegment } from './SubscriptionsSegment';
-import { ToolTiles } from './ToolTiles';
+import { SegmentList } from './SegmentList';
 import { useAddItem } from './useAddItem';
 
 export function DebtsScreen({
@@ -21,15 +17,9 @@ export function DebtsScreen({
 }: BottomTabScreenProps<TabRoutes, 'Debts'>): ReactElement {
   const { t } = useTranslation(['debts', 'common']);
   const segment = DEBT_SEGMENTS.find((name) => name === route.params?.segment) ?? 'cards';
+  // The chip answers a tap at once, and the list follows.
+  const listedSegment = useDeferredValue(segment);
   const addItem = useAddItem(segment);
-
-  function renderSegment(): ReactElement {
-    const props = { header: <ToolTiles />, onAdd: addItem };
-    if (segment === 'cards') return <CardsSegment {...props} />;
-    if (segment === 'subscriptions') return <SubscriptionsSegment {...props} />;
-    if (segment === 'rewards') return <RewardsSegment {...props} />;
-    return <LoansSegment {...props} key={segment} kind={segment} />;
-  }
 
   return (
     <TabScreen
@@ -49,7 +39,7 @@ export function DebtsScreen({
           ))}
         </ChipBar>
       </View>
-      {renderSegment()}
+      <SegmentList segment={listedSegment} />
     </TabScreen>
   );
 }

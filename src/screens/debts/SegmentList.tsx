@@ -1,85 +1,90 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useCallback, useLayoutEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { CardTile } from '@/components/cards/CardTile';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { useContentPadding } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/Section';
 import { VStack } from '@/components/ui/Stack';
+import type { DebtSegment } from '@/constants/routes/loans';
 import { SPACING } from '@/constants/theme';
+import { useCardLimitUsage } from '@/hooks/useCardSummaries';
+import { usePlanUsage } from '@/hooks/usePlanUsage';
+import { useSubscriptionUsage } from '@/hooks/useSubscriptionUsage';
+import { LoanTile } from './LoanTile';
+import { RewardRow } from './RewardRow';
+import { SegmentEmptyState } from './SegmentEmptyState';
+import type { SegmentRow } from './segmentRows';
+import { SegmentTotals } from './SegmentTotals';
+import { SubscriptionRow } from './SubscriptionRow';
+import { ToolTiles } from './ToolTiles';
+import { useSegmentRows } from './useSegmentRows';
 
-export interface SegmentProps {
-  /** Scrolls with the list, above it. */
-  header: ReactElement;
-  onAdd: () => void;
-}
+/** About one card. Every row within this distance mounts when the segment changes. */
+const DRAW_DISTANCE = 150;
 
-interface ItemGroup<Item> {
-  title?: string;
-  items: readonly Item[];
-}
-
-interface SegmentListProps<Item> extends Pick<SegmentProps, 'header'> {
-  groups: readonly ItemGroup<Item>[];
-  total: ReactElement;
-  emptyState: ReactElement;
-  /** `rows` joins the items of a group with hairlines; `cards` spaces them. */
-  layout: 'rows' | 'cards';
-  getItemId: (item: Item) => string;
-  renderItem: (item: Item) => ReactElement;
-}
-
-interface Entry<Item> {
-  item: Item;
-  title: string | undefined;
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-function listEntries<Item>({ title, items }: ItemGroup<Item>): Entry<Item>[] {
-  return items.map((item, index) => ({
-    item,
-    title: index === 0 ? title : undefined,
-    isFirst: index === 0,
-    isLast: index === items.length - 1,
-  }));
-}
-
-export function SegmentList<Item>({
-  header,
-  groups,
-  total,
-  emptyState,
-  layout,
-  getItemId,
-  renderItem,
-}: SegmentListProps<Item>): ReactElement {
+/** One list serves every segment, so that a switch keeps its header and recycles its rows. */
+export const SegmentList = memo(function SegmentList({ segment }: { segment: DebtSegment }) {
+  const { t } = useTranslation(['debts', 'subscriptions']);
   const contentPadding = useContentPadding();
-  const entries = useMemo(() => groups.flatMap(listEntries), [groups]);
+  const listRef = useRef<FlashListRef<SegmentRow>>(null);
+  const rows = useSegmentRows(segment);
+  const readOnlyCardIds = useCardLimitUsage().readOnlyIds;
+  const readOnlyPlanIds = usePlanUsage().readOnlyIds;
+  const readOnlySubscriptionIds = useSubscriptionUsage().readOnlyIds;
 
-  function renderEntry({ item, title, isFirst, isLast }: Entry<Item>): ReactElement {
-    return (
-      <View style={(layout === 'cards' || isLast) && styles.spaced}>
-        {title !== undefined && <SectionHeader title={title} />}
-        {layout === 'cards' ? (
-          renderItem(item)
-        ) : (
-          <RowGroupItem isFirst={isFirst} isLast={isLast}>
-            {renderItem(item)}
+  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [segment]);
+
+  const renderRow = useCallback(
+    ({ item: row }: { item: SegmentRow }) => {
+      if (row.type === 'heading') return <SectionHeader title={t(row.key)} />;
+      if (row.type === 'card' || row.type === 'loan') {
+        return (
+          <View style={styles.spaced}>
+            {row.type === 'card' ? (
+              <CardTile summary={row.summary} isReadOnly={readOnlyCardIds.has(row.key)} />
+            ) : (
+              <LoanTile summary={row.summary} isReadOnly={readOnlyPlanIds.has(row.key)} />
+            )}
+          </View>
+        );
+      }
+      return (
+        <View style={row.isLast && styles.spaced}>
+          <RowGroupItem isFirst={row.isFirst} isLast={row.isLast}>
+            {row.type === 'subscription' ? (
+              <SubscriptionRow
+                subscription={row.subscription}
+                nextDate={row.nextDate}
+                isReadOnly={readOnlySubscriptionIds.has(row.key)}
+              />
+            ) : (
+              <RewardRow reward={row.reward} />
+            )}
           </RowGroupItem>
-        )}
-      </View>
-    );
-  }
+        </View>
+      );
+    },
+    [t, readOnlyCardIds, readOnlyPlanIds, readOnlySubscriptionIds],
+  );
 
   return (
     <FlashList
-      data={entries}
-      keyExtractor={({ item }) => getItemId(item)}
-      renderItem={({ item }) => renderEntry(item)}
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={
         <VStack gap="md" style={styles.spaced}>
-          {header}
-          {entries.length > 0 ? total : emptyState}
+          <ToolTiles />
+          {rows.length > 0 ? (
+            <SegmentTotals segment={segment} />
+          ) : (
+            <SegmentEmptyState segment={segment} />
+          )}
         </VStack>
       }
       maintainVisibleContentPosition={{ disabled: true }}
@@ -87,6 +92,6 @@ export function SegmentList<Item>({
       contentContainerStyle={contentPadding}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ spaced: { paddingBottom: SPACING.md } });

@@ -1,7 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -18,7 +18,7 @@ const TOOLS = [
 ] as const;
 
 /** The tiles share the width, and scroll sideways when their labels need more. */
-export function ToolTiles(): ReactElement {
+export const ToolTiles = memo(function ToolTiles() {
   const { t } = useTranslation('debts');
   const navigation = useAppNavigation();
   const gapWidth = 2 * SPACING.gutter + (TOOLS.length - 1) * SPACING.sm;
@@ -39,7 +39,7 @@ export function ToolTiles(): ReactElement {
       ))}
     </ChipBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.group },

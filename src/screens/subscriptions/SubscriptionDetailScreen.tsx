@@ -3,7 +3,6 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { DemoItemBanner, ReadOnlyBanner } from '@/components/notices/ItemNotices';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
@@ -27,8 +26,8 @@ import {
   getYearlyCost,
 } from '@/domain/subscriptions/subscription';
 import { useAction } from '@/hooks/useAction';
-import { useLimitUsage } from '@/hooks/useLimitUsage';
 import { useFormat, useStores, useToday } from '@/hooks/useStores';
+import { useSubscriptionUsage } from '@/hooks/useSubscriptionUsage';
 import {
   deleteSubscription,
   setSubscriptionPaused,
@@ -48,8 +47,7 @@ export function SubscriptionDetailScreen({
   const today = useToday();
   const { run } = useAction();
   const subscription = useSubscription(subscriptionId);
-  const { subscriptions } = useStore(stores.subscriptions);
-  const isReadOnly = useLimitUsage('subscriptions', subscriptions).readOnlyIds.has(subscriptionId);
+  const isReadOnly = useSubscriptionUsage().readOnlyIds.has(subscriptionId);
   if (!subscription) return <NotFoundScreen />;
 
   const { name, amount, currency, cycle, startDate, billedToCardId, isPaused, isDemo } =
