@@ -55,14 +55,17 @@ function CornerBadge({ marks }: { marks: DayMarks }): ReactElement | null {
       </View>
     );
   }
-  if (!marks.hasShortfall && !(marks.hasShift && marks.status !== 'free')) return null;
+  if (marks.hasShortfall) {
+    return (
+      <View style={[styles.badge, styles.shortfallBadge]}>
+        <Icon icon={TriangleAlert} color="onAccent" size={11} />
+      </View>
+    );
+  }
+  if (!marks.hasShift || marks.status === 'free') return null;
   return (
     <View style={styles.badge}>
-      {marks.hasShortfall ? (
-        <Icon icon={TriangleAlert} color="warning" size={12} />
-      ) : (
-        <Icon icon={CornerDownRight} color="textSecondary" size={11} isDirectional />
-      )}
+      <Icon icon={CornerDownRight} size={10} isDirectional />
     </View>
   );
 }
@@ -148,9 +151,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.border,
   },
   overdueBadge: { backgroundColor: colors.negative },
+  shortfallBadge: { backgroundColor: colors.warning },
   payday: {
     position: 'absolute',
     top: -2,

@@ -2,10 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
-import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/theme';
 import { sumDays } from '@/domain/calendar/periodSummary';
 import { addDays, DAYS_PER_WEEK } from '@/domain/dates';
 import type { Currency } from '@/domain/money';
@@ -15,6 +13,7 @@ import { useFormat, useSetting, useToday } from '@/hooks/useStores';
 import { NO_FILTERS } from '@/stores/calendar/calendarDays';
 import { DayTile } from './DayTile';
 import { useDayCells } from './useDayCells';
+import { WeekColumnsCard } from './WeekColumnsCard';
 
 interface WeekHeatStripProps {
   /** The missing rates that the screen already warns about. */
@@ -40,7 +39,7 @@ export const WeekHeatStrip = memo(function WeekHeatStrip({
       title={`${t('week.title')} · ${format.amount(outstandingTotal, currency)}`}
       action={{ label: t('title'), onPress: () => navigation.navigate('Calendar') }}
     >
-      <Card style={styles.strip}>
+      <WeekColumnsCard style={styles.strip}>
         {cells.map(({ date, marks, spokenLabel }) => (
           <Touchable
             key={date}
@@ -51,7 +50,7 @@ export const WeekHeatStrip = memo(function WeekHeatStrip({
             <DayTile marks={marks} weekday={format.shortWeekday(date)} />
           </Touchable>
         ))}
-      </Card>
+      </WeekColumnsCard>
       <MissingRateBanner
         currencies={missingCurrencies.filter((missing) => !warnedCurrencies.includes(missing))}
       />
@@ -60,6 +59,6 @@ export const WeekHeatStrip = memo(function WeekHeatStrip({
 });
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: 0, padding: SPACING.sm },
+  strip: { flexDirection: 'row' },
   day: { flex: 1, padding: 2 },
 });

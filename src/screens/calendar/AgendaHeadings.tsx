@@ -61,7 +61,7 @@ export function AgendaDayHeading({ day, cashBalance }: AgendaDayHeadingProps): R
           </Text>
         )}
       </VStack>
-      {day.outstandingTotal > 0 && (
+      {day.dueItems.length > 1 && day.outstandingTotal > 0 && (
         <Amount amount={day.outstandingTotal} currency={currency} color="textSecondary" />
       )}
     </HStack>

@@ -3,7 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAddCard } from '@/hooks/useCardSummaries';
 import { useScheduleSources } from '@/hooks/useSchedule';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { getOutlook } from '@/stores/schedule/schedule';
@@ -15,7 +15,7 @@ export function useHasDueItems(): boolean {
 
 export function CalendarEmptyState(): ReactElement {
   const { t } = useTranslation('calendar');
-  const navigation = useAppNavigation();
+  const addCard = useAddCard();
   const updateSettings = useUpdateSettings();
 
   if (useHasDueItems()) {
@@ -36,7 +36,7 @@ export function CalendarEmptyState(): ReactElement {
       icon={CalendarDays}
       title={t('empty.title')}
       message={t('empty.message')}
-      action={{ label: t('empty.action'), onPress: () => navigation.navigate('CardForm') }}
+      action={{ label: t('empty.action'), onPress: addCard }}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -9,10 +9,12 @@ interface CollapsibleRowsProps {
   /** Identifies what `rows` list. The group collapses again when it changes. */
   listId: string | number;
   rows: readonly ReactElement[];
+  /** The last slice of the group, which never collapses. */
+  footer?: ReactNode;
 }
 
 /** A row group that shows its first rows, and the rest on request. */
-export function CollapsibleRows({ listId, rows }: CollapsibleRowsProps): ReactElement {
+export function CollapsibleRows({ listId, rows, footer }: CollapsibleRowsProps): ReactElement {
   const { t } = useTranslation('calendar');
   const [expandedListId, setExpandedListId] = useState<string | number>();
   // A button in place of a single row would save nothing.
@@ -27,6 +29,7 @@ export function CollapsibleRows({ listId, rows }: CollapsibleRowsProps): ReactEl
           onPress={() => setExpandedListId(listId)}
         />
       )}
+      {footer}
     </RowGroup>
   );
 }

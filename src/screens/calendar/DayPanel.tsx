@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { DueItemRow, useHasRoomForIcon } from '@/components/schedule/DueItemRow';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Footnote } from '@/components/ui/Section';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -60,43 +59,44 @@ export function DayPanel(props: DayPanelProps): ReactElement {
     )),
     ...day.milestones.map((milestone) => <MilestoneRow key={milestone.id} milestone={milestone} />),
   ];
+  const emptyRow = (
+    <Row
+      key="empty"
+      title={t('day.nothingDue')}
+      subtitle={nextDueDay && t('day.nextPayment', { date: format.weekdayDate(nextDueDay.date) })}
+      showsChevron={nextDueDay !== undefined}
+      onPress={nextDueDay && (() => onShowDate(nextDueDay.date))}
+    />
+  );
+  const hasTotal = day.dueItems.length > 1 && day.outstandingTotal > 0;
+  const totals = (hasTotal || cashBalance !== undefined) && (
+    <VStack gap="xs" style={styles.totals}>
+      {hasTotal && <AmountLine label={t('day.total')} amount={day.outstandingTotal} />}
+      {cashBalance !== undefined && <AmountLine label={t('cash.after')} amount={cashBalance} />}
+    </VStack>
+  );
 
   return (
     <VStack style={styles.panel}>
-      <HStack style={[styles.line, styles.heading]}>
+      <HStack style={styles.heading}>
         <Text role="heading" weight="medium" style={styles.label}>
           {format.weekdayDate(day.date)}
         </Text>
         {isBusiest && <Badge label={t('summary.busiestDay')} />}
       </HStack>
       {holiday && <Footnote>{t('day.holiday', { name: getHolidayName(holiday) })}</Footnote>}
-      {rows.length > 0 ? (
-        <CollapsibleRows listId={day.date} rows={rows} />
-      ) : (
-        <RowGroup>
-          <Row
-            title={t('day.nothingDue')}
-            subtitle={
-              nextDueDay && t('day.nextPayment', { date: format.weekdayDate(nextDueDay.date) })
-            }
-            showsChevron={nextDueDay !== undefined}
-            onPress={nextDueDay && (() => onShowDate(nextDueDay.date))}
-          />
-        </RowGroup>
-      )}
-      <VStack gap="xs" style={styles.line}>
-        {day.dueItems.length > 1 && day.outstandingTotal > 0 && (
-          <AmountLine label={t('day.total')} amount={day.outstandingTotal} />
-        )}
-        {cashBalance !== undefined && <AmountLine label={t('cash.after')} amount={cashBalance} />}
-      </VStack>
+      <CollapsibleRows
+        listId={day.date}
+        rows={rows.length > 0 ? rows : [emptyRow]}
+        footer={totals}
+      />
     </VStack>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { paddingTop: SPACING.xs },
-  line: { paddingHorizontal: SPACING.xs },
-  heading: { minHeight: 28 },
+  heading: { minHeight: 28, paddingHorizontal: SPACING.xs },
+  totals: { paddingHorizontal: 14, paddingVertical: SPACING.md },
   label: { flex: 1 },
 });

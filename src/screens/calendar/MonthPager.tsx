@@ -6,7 +6,7 @@ import { SwipePager } from './SwipePager';
 
 interface MonthPagerProps extends MonthGridProps {
   /** The last month whose details have been drawn. Its neighbors are prepared after that. */
-  settledMonth: YearMonth;
+  settledMonth: YearMonth | undefined;
   onShowMonth: (month: YearMonth) => void;
 }
 
@@ -18,6 +18,7 @@ export function MonthPager(props: MonthPagerProps): ReactElement {
   const deferredShortfallDate = useDeferredValue(shortfallDate);
 
   useEffect(() => {
+    if (settledMonth === undefined) return;
     startTransition(() => setPreparedMonths(listMonths(addMonths(settledMonth, -1), 3)));
   }, [settledMonth]);
 

@@ -1,7 +1,10 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import Flame from 'lucide-react-native/icons/flame';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useHasRoomForIcon } from '@/components/schedule/DueItemRow';
 import { Amount } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -39,6 +42,7 @@ export const MonthSummary = memo(function MonthSummary({
   const format = useFormat();
   const currency = useSetting('homeCurrency');
   const hasCards = useStore(useStores().cards, ({ records }) => records.length > 0);
+  const hasRoomForIcon = useHasRoomForIcon();
   const busiestDay = findBusiestDay(days);
   const busiestWeek = findBusiestWeek(days);
 
@@ -65,12 +69,14 @@ export const MonthSummary = memo(function MonthSummary({
       {busiestDay && busiestWeek && (
         <RowGroup>
           <Row
+            icon={hasRoomForIcon ? Flame : undefined}
             title={t('summary.busiestDay')}
             subtitle={format.weekdayDate(busiestDay.date)}
             trailing={<Amount amount={busiestDay.outstandingTotal} currency={currency} />}
             onPress={() => onShowDate(busiestDay.date)}
           />
           <Row
+            icon={hasRoomForIcon ? CalendarDays : undefined}
             title={t('summary.busiestWeek')}
             subtitle={formatDateRange(format, busiestWeek)}
             trailing={<Amount amount={busiestWeek.total} currency={currency} />}
@@ -78,7 +84,8 @@ export const MonthSummary = memo(function MonthSummary({
           />
           {hasCards && (
             <Row
-              icon={CalendarSync}
+              icon={hasRoomForIcon ? CalendarSync : undefined}
+              iconColor="positive"
               title={t('ease.title')}
               subtitle={t('ease.subtitle')}
               showsChevron

@@ -1,6 +1,6 @@
 import { useCallback, useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Card } from '@/components/ui/Card';
+import { WeekColumnsCard } from '@/components/schedule/WeekColumnsCard';
 import { useContentPadding } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
 import type { IsoDate, YearMonth } from '@/domain/dates';
@@ -36,8 +36,8 @@ export function MonthView(props: MonthViewProps): ReactElement {
   const { scrollViewProps, targetRef, scrollIntoView } =
     useScrollIntoView(DAY_PANEL_VISIBLE_HEIGHT);
   // A new month paints its grid first and its details next. A day tap paints both at once.
-  const deferredPosition = useDeferredValue(position);
-  const detailsPosition = deferredPosition.month === month ? position : deferredPosition;
+  const deferredPosition = useDeferredValue<MonthPosition | null>(position, null);
+  const detailsPosition = deferredPosition?.month === month ? position : deferredPosition;
 
   const selectDate = useCallback(
     (date: IsoDate) => {
@@ -54,11 +54,11 @@ export function MonthView(props: MonthViewProps): ReactElement {
       contentContainerStyle={[styles.content, contentPadding]}
     >
       <CalendarAlerts {...viewProps} />
-      <Card style={styles.card}>
+      <WeekColumnsCard style={styles.card}>
         <MonthHeader month={month} days={readMonth(month)} onShowMonth={onShowMonth} />
         <MonthPager
           month={month}
-          settledMonth={detailsPosition.month}
+          settledMonth={detailsPosition?.month}
           readMonth={readMonth}
           chosenDate={position.date}
           shortfallDate={cash?.shortfall?.date}
@@ -66,19 +66,21 @@ export function MonthView(props: MonthViewProps): ReactElement {
           onShowMonth={onShowMonth}
         />
         <MonthFooter onShowDate={onShowDate} />
-      </Card>
-      <MonthDetails
-        {...viewProps}
-        month={detailsPosition.month}
-        days={readMonth(detailsPosition.month)}
-        chosenDate={detailsPosition.date}
-        dayPanelRef={targetRef}
-      />
+      </WeekColumnsCard>
+      {detailsPosition && (
+        <MonthDetails
+          {...viewProps}
+          month={detailsPosition.month}
+          days={readMonth(detailsPosition.month)}
+          chosenDate={detailsPosition.date}
+          dayPanelRef={targetRef}
+        />
+      )}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
-  card: { gap: 0, paddingHorizontal: 6, paddingTop: SPACING.sm, paddingBottom: 2 },
+  card: { paddingBottom: 2 },
 });

@@ -19,6 +19,7 @@ import { HeatScale } from './HeatScale';
 import { HolidayCoverageNote } from './HolidayCoverageNote';
 import { MiniMonth } from './MiniMonth';
 import { PeriodArrows } from './PeriodArrows';
+import { SwipePager } from './SwipePager';
 import { useDeferredFilters } from './useCalendarData';
 import { YearEndings } from './YearEndings';
 
@@ -78,6 +79,10 @@ export function YearView({ initialMonth, onShowMonth }: YearViewProps): ReactEle
   const { dueTotal, missingCurrencies } = sumDays(days);
   const firstEstimatedDay = days.find(({ status }) => status === 'estimated');
 
+  function changeYear(step: number): void {
+    setYear(year + step);
+  }
+
   return (
     <ScrollView
       showsVerticalScrollIndicator={false}
@@ -93,13 +98,15 @@ export function YearView({ initialMonth, onShowMonth }: YearViewProps): ReactEle
               {t('year.total', { amount: format.amount(dueTotal, currency) })}
             </Text>
           </VStack>
-          <PeriodArrows unit="Year" onStep={(step) => setYear(year + step)} />
+          <PeriodArrows unit="Year" onStep={changeYear} />
         </HStack>
-        <HStack gap="none" align="flex-start" wraps>
-          {months.map(([month, monthDays], index) => (
-            <YearMonthTile key={index} month={month} days={monthDays} onPress={onShowMonth} />
-          ))}
-        </HStack>
+        <SwipePager onTurnPage={changeYear}>
+          <HStack gap="none" align="flex-start" wraps>
+            {months.map(([month, monthDays], index) => (
+              <YearMonthTile key={index} month={month} days={monthDays} onPress={onShowMonth} />
+            ))}
+          </HStack>
+        </SwipePager>
         <HStack justify="space-between" wraps style={styles.footer}>
           <Text variant="caption" color="textSecondary">
             {firstEstimatedDay &&
