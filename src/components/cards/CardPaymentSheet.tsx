@@ -45,12 +45,13 @@ export function CardPaymentSheet({ cardId, onClose }: CardPaymentSheetProps): Re
       currency={card.currency}
       isDemo={card.isDemo}
       defaults={{ amount: 0, date: today, sourceAccountId: card.paymentAccountId }}
-      renderHeader={(setAmount) => (
+      renderHeader={(draft, setAmount) => (
         <HStack wraps style={styles.presets}>
           {presets.map(({ label, amount }) => (
             <Chip
               key={label}
               label={`${label} ${format.amount(amount, card.currency)}`}
+              isSelected={amount === draft.amount}
               onPress={() => setAmount(amount)}
             />
           ))}

@@ -41,7 +41,7 @@ export function LoanPaymentSheet({
       currency={loan.currency}
       isDemo={loan.isDemo}
       defaults={{ amount: scheduledAmount, date: today, sourceAccountId: loan.paymentAccountId }}
-      renderHeader={(setAmount) => (
+      renderHeader={(_draft, setAmount) => (
         <SegmentedControl
           label={t('sheet.mode')}
           options={PAYMENT_MODES.map((value) => ({ value, label: t(`sheet.modes.${value}`) }))}

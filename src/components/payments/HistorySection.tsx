@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Footnote, Section } from '@/components/ui/Section';
 
@@ -30,15 +30,16 @@ export function HistorySection<Item>({
       {items.length === 0 ? (
         <Footnote>{emptyMessage}</Footnote>
       ) : (
-        <RowGroup>{items.slice(-visibleCount).reverse().map(renderItem)}</RowGroup>
-      )}
-      {items.length > visibleCount && (
-        <Button
-          label={t('payments.showOlder')}
-          variant="plain"
-          isCompact
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
+        <RowGroup>
+          {items.slice(-visibleCount).reverse().map(renderItem)}
+          {items.length > visibleCount && (
+            <Row
+              title={t('payments.showOlder')}
+              titleColor="accent"
+              onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+            />
+          )}
+        </RowGroup>
       )}
     </Section>
   );

@@ -19,6 +19,7 @@ import { useFormat, useSetting, useStores, useToday } from '@/hooks/useStores';
 import { useZodForm } from '@/hooks/useZodForm';
 import { playSuccessHaptic } from '@/services/haptics';
 import { showToast } from '@/stores/toasts/toastStore';
+import type { Undo } from '@/stores/undo';
 import { PaymentAccountField } from './PaymentAccountField';
 
 interface PaymentValues {
@@ -27,9 +28,11 @@ interface PaymentValues {
   sourceAccountId: string | null;
 }
 
-type UndoableAction<Parameters extends unknown[]> = (
-  ...parameters: Parameters
-) => Promise<() => Promise<unknown>>;
+interface PaymentDraft {
+  /** `null` while its text is not valid. */
+  amount: MinorUnits | null;
+  date: IsoDate;
+}
 
 interface PaymentSheetProps {
   title: string;
@@ -38,11 +41,11 @@ interface PaymentSheetProps {
   /** An amount of 0 leaves the field empty. */
   defaults: PaymentValues;
   /** Above the fields, such as amounts that one tap fills in. `null` clears the amount. */
-  renderHeader?: (setAmount: (amount: MinorUnits | null) => void) => ReactNode;
-  /** Under the fields. `amount` is `null` while its text is not valid. */
-  renderPreview?: (draft: { amount: MinorUnits | null; date: IsoDate }) => ReactNode;
-  onSave: UndoableAction<[PaymentValues]>;
-  onDelete?: UndoableAction<[]>;
+  renderHeader?: (draft: PaymentDraft, setAmount: (amount: MinorUnits | null) => void) => ReactNode;
+  /** Under the fields. */
+  renderPreview?: (draft: PaymentDraft) => ReactNode;
+  onSave: (values: PaymentValues) => Promise<Undo>;
+  onDelete?: () => Promise<Undo>;
   onClose: () => void;
 }
 
@@ -64,6 +67,7 @@ export function PaymentSheet(props: PaymentSheetProps): ReactElement {
   const form = useZodForm(schema, { ...defaults, amount: toText(defaults.amount) });
   const { control } = form;
   const [amountText, date] = useWatch({ control, name: ['amount', 'date'] });
+  const draft = { amount: parseAmountInput(amountText, region), date };
 
   function setAmount(amount: MinorUnits | null): void {
     form.setValue('amount', toText(amount), { shouldValidate: amount !== null });
@@ -83,7 +87,7 @@ export function PaymentSheet(props: PaymentSheetProps): ReactElement {
 
   return (
     <FormSheet title={title} form={form} onSubmit={savePayment} onClose={onClose}>
-      {props.renderHeader?.(setAmount)}
+      {props.renderHeader?.(draft, setAmount)}
       <RowGroup>
         <AmountField
           control={control}
@@ -99,7 +103,7 @@ export function PaymentSheet(props: PaymentSheetProps): ReactElement {
           isDemo={isDemo}
         />
       </RowGroup>
-      {props.renderPreview?.({ amount: parseAmountInput(amountText, region), date })}
+      {props.renderPreview?.(draft)}
       {onDelete && (
         <Button
           label={t('payments.delete')}

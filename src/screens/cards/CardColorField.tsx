@@ -21,7 +21,6 @@ export function CardColorField({ form }: { form: CardForm }): ReactElement {
           role="radio"
           aria-label={t(`colors.${color}`)}
           aria-checked={index === field.value}
-          hitSlop={SPACING.xs}
           onPress={() => field.onChange(index)}
           style={styles.target}
         >
@@ -35,11 +34,17 @@ export function CardColorField({ form }: { form: CardForm }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', padding: SPACING.xs },
-  target: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  // Seven targets need the gutters of a narrow phone.
+  row: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -SPACING.gutter },
+  target: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   swatch: {
-    width: 28,
-    height: 28,
+    width: 30,
+    height: 30,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,

@@ -12,7 +12,6 @@ import { hasCardTransactions } from '@/database/repositories/cards';
 import { transactions } from '@/database/schema';
 import { AUTOPAY_MODES } from '@/domain/cards/card';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { CardColorField } from './CardColorField';
 import type { CardForm } from './useCardForm';
 
 export function CardIdentityFields({ form }: { form: CardForm }): ReactElement {
@@ -36,7 +35,6 @@ export function CardIdentityFields({ form }: { form: CardForm }): ReactElement {
         inputMode="numeric"
         maxLength={4}
       />
-      <CardColorField form={form} />
     </RowGroup>
   );
 }

@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CardFace } from '@/components/cards/CardFace';
+import { VStack } from '@/components/ui/Stack';
 import { parseAmountInput } from '@/domain/amountInput';
 import { useSetting } from '@/hooks/useStores';
+import { CardColorField } from './CardColorField';
 import type { CardForm } from './useCardForm';
 
+/** The card as it is typed, above its color swatches. */
 export function CardPreview({ form }: { form: CardForm }): ReactElement {
   const { t } = useTranslation('cards');
   const region = useSetting('region');
@@ -21,5 +24,10 @@ export function CardPreview({ form }: { form: CardForm }): ReactElement {
     colorIndex,
     creditLimit: parseAmountInput(limitText, region) ?? 0,
   };
-  return <CardFace card={card} balance={balance} />;
+  return (
+    <VStack gap="xs">
+      <CardFace card={card} balance={balance} />
+      <CardColorField form={form} />
+    </VStack>
+  );
 }
