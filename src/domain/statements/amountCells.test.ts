@@ -20,6 +20,8 @@ describe('parseAmountCell', () => {
     ['-75,50TL', ',', -7550],
     ['AED 1,200.00', '.', 120000],
     ['AED1,200.00', '.', 120000],
+    ['-2 960,15 PLN', ',', -296015],
+    ['JPY1,200', '.', 120000],
     ['١٬٢٥٠٫٧٥ د.إ', '.', 125075],
     ['12.300000000000001', '.', 1230],
     ['-0.00', '.', 0],
@@ -37,7 +39,7 @@ describe('parseAmountCell', () => {
     expect(parseAmountCell(cell, ',')).toEqual({ value: 7550, direction });
   });
 
-  it.each(['n/a', '12,50', '1.234', '1.2.3', '1e5', 'about 12', '12%', '1000000000.00'])(
+  it.each(['n/a', '12,50', '1.234', '1.2.3', '1e5', 'about 12', 'ATM 12', '12%', '1000000000.00'])(
     'refuses %s in a column with decimal points',
     (cell) => {
       expect(parseAmountCell(cell, '.')).toBeNull();

@@ -1,6 +1,7 @@
 import { MAX_AMOUNT } from '@duemap/contracts';
 import { normalizeDigits } from '@/domain/amountInput';
 import type { MinorUnits } from '@/domain/money';
+import { removeCurrencyCodes } from './currencyCodes';
 import { countMatches } from './ranking';
 import { parseDirection, type Direction } from './rowTerms';
 import { DECIMAL_SEPARATORS, type DecimalSeparator } from './statement';
@@ -47,7 +48,7 @@ export function parseAmountCell(
     .replace(/[٬،]/g, decimalSeparator === '.' ? ',' : '.')
     .replace('٫', decimalSeparator);
   const [, prefix = '', digits, suffix = ''] =
-    AMOUNT_PARTS.exec(text.replace(CURRENCY_SIGN, '')) ?? [];
+    AMOUNT_PARTS.exec(removeCurrencyCodes(text.replace(CURRENCY_SIGN, ''))) ?? [];
   const magnitude = digits === undefined ? null : parseMagnitude(digits, decimalSeparator);
   if (magnitude === null) return null;
 

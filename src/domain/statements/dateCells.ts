@@ -87,7 +87,7 @@ export function guessDateOrder(cells: readonly string[], fallbackOrder: DateOrde
   const dates = { DMY: parseAll('DMY'), MDY: parseAll('MDY'), YMD: parseAll('YMD') };
   const countDates = (order: DateOrder): number => countMatches(dates[order], Boolean);
 
-  const preferredOrder = findConventionalOrder(distinctCells[0] ?? '') ?? fallbackOrder;
+  const preferredOrder = findConventionalOrder(distinctCells) ?? fallbackOrder;
   const dateOrder = findBest([preferredOrder, 'DMY', 'MDY'] as const, countDates) ?? preferredOrder;
   // With two-digit years `27-01-15` is valid either way, but only one reading stays within a year.
   const isYearFirst =
@@ -103,7 +103,9 @@ export function guessDateOrder(cells: readonly string[], fallbackOrder: DateOrde
 }
 
 /** No region writes the month first with points between the numbers. */
-export function findConventionalOrder(cell: string): DateOrder | undefined {
+export function findConventionalOrder(cells: readonly string[]): DateOrder | undefined {
+  // A pending row at the top can have a word in place of its date.
+  const cell = cells.find(isDateInAnyOrder) ?? '';
   if (/^\d{4}/.test(cell)) return 'YMD';
   return /^\d{1,2}\.\d{1,2}\./.test(cell) ? 'DMY' : undefined;
 }

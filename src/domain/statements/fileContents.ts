@@ -1,3 +1,4 @@
+import { listCurrencyCodes } from './currencyCodes';
 import { getCell, listValues, type Statement } from './statement';
 
 const CURRENCIES_BY_SYMBOL = { '€': 'EUR', '£': 'GBP', '₺': 'TRY' };
@@ -13,15 +14,13 @@ export function listFileCurrencies(statement: Statement, account: string | undef
   const rows = statement.rows.filter(
     (row) => account === undefined || getCell(row, columns.account) === account,
   );
-  const amountColumn = columns.amount ?? columns.debit ?? -1;
+  const amountColumns = [columns.amount, columns.debit, columns.credit];
   const text = [
-    headers[amountColumn],
-    listValues(rows, amountColumn)[0],
-    ...new Set(listValues(rows, columns.currency)),
+    ...amountColumns.map((index) => headers[index ?? -1]),
+    ...[...amountColumns, columns.currency].flatMap((index) => listValues(rows, index)),
   ].join(' ');
   const symbolCodes = Object.entries(CURRENCIES_BY_SYMBOL).flatMap(([symbol, code]) =>
     text.includes(symbol) ? [code] : [],
   );
-  const codes = text.replace(/\bTL\b/g, 'TRY').match(/\b(USD|EUR|GBP|TRY|AED|CAD|AUD|CHF|SAR)\b/g);
-  return [...new Set([...symbolCodes, ...(codes ?? [])])];
+  return [...new Set([...symbolCodes, ...listCurrencyCodes(text.replace(/\bTL\b/g, 'TRY'))])];
 }

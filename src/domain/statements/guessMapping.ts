@@ -43,7 +43,7 @@ export function guessNotation(
   return {
     dateOrder: dateGuess.dateOrder,
     decimalSeparator: separator ?? fallback.decimalSeparator,
-    isDateOrderAssumed: dateGuess.isAmbiguous && !findConventionalOrder(dates[0] ?? ''),
+    isDateOrderAssumed: dateGuess.isAmbiguous && !findConventionalOrder(dates),
     isDecimalSeparatorAssumed: separator === null && amounts.length > 0,
   };
 }

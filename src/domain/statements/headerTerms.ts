@@ -44,7 +44,7 @@ const ROLE_TERMS: Record<Exclude<ColumnRole, 'direction'>, RoleTerms> = {
   amount: {
     tiers: [
       matchAnywhere('bill(ed|ing) amount|^net( amount)?$|abrechnungsbetrag'),
-      matchAnywhere('amount|\\bamt\\b|betrag|umsatz|montant|importe|monto|tutar|مبلغ'),
+      matchAnywhere('amount|\\bamt\\b|betrag|umsatz\\b|montant|importe|monto|tutar|مبلغ'),
       matchAnywhere('value|\\bsum|total|gross|somme|cantidad|valor|miktar|meblağ|قيمة'),
     ],
     secondary: FOREIGN_AMOUNT,
@@ -68,13 +68,17 @@ const ROLE_TERMS: Record<Exclude<ColumnRole, 'direction'>, RoleTerms> = {
       ),
       matchAnywhere('zahlungsempfänger|auftraggeber|^(name|nom|nombre)$'),
     ],
-    excluded: matchAnywhere(IDENTIFIER, OWN_ACCOUNT, 'city|state|country|zip|address|category'),
+    excluded: matchAnywhere(
+      IDENTIFIER,
+      OWN_ACCOUNT,
+      'city|state|country|zip|address|category|status',
+    ),
   },
   description: {
     tiers: [
       matchAnywhere(
         'descri|\\bdesc\\b|narrati|particulars|verwendungszweck|beschreibung|libellé|label$',
-        'concepto|açıklama|وصف|بيان',
+        'concepto|açıklama|وصف|بيان|^(reason|purpose)$',
       ),
       matchAnywhere('detail|detalle|detay|text|intitulé|movimiento|remarks|تفاصيل'),
       matchAnywhere('memo|^notes?$|^(payment )?reference$|^transaction$|^işlem$|ملاحظات'),

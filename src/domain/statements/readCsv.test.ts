@@ -44,6 +44,12 @@ describe('CSV layouts', () => {
       'only credits marked':
         'Date,Details,Amount\n14-Jan-27,Rent,1250.00\n15-Jan-27,Refund,75.50 CR',
       'negative credits': 'Date,Payee,Debit,Credit\n1/14/27,Rent,1250,\n1/15/27,Refund,,-75.50',
+      'a currency that the app lacks':
+        'Data;Opis;Kwota\n2027-01-14;Rent;-1 250,00 PLN\n2027-01-15;Refund;75,50 PLN',
+      'a counterparty status beside the name':
+        'Date,Name,Amount,Counterparty Status\n1/14/27,Rent,-1250,Verified\n1/15/27,Refund,75.5,Unverified',
+      'the description under Reason':
+        'Date,Amount,Reason,Posting Text\n1/14/27,-1250,Rent,Standing order\n1/15/27,75.5,Refund,Bank transfer',
       'a foreign amount first':
         'Date,Payee,Original amount,Amount\n1/14/27,Rent,-9.00,-1250\n1/15/27,Refund,3.00,75.5',
       'headers in another language':
@@ -59,6 +65,12 @@ describe('CSV layouts', () => {
 
   it('reads -3.000 in a German file as three thousand', () => {
     expect(listAmounts('Datum;Text;Betrag\n14.01.2027;Miete;-3.000', 'DE')).toEqual([-300000]);
+  });
+
+  it('reads dates with points day first below a pending row', () => {
+    const content = 'Buchungstag;Text;Betrag\noffen;Shop;-5,00\n06.10.2026;Miete;-900,00';
+
+    expect(parseFile(content, 'US').transactions).toMatchObject([{ date: '2026-10-06' }]);
   });
 
   it('takes the decimal separator from the balance when the amounts do not tell', () => {
@@ -113,6 +125,12 @@ describe('rejected CSV rows', () => {
     const content = createCsv('1/14/27,"Two\r\nlines",-5.00', '', '1/15/27,Shop,n/a');
 
     expect(parseFile(content).rejectedRows).toMatchObject([{ lineNumber: 5 }]);
+  });
+
+  it('names the invalid amount rather than the type beside it', () => {
+    const content = 'Datum;Umsatztyp;Betrag\n14.01.2027;Eingang;12ab';
+
+    expect(parseFile(content).rejectedRows).toMatchObject([{ value: '12ab' }]);
   });
 
   it('rejects rows by their status column', () => {
