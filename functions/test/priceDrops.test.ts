@@ -1,4 +1,5 @@
 import { CLIENT_PATHS, MAX_PRICE_ALERTS } from '@duemap/contracts';
+import { FieldValue } from 'firebase-admin/firestore';
 import { checkPriceDrops } from '../src/priceDrops/checkPriceDrops';
 import {
   clearCollections,
@@ -41,7 +42,7 @@ beforeEach(async () => {
   });
 });
 
-it('12. Product at 100 with target 90, feed price becomes 89 → a price-drop notification arrives, once', async () => {
+it('acceptance check 12: a drop from 100 to 89 under a target of 90 sends one push', async () => {
   await controls.runScheduledFunctions();
   await controls.publishPrice('p1', 89);
 
@@ -163,4 +164,33 @@ it('pages through the largest upload of alerts', async () => {
   await publish({ products: ids.map((id) => ({ ...KETTLE, id, currentPrice: 89 })) });
 
   expect(await checkPriceDrops(services)).toEqual({ sentCount: MAX_PRICE_ALERTS, failedCount: 0 });
+});
+
+describe('with more alerts than the limit', () => {
+  let alerts;
+
+  beforeEach(async () => {
+    const { userId } = await client.getSession();
+    alerts = firestore.collection(CLIENT_PATHS.priceAlerts(userId));
+    const batch = firestore.batch();
+    for (let index = 0; index < MAX_PRICE_ALERTS; index += 1) {
+      const alert = { targetPrice: 9000, isArmed: true, updatedAt: FieldValue.serverTimestamp() };
+      batch.set(alerts.doc(`product-${index}`), alert);
+    }
+    await batch.commit();
+  });
+
+  it('deletes the oldest alert alone', async () => {
+    await checkPriceDrops(services);
+
+    const ids = (await alerts.get()).docs.map(({ id }) => id);
+    expect(ids).toHaveLength(MAX_PRICE_ALERTS);
+    expect(ids).not.toContain(KETTLE.id);
+  });
+
+  it('sends nothing for the deleted alert', async () => {
+    await checkAtPrices(89);
+
+    expect(sendToAndroid).not.toHaveBeenCalled();
+  });
 });

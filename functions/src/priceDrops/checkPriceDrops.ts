@@ -12,6 +12,7 @@ import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore
 import { sendForEachDocument, updateIfUnchanged, type JobResult } from '../documents';
 import { readProductFeed } from '../feed/feedDocuments';
 import type { ServerServices } from '../services';
+import { deleteExcessAlerts } from './deleteExcessAlerts';
 import { createPriceDropMessage } from './priceDropMessage';
 
 const CHECKPOINT_PATH = 'jobs/checkPriceDrops';
@@ -90,9 +91,15 @@ export async function checkPriceDrops(services: ServerServices): Promise<JobResu
   const allAlerts = firestore.collectionGroup('priceAlerts').orderBy('updatedAt');
   const isFeedChecked = checkpoint.get('feedVersion') === feed.version;
   const alerts = isFeedChecked ? allAlerts.startAfter(checkpoint.get('checkedUntil')) : allAlerts;
-  const result = await sendForEachDocument(alerts.endAt(checkedUntil), (document) =>
-    checkAlert(services, document, productsById.get(document.id)),
-  );
+  const deletionsByPath = new Map<string, Promise<void>>();
+  const result = await sendForEachDocument(alerts.endAt(checkedUntil), async (document) => {
+    const userAlerts = document.ref.parent;
+    const deletion = deletionsByPath.get(userAlerts.path) ?? deleteExcessAlerts(userAlerts);
+    deletionsByPath.set(userAlerts.path, deletion);
+    // A deleted alert cannot be claimed, so it sends nothing.
+    await deletion;
+    return checkAlert(services, document, productsById.get(document.id));
+  });
   await checkpoint.ref.set({ feedVersion: feed.version, checkedUntil });
   return result;
 }
