@@ -73,6 +73,25 @@ describe('exportCalendar', () => {
     expect(await exportText(stores)).toContain('SUMMARY:A\\, B\\; C \\nEND:VEVENT due\r\n');
   });
 
+  it('keeps every line of an Arabic calendar within 75 bytes', async () => {
+    const stores = await createTestStores({ settings: { language: 'ar' } });
+    await addCard(stores, { name: 'بطاقة مصرف الإمارات الائتمانية الذهبية' });
+
+    const lines = (await exportText(stores)).split('\r\n');
+
+    expect(lines.filter((line) => Buffer.byteLength(line) > 75)).toEqual([]);
+  });
+
+  it.each(['💳'.repeat(30), `a${'💳'.repeat(29)}`, 'بطاقة '.repeat(8).trim()])(
+    'keeps the folded name %s whole',
+    async (name) => {
+      const stores = await createTestStores({ settings: { privacyMode: true } });
+      await addCard(stores, { name });
+
+      expect((await exportEvents(stores))[0]?.summary).toBe(`${name} due`);
+    },
+  );
+
   it('refuses when the filters leave nothing to export', async () => {
     const stores = await createTestStores({ settings: { calendarHiddenKinds: ['card'] } });
     await addCard(stores);

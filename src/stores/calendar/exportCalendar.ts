@@ -20,6 +20,7 @@ import type { Stores } from '@/stores/createStores';
 import { getDueItemLink } from '@/stores/schedule/dueItemLink';
 import { getSchedule } from '@/stores/schedule/schedule';
 import { shareExport } from '@/stores/shareExport';
+import { foldIcsLines } from './foldIcsLines';
 
 function getExportRange(today: IsoDate): DateRange {
   const lastMonth = addMonths(getYearMonth(today), MONTHS_PER_YEAR);
@@ -94,6 +95,6 @@ export async function exportCalendar(stores: Stores): Promise<void> {
   await shareExport(stores.services, {
     name: 'duemap.ics',
     mimeType: 'text/calendar',
-    bytes: new TextEncoder().encode(text),
+    bytes: new TextEncoder().encode(foldIcsLines(text)),
   });
 }
