@@ -31,7 +31,7 @@ export const ar: Translation<typeof en> = {
   form: {
     limit: 'الحد الشهري',
     alertAt: 'التنبيه عند',
-    alertHint: 'يصلك تنبيه هنا وآخر عند بلوغ الحد.',
+    alertHint: 'يصلك تنبيه عند هذه النسبة وآخر عند بلوغ الحد.',
     alertInvalid: 'أدخل عددًا صحيحًا من 1 إلى 100',
     useSuggestion: 'استخدم {{amount}}',
     showTransactions: 'عرض المعاملات',
@@ -49,8 +49,8 @@ export const ar: Translation<typeof en> = {
     import: 'استيراد كشف حساب',
   },
   alert: {
-    threshold: '\u200f{{category}}: اقتربت من حد الميزانية',
-    limit: '\u200f{{category}}: نفدت الميزانية',
+    threshold: '‏{{category}}: اقتربت من حد الميزانية',
+    limit: '‏{{category}}: نفدت الميزانية',
     text: 'أنفقت {{spent}} من {{limit}} هذا الشهر.',
   },
 };

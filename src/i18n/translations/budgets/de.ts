@@ -12,7 +12,7 @@ export const de: Translation<typeof en> = {
   daysLeft_other: 'Noch {{count}} Tage',
   summary: {
     left: 'Übrig im {{month}}',
-    over: 'Überzogen im {{month}}',
+    over: 'Über Budget im {{month}}',
     spent: 'Ausgaben',
     budgeted: 'Budget',
     perDay: 'Pro Tag',
@@ -27,7 +27,7 @@ export const de: Translation<typeof en> = {
   form: {
     limit: 'Monatslimit',
     alertAt: 'Warnen bei',
-    alertHint: 'Du wirst hier und am Limit je einmal gewarnt.',
+    alertHint: 'Du wirst bei diesem Anteil und am Limit je einmal gewarnt.',
     alertInvalid: 'Gib eine ganze Zahl von 1 bis 100 ein',
     useSuggestion: '{{amount}} übernehmen',
     showTransactions: 'Buchungen ansehen',

@@ -24,7 +24,7 @@ export const en = {
   form: {
     limit: 'Monthly limit',
     alertAt: 'Alert at',
-    alertHint: 'You get one alert here and one at the limit.',
+    alertHint: 'You get one alert at this level and one at the limit.',
     alertInvalid: 'Enter a whole number from 1 to 100',
     useSuggestion: 'Use {{amount}}',
     showTransactions: 'See transactions',

@@ -27,7 +27,7 @@ export const es: Translation<typeof en> = {
   form: {
     limit: 'Límite mensual',
     alertAt: 'Avisar al',
-    alertHint: 'Recibes un aviso aquí y otro en el límite.',
+    alertHint: 'Recibes un aviso en este umbral y otro en el límite.',
     alertInvalid: 'Escribe un número entero del 1 al 100',
     useSuggestion: 'Usar {{amount}}',
     showTransactions: 'Ver movimientos',

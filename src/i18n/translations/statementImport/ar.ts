@@ -132,7 +132,7 @@ export const ar: Translation<typeof en> = {
     noDescription: 'بلا وصف',
     line: 'السطر {{number}}',
     more_zero: 'لا صفوف أخرى',
-    more_one: 'وصف آخر',
+    more_one: 'إضافةً إلى صف واحد',
     more_two: 'وصفّان آخران',
     more_few: 'و{{count}} صفوف أخرى',
     more_many: 'و{{count}} صفًا آخر',

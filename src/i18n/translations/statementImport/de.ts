@@ -133,8 +133,8 @@ export const de: Translation<typeof en> = {
     title_one: '{{count}} Umsatz importiert',
     title_other: '{{count}} Umsätze importiert',
     toast: 'Auszug importiert',
-    openInsights: 'Zu den Analysen',
-    openLedger: 'Zu den Umsätzen',
+    openInsights: 'Analysen ansehen',
+    openLedger: 'Buchungen ansehen',
   },
   history: {
     title: 'Frühere Importe',

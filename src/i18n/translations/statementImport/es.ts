@@ -36,7 +36,7 @@ export const es: Translation<typeof en> = {
     title: 'Importa un extracto bancario',
     message: 'Descárgalo de tu banco y elígelo aquí. Antes verás una vista previa.',
     pick: 'Elegir archivo',
-    limits: 'Hasta 5000 filas y 5 MB, leídos en este móvil.',
+    limits: 'Hasta 5000 filas y 5 MB, leídos en este teléfono.',
     refused: 'No se puede importar',
   },
   source: {
