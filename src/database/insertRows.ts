@@ -1,10 +1,22 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Sql } from './database';
 
 const BATCH_ROW_COUNT = 1000;
 
-type InsertProgressListener = (insertedCount: number) => void;
+interface InsertOptions {
+  /** Whether a row replaces the stored one with its key, which is otherwise an error. */
+  isUpsert?: boolean;
+  onProgress?: (insertedCount: number) => void;
+}
+
+function createUpsertClause(columnNames: readonly string[]): SQL {
+  const assignments = columnNames
+    .map((name) => sql.identifier(name))
+    .map((column) => sql`${column} = excluded.${column}`);
+  // Without a `where`, SQLite would parse `on` as the start of a join constraint.
+  return sql`where true on conflict do update set ${sql.join(assignments, sql`, `)}`;
+}
 
 /**
  * Inserts rows of driver values, ordered as `columnNames`. Each batch travels as one JSON parameter,
@@ -15,7 +27,7 @@ export async function insertValueRows(
   table: SQLiteTable,
   columnNames: readonly string[],
   rows: readonly (readonly unknown[])[],
-  onProgress?: InsertProgressListener,
+  { isUpsert, onProgress }: InsertOptions = {},
 ): Promise<void> {
   const names = sql.join(
     columnNames.map((name) => sql.identifier(name)),
@@ -31,7 +43,7 @@ export async function insertValueRows(
     await db.run(sql`
       insert into ${table} (${names})
       with batch (cells) as materialized (select jsonb(value) from json_each(${json}))
-      select ${values} from batch`);
+      select ${values} from batch ${isUpsert ? createUpsertClause(columnNames) : undefined}`);
     onProgress?.(offset + batch.length);
   }
 }
@@ -41,12 +53,12 @@ export function insertRows<Table extends SQLiteTable>(
   db: Sql,
   table: Table,
   rows: readonly Table['$inferSelect'][],
-  onProgress?: InsertProgressListener,
+  options?: InsertOptions,
 ): Promise<void> {
   const columns = Object.entries(getTableColumns<SQLiteTable>(table));
   const valueRows = rows.map((row: Record<string, unknown>) =>
     columns.map(([key, column]) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
   );
   const columnNames = columns.map(([, column]) => column.name);
-  return insertValueRows(db, table, columnNames, valueRows, onProgress);
+  return insertValueRows(db, table, columnNames, valueRows, options);
 }

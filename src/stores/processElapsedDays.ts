@@ -11,9 +11,13 @@ import { processLoanAutopay } from './loans/processLoanAutopay';
  */
 export async function processElapsedDays(stores: Stores): Promise<void> {
   const today = toLocalDate(stores.services.clock.now());
-  if (today !== stores.today.getState().today) stores.today.setState({ today });
-  await postRecurringTransactions(stores);
-  await processCardCycles(stores);
-  await processLoanAutopay(stores);
+  try {
+    await postRecurringTransactions(stores, today);
+    await processCardCycles(stores, today);
+    await processLoanAutopay(stores, today);
+  } finally {
+    // Published any earlier, the date would show as overdue what autopay has yet to log.
+    if (today !== stores.today.getState().today) stores.today.setState({ today });
+  }
   await recordNetWorth(stores);
 }

@@ -1,6 +1,7 @@
 import { addDays, toLocalDate, toLocalInstant } from '@/domain/dates';
 import { startAccountSync } from './account/startAccountSync';
 import { startBudgetAlerts } from './budgets/startBudgetAlerts';
+import { combineStopFunctions } from './combineStopFunctions';
 import type { Stores } from './createStores';
 import { startPendingDeletion } from './deletion/accountDeletion';
 import { startFeedSync } from './deals/startFeedSync';
@@ -41,7 +42,7 @@ function startDayRollover(stores: Stores): () => void {
 
 /** Starts the work that no screen triggers. Returns the function that stops it. */
 export function startBackgroundWork(stores: Stores): () => void {
-  const stopFunctions = [
+  return combineStopFunctions([
     startDayRollover(stores),
     startAppLock(stores),
     startPendingDeletion(stores),
@@ -50,6 +51,5 @@ export function startBackgroundWork(stores: Stores): () => void {
     startNetWorthRecording(stores),
     startFeedSync(stores),
     startAccountSync(stores),
-  ];
-  return () => stopFunctions.forEach((stop) => stop());
+  ]);
 }

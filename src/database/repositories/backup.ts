@@ -5,11 +5,11 @@ import { insertValueRows } from '@/database/insertRows';
 import { ALL_TABLES } from '@/database/tables';
 import type { TableDumps } from '@/domain/backup';
 import { sumBy } from '@/domain/money';
+import type { ProgressListener } from '@/domain/progress';
+
+export type { ProgressListener };
 
 const PAGE_ROW_COUNT = 5000;
-
-/** Receives the finished share of the work, from 0 to 1. */
-export type ProgressListener = (ratio: number) => void;
 
 function listColumnNames(table: SQLiteTable): string[] {
   return Object.values(getTableColumns(table)).map((column) => column.name);
@@ -56,9 +56,10 @@ export async function replaceTables(
   for (const table of ALL_TABLES) await db.delete(table);
   for (const table of ALL_TABLES) {
     const { columns = [], rows = [] } = dumps[getTableName(table)] ?? {};
-    await insertValueRows(db, table, columns, rows, (insertedCount) =>
-      onProgress?.((restoredRowCount + insertedCount) / totalRowCount),
-    );
+    await insertValueRows(db, table, columns, rows, {
+      onProgress: (insertedCount) =>
+        onProgress?.((restoredRowCount + insertedCount) / totalRowCount),
+    });
     restoredRowCount += rows.length;
   }
 }

@@ -1,4 +1,5 @@
-import { and, asc, eq, gte, sql } from 'drizzle-orm';
+import { and, asc, eq, gte, or, sql } from 'drizzle-orm';
+import { captureRows, type Revert } from '@/database/captureRows';
 import type { Sql } from '@/database/database';
 import { insertRows } from '@/database/insertRows';
 import {
@@ -6,6 +7,13 @@ import {
   cardCashBackRates,
   cards,
   cardStatements,
+  importMappings,
+  imports,
+  payments,
+  recurringRules,
+  reminders,
+  subscriptionCharges,
+  subscriptions,
   transactions,
 } from '@/database/schema';
 import type { Card, CardRecord, DailyCharge } from '@/domain/cards/card';
@@ -40,14 +48,14 @@ export async function listCardRecords(db: Sql): Promise<CardRecord[]> {
     .from(cardStatements)
     .orderBy(asc(cardStatements.cycleKey));
   const statements = groupBy(statementRows, (row) => row.cardId);
-  const payments = groupBy(await listPayments(db, 'card'), (row) => row.targetId);
+  const cardPayments = groupBy(await listPayments(db, 'card'), (row) => row.targetId);
   const charges = groupBy(await listDailyCharges(db), (row) => row.cardId);
   const rates = groupBy(await db.select().from(cardCashBackRates), (row) => row.cardId);
 
   return cardRows.map((card) => ({
     card,
     statements: statements.get(card.id) ?? [],
-    payments: payments.get(card.id) ?? [],
+    payments: cardPayments.get(card.id) ?? [],
     dailyCharges: charges.get(card.id) ?? [],
     cashBackRates: (rates.get(card.id) ?? []).map(({ categoryId, percent }) => ({
       categoryId,
@@ -88,8 +96,23 @@ export async function hasCardTransactions(db: Sql, cardId: string): Promise<bool
 }
 
 /** Deletes a card with its statements, payments and purchases. No other account's balance changes. */
-export async function deleteCardRows(db: Sql, cardId: string): Promise<void> {
+export async function deleteCardRows(db: Sql, cardId: string): Promise<Revert> {
+  const revert = await captureRows(db, [
+    [accounts, eq(accounts.id, cardId)],
+    [cards, eq(cards.id, cardId)],
+    [cardStatements, eq(cardStatements.cardId, cardId)],
+    [cardCashBackRates, eq(cardCashBackRates.cardId, cardId)],
+    [payments, eq(payments.targetId, cardId)],
+    [transactions, or(eq(transactions.accountId, cardId), eq(transactions.toAccountId, cardId))],
+    [recurringRules, eq(recurringRules.accountId, cardId)],
+    [imports, eq(imports.accountId, cardId)],
+    [importMappings, eq(importMappings.accountId, cardId)],
+    [subscriptions, eq(subscriptions.billedToCardId, cardId)],
+    [subscriptionCharges, eq(subscriptionCharges.billedToCardId, cardId)],
+    [reminders, eq(reminders.targetId, cardId)],
+  ]);
   await deleteTargetPayments(db, cardId);
   await deleteReminder(db, cardId);
   await deleteAccountRows(db, cardId);
+  return revert;
 }

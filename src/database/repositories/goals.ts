@@ -1,4 +1,5 @@
-import { desc, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
+import { captureRows, type Revert } from '@/database/captureRows';
 import type { Sql } from '@/database/database';
 import { goalContributions, savingsGoals } from '@/database/schema';
 import type { SavingsGoal } from '@/domain/ledger/goals';
@@ -17,4 +18,13 @@ export async function listGoals(db: Sql): Promise<SavingsGoal[]> {
     const contributions = allContributions.filter(({ goalId }) => goalId === goal.id);
     return { ...goal, contributions, saved: sumBy(contributions, ({ amount }) => amount) };
   });
+}
+
+export async function deleteGoalRows(db: Sql, goalId: string): Promise<Revert> {
+  const revert = await captureRows(db, [
+    [savingsGoals, eq(savingsGoals.id, goalId)],
+    [goalContributions, eq(goalContributions.goalId, goalId)],
+  ]);
+  await db.delete(savingsGoals).where(eq(savingsGoals.id, goalId));
+  return revert;
 }

@@ -1,11 +1,20 @@
-import { asc, eq, sql } from 'drizzle-orm';
+import { asc, eq, inArray, sql } from 'drizzle-orm';
+import { captureRows, type Revert } from '@/database/captureRows';
 import type { Sql } from '@/database/database';
 import { insertRows } from '@/database/insertRows';
-import { loanAdjustments, loans, loanTerms } from '@/database/schema';
+import {
+  loanAdjustments,
+  loans,
+  loanTerms,
+  payments,
+  reminders,
+  transactions,
+} from '@/database/schema';
 import { groupBy } from '@/domain/collections';
 import type { IsoDate } from '@/domain/dates';
 import type { LoanAdjustment, LoanRecords } from '@/domain/loans/loan';
 import { deleteTargetPayments, listPayments } from './payments';
+import { deleteReminder } from './reminders';
 
 export async function listLoanRecords(db: Sql): Promise<LoanRecords[]> {
   const loanRows = await db
@@ -16,11 +25,11 @@ export async function listLoanRecords(db: Sql): Promise<LoanRecords[]> {
   const adjustmentRows = await db.select().from(loanAdjustments).orderBy(asc(loanAdjustments.date));
   const terms = groupBy(termsRows, ({ loanId }) => loanId);
   const adjustments = groupBy(adjustmentRows, ({ loanId }) => loanId);
-  const payments = groupBy(await listPayments(db, 'loan'), ({ targetId }) => targetId);
+  const loanPayments = groupBy(await listPayments(db, 'loan'), ({ targetId }) => targetId);
   return loanRows.map((loan) => ({
     loan,
     termsHistory: terms.get(loan.id) ?? [],
-    payments: payments.get(loan.id) ?? [],
+    payments: loanPayments.get(loan.id) ?? [],
     adjustments: adjustments.get(loan.id) ?? [],
   }));
 }
@@ -37,9 +46,22 @@ export async function saveLoanRecords(
   await insertRows(db, loanAdjustments, adjustments);
 }
 
-export async function deleteLoanRecords(db: Sql, loanId: string): Promise<void> {
+/** Deletes a loan with its payments and reminder. No account's balance changes. */
+export async function deleteLoanRows(db: Sql, loanId: string): Promise<Revert> {
+  const isLoanPayment = eq(payments.targetId, loanId);
+  const paymentIds = db.select({ id: payments.id }).from(payments).where(isLoanPayment);
+  const revert = await captureRows(db, [
+    [loans, eq(loans.id, loanId)],
+    [loanTerms, eq(loanTerms.loanId, loanId)],
+    [loanAdjustments, eq(loanAdjustments.loanId, loanId)],
+    [payments, isLoanPayment],
+    [transactions, inArray(transactions.paymentId, paymentIds)],
+    [reminders, eq(reminders.targetId, loanId)],
+  ]);
   await deleteTargetPayments(db, loanId);
+  await deleteReminder(db, loanId);
   await db.delete(loans).where(eq(loans.id, loanId));
+  return revert;
 }
 
 export async function setAutopayStartDate(db: Sql, loanId: string, date: IsoDate): Promise<void> {

@@ -1,7 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
+import { captureRows, type Revert } from '@/database/captureRows';
 import type { Sql } from '@/database/database';
-import { rewards } from '@/database/schema';
+import { reminders, rewards } from '@/database/schema';
 import type { Reward } from '@/domain/rewards/reward';
+import { deleteReminder } from './reminders';
 
 export function listRewards(db: Sql): Promise<Reward[]> {
   return db
@@ -14,6 +16,12 @@ export async function upsertReward(db: Sql, reward: Reward): Promise<void> {
   await db.insert(rewards).values(reward).onConflictDoUpdate({ target: rewards.id, set: reward });
 }
 
-export async function deleteRewardRow(db: Sql, rewardId: string): Promise<void> {
+export async function deleteRewardRows(db: Sql, rewardId: string): Promise<Revert> {
+  const revert = await captureRows(db, [
+    [rewards, eq(rewards.id, rewardId)],
+    [reminders, eq(reminders.targetId, rewardId)],
+  ]);
+  await deleteReminder(db, rewardId);
   await db.delete(rewards).where(eq(rewards.id, rewardId));
+  return revert;
 }

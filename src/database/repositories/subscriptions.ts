@@ -1,13 +1,15 @@
 import { and, asc, eq, gte, sql } from 'drizzle-orm';
+import { captureRows, type Revert } from '@/database/captureRows';
 import type { Sql } from '@/database/database';
 import { insertRows } from '@/database/insertRows';
-import { subscriptionCharges, subscriptions } from '@/database/schema';
+import { reminders, subscriptionCharges, subscriptions } from '@/database/schema';
 import { groupBy } from '@/domain/collections';
 import type {
   Subscription,
   SubscriptionCharge,
   SubscriptionsState,
 } from '@/domain/subscriptions/subscription';
+import { deleteReminder } from './reminders';
 
 export async function loadSubscriptions(db: Sql): Promise<SubscriptionsState> {
   const charges = await db
@@ -44,6 +46,13 @@ export async function upsertSubscription(
     );
 }
 
-export async function deleteSubscriptionRows(db: Sql, subscriptionId: string): Promise<void> {
+export async function deleteSubscriptionRows(db: Sql, subscriptionId: string): Promise<Revert> {
+  const revert = await captureRows(db, [
+    [subscriptions, eq(subscriptions.id, subscriptionId)],
+    [subscriptionCharges, eq(subscriptionCharges.subscriptionId, subscriptionId)],
+    [reminders, eq(reminders.targetId, subscriptionId)],
+  ]);
+  await deleteReminder(db, subscriptionId);
   await db.delete(subscriptions).where(eq(subscriptions.id, subscriptionId));
+  return revert;
 }

@@ -1,5 +1,5 @@
 import { SCHEMA_VERSION } from '@/database/migrate';
-import { dumpTables, type ProgressListener } from '@/database/repositories/backup';
+import { dumpTables } from '@/database/repositories/backup';
 import {
   BACKUP_FORMAT,
   backupSettingsSchema,
@@ -7,6 +7,7 @@ import {
   MAX_BACKUP_MEGABYTES,
   type BackupContent,
 } from '@/domain/backup';
+import type { ProgressListener } from '@/domain/progress';
 import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
 import { shareExport } from '@/stores/shareExport';

@@ -1,5 +1,6 @@
-import { replaceTables, type ProgressListener } from '@/database/repositories/backup';
+import { replaceTables } from '@/database/repositories/backup';
 import type { BackupContent } from '@/domain/backup';
+import type { ProgressListener } from '@/domain/progress';
 import { UserError } from '@/domain/userError';
 import type { AppServices } from '@/services/services';
 import { createStores, type Stores } from '@/stores/createStores';

@@ -11,6 +11,7 @@ import {
 } from '@/domain/budgets/budgets';
 import { getYearMonth, type YearMonth } from '@/domain/dates';
 import type { Stores } from '@/stores/createStores';
+import type { Undo } from '@/stores/undo';
 
 function listBudgets(stores: Stores, categoryIds: readonly string[]): Budget[] {
   return stores.budgets
@@ -30,11 +31,8 @@ export async function loadOwnProgress(
   return budgets.map((budget) => getBudgetProgress(budget, ownSums, stores.rates.getState()));
 }
 
-/** Sets the budget of each input's category. Returns the undo function. */
-export async function saveBudgets(
-  stores: Stores,
-  inputs: readonly BudgetInput[],
-): Promise<() => Promise<void>> {
+/** Sets the budget of each input's category. */
+export async function saveBudgets(stores: Stores, inputs: readonly BudgetInput[]): Promise<Undo> {
   const categoryIds = inputs.map(({ categoryId }) => categoryId);
   const previousBudgets = await stores.database.write(async (db) => {
     const month = getYearMonth(stores.today.getState().today);
@@ -55,8 +53,7 @@ export async function saveBudgets(
   return () => stores.database.write((db) => replaceBudgets(db, categoryIds, previousBudgets));
 }
 
-/** Returns the undo function. */
-export async function deleteBudget(stores: Stores, budget: Budget): Promise<() => Promise<void>> {
+export async function deleteBudget(stores: Stores, budget: Budget): Promise<Undo> {
   const categoryIds = [budget.categoryId];
   await stores.database.write((db) => replaceBudgets(db, categoryIds, []));
   return () => stores.database.write((db) => replaceBudgets(db, categoryIds, [budget]));

@@ -5,6 +5,7 @@ import { isAlertDue, type BudgetProgress } from '@/domain/budgets/budgets';
 import { getYearMonth, type YearMonth } from '@/domain/dates';
 import { getFormatter } from '@/i18n/formatter';
 import type { NotificationBody } from '@/services/push';
+import { combineStopFunctions } from '@/stores/combineStopFunctions';
 import type { Stores } from '@/stores/createStores';
 import { getCategoryName } from '@/stores/ledger/categoryNames';
 import { queueToast, showErrorToast } from '@/stores/toasts/toastStore';
@@ -65,6 +66,5 @@ export function startBudgetAlerts(stores: Stores): () => void {
 
   checkBudgets();
   const sources = [stores.ledger, stores.budgets, stores.rates, stores.today];
-  const unsubscribeFunctions = sources.map((store) => store.subscribe(checkBudgets));
-  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  return combineStopFunctions(sources.map((store) => store.subscribe(checkBudgets)));
 }

@@ -14,7 +14,7 @@ import type { ReminderSettings, ReminderTarget } from '@/domain/reminders/remind
 import type { Stores } from '@/stores/createStores';
 import { saveReminder } from '@/stores/reminders/reminderActions';
 import { assertItemWritable } from '@/stores/tiers/tierGuards';
-import type { Undo } from '@/stores/undo';
+import { writeWithUndo, type Undo } from '@/stores/undo';
 import { findCardRecord, getDateContext } from './cardsStore';
 import { updateCardRecord, writeCardRecord } from './writeCardRecord';
 
@@ -48,8 +48,8 @@ export function saveCard(
   });
 }
 
-export function deleteCard(stores: Stores, cardId: string): Promise<void> {
-  return stores.database.write((db) => deleteCardRows(db, cardId));
+export function deleteCard(stores: Stores, cardId: string): Promise<Undo> {
+  return writeWithUndo(stores, (db) => deleteCardRows(db, cardId));
 }
 
 export function changeCardDueDay(

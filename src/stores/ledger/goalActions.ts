@@ -1,10 +1,12 @@
 import { eq } from 'drizzle-orm';
+import { deleteGoalRows } from '@/database/repositories/goals';
 import { goalContributions, savingsGoals } from '@/database/schema';
 import type { GoalInput } from '@/domain/ledger/goalForm';
 import type { GoalContribution, SavingsGoal } from '@/domain/ledger/goals';
 import type { MinorUnits } from '@/domain/money';
 import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
+import { writeWithUndo, type Undo } from '@/stores/undo';
 
 function findGoal({ ledger }: Stores, goalId: string): SavingsGoal | undefined {
   return ledger.getState().goals.find(({ id }) => id === goalId);
@@ -40,10 +42,8 @@ export function saveGoal(stores: Stores, { initialAmount, ...input }: GoalInput)
   });
 }
 
-export function deleteGoal(stores: Stores, goalId: string): Promise<void> {
-  return stores.database.write(async (db) => {
-    await db.delete(savingsGoals).where(eq(savingsGoals.id, goalId));
-  });
+export function deleteGoal(stores: Stores, goalId: string): Promise<Undo> {
+  return writeWithUndo(stores, (db) => deleteGoalRows(db, goalId));
 }
 
 export function addContribution(
@@ -59,11 +59,10 @@ export function addContribution(
   });
 }
 
-/** Returns the undo function. */
 export async function deleteContribution(
   stores: Stores,
   contribution: GoalContribution,
-): Promise<() => Promise<void>> {
+): Promise<Undo> {
   await stores.database.write(async (db) => {
     requireGoalCovering(stores, contribution.goalId, -contribution.amount);
     await db.delete(goalContributions).where(eq(goalContributions.id, contribution.id));

@@ -4,7 +4,6 @@ import { addAccount, addRecurringRule, getBalance, readTransactions } from '@tes
 import { getMonthRange } from '@/domain/dates';
 import { getRecurringCashFlow } from '@/domain/ledger/recurring';
 import { getRecurringSchedule } from '@/domain/ledger/recurringSchedule';
-import { postRecurringTransactions } from './postRecurringTransactions';
 import { deleteRecurringRule } from './recurringActions';
 import { deleteTransaction } from './transactionActions';
 
@@ -30,9 +29,8 @@ describe('posting', () => {
 
   it('posts an occurrence once when runs overlap', async () => {
     await addRecurringRule(stores);
-    stores.today.setState({ today: '2027-02-01' });
 
-    await Promise.all([postRecurringTransactions(stores), postRecurringTransactions(stores)]);
+    await Promise.all([advanceToDate(stores, '2027-02-01'), advanceToDate(stores, '2027-02-01')]);
 
     expect(await readPostedDates()).toEqual(['2027-02-01']);
   });

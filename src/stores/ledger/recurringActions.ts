@@ -1,9 +1,11 @@
 import { eq } from 'drizzle-orm';
+import { captureRows } from '@/database/captureRows';
 import { postOccurrences } from '@/database/repositories/recurringRules';
 import { recurringRules } from '@/database/schema';
 import { getMonthlyDay, type RecurringInput, type RecurringRule } from '@/domain/ledger/recurring';
 import { createTemplate } from '@/domain/ledger/transactions';
 import type { Stores } from '@/stores/createStores';
+import { writeWithUndo, type Undo } from '@/stores/undo';
 import { requireAccount } from './ledgerSelectors';
 
 function findRule({ ledger }: Stores, ruleId: string): RecurringRule | undefined {
@@ -35,17 +37,12 @@ export function saveRecurringRule(stores: Stores, input: RecurringInput): Promis
   });
 }
 
-/** Stops a rule and keeps what it posted. Returns the undo function. */
-export async function deleteRecurringRule(
-  stores: Stores,
-  ruleId: string,
-): Promise<() => Promise<void>> {
-  const rule = await stores.database.write(async (db) => {
-    await db.delete(recurringRules).where(eq(recurringRules.id, ruleId));
-    return findRule(stores, ruleId);
+/** Stops a rule and keeps what it posted. */
+export function deleteRecurringRule(stores: Stores, ruleId: string): Promise<Undo> {
+  return writeWithUndo(stores, async (db) => {
+    const isRule = eq(recurringRules.id, ruleId);
+    const revert = await captureRows(db, [[recurringRules, isRule]]);
+    await db.delete(recurringRules).where(isRule);
+    return revert;
   });
-  return () =>
-    stores.database.write(async (db) => {
-      if (rule) await db.insert(recurringRules).values(rule).onConflictDoNothing();
-    });
 }

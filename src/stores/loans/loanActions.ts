@@ -1,10 +1,9 @@
 import {
   deleteAdjustment,
-  deleteLoanRecords,
+  deleteLoanRows,
   insertAdjustment,
   saveLoanRecords,
 } from '@/database/repositories/loans';
-import { deleteReminder } from '@/database/repositories/reminders';
 import { addDays, type IsoDate } from '@/domain/dates';
 import { getProjectedIndex } from '@/domain/loans/installments';
 import type { Loan, LoanAdjustment } from '@/domain/loans/loan';
@@ -16,6 +15,7 @@ import type { ReminderSettings, ReminderTarget } from '@/domain/reminders/remind
 import type { Stores } from '@/stores/createStores';
 import { saveReminder } from '@/stores/reminders/reminderActions';
 import { assertItemWritable } from '@/stores/tiers/tierGuards';
+import { writeWithUndo, type Undo } from '@/stores/undo';
 import { findLoanSummary, getLoanSummary } from './loansStore';
 import { processLoanAutopay } from './processLoanAutopay';
 
@@ -51,14 +51,11 @@ export async function saveLoan(
     await saveLoanRecords(db, records);
     if (reminder) await saveReminder(db, stores, getLoanReminderTarget(loan), reminder);
   });
-  if (input.isAutopay) await processLoanAutopay(stores);
+  if (input.isAutopay) await processLoanAutopay(stores, stores.today.getState().today);
 }
 
-export function deleteLoan(stores: Stores, loanId: string): Promise<void> {
-  return stores.database.write(async (db) => {
-    await deleteReminder(db, loanId);
-    await deleteLoanRecords(db, loanId);
-  });
+export function deleteLoan(stores: Stores, loanId: string): Promise<Undo> {
+  return writeWithUndo(stores, (db) => deleteLoanRows(db, loanId));
 }
 
 interface DrawInput {
@@ -68,8 +65,8 @@ interface DrawInput {
   date: IsoDate;
 }
 
-/** Raises a line's balance. Returns the undo. */
-export async function logLineDraw(stores: Stores, draw: DrawInput): Promise<() => Promise<void>> {
+/** Raises a line's balance. */
+export async function logLineDraw(stores: Stores, draw: DrawInput): Promise<Undo> {
   await stores.database.write(async (db) => {
     const line = getLoanSummary(stores, draw.loanId);
     const installmentIndex = getProjectedIndex(line, addDays(draw.date, 1));
@@ -79,11 +76,11 @@ export async function logLineDraw(stores: Stores, draw: DrawInput): Promise<() =
   return () => stores.database.write((db) => deleteAdjustment(db, draw.id));
 }
 
-/** Deletes a draw or a balance correction. Returns the undo. */
+/** Deletes a draw or a balance correction. */
 export async function deleteLoanAdjustment(
   stores: Stores,
   adjustment: LoanAdjustment,
-): Promise<() => Promise<void>> {
+): Promise<Undo> {
   await stores.database.write((db) => deleteAdjustment(db, adjustment.id));
   return () => stores.database.write((db) => insertAdjustment(db, adjustment));
 }

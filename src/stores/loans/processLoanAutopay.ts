@@ -1,13 +1,12 @@
 import { setAutopayStartDate } from '@/database/repositories/loans';
-import { addDays } from '@/domain/dates';
+import { addDays, type IsoDate } from '@/domain/dates';
 import { listAutopayInstallments } from '@/domain/loans/loanSummary';
 import type { Stores } from '@/stores/createStores';
 import { writeLoanPayment } from './loanPaymentActions';
 
 /** Logs each autopay installment on its due date. A payment that the user deletes stays deleted. */
-export function processLoanAutopay(stores: Stores): Promise<void> {
+export function processLoanAutopay(stores: Stores, today: IsoDate): Promise<void> {
   return stores.database.write(async (db) => {
-    const { today } = stores.today.getState();
     const { region } = stores.settings.getState();
     for (const tracked of stores.loans.getState().loans) {
       const installments = listAutopayInstallments(tracked, { today, region });

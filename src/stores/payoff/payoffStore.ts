@@ -4,6 +4,7 @@ import { payoffChoices } from '@/database/schema';
 import type { PayoffChoice } from '@/domain/payoff/payoffChoice';
 import type { CoreStores, Stores } from '@/stores/createStores';
 import { createQueryStore } from '@/stores/queryStore';
+import type { Undo } from '@/stores/undo';
 
 interface PayoffState {
   choice: PayoffChoice | null;
@@ -16,11 +17,8 @@ export function createPayoffStore({ database }: CoreStores): Promise<StoreApi<Pa
   });
 }
 
-/** `null` stops following a plan. Returns the undo. */
-export async function setPayoffChoice(
-  stores: Stores,
-  choice: PayoffChoice | null,
-): Promise<() => Promise<void>> {
+/** `null` stops following a plan. */
+export async function setPayoffChoice(stores: Stores, choice: PayoffChoice | null): Promise<Undo> {
   const previous = stores.payoff.getState().choice;
   await stores.database.write((db) => replacePayoffChoice(db, choice));
   return () => stores.database.write((db) => replacePayoffChoice(db, previous));

@@ -1,9 +1,10 @@
 import { deleteReminder } from '@/database/repositories/reminders';
-import { deleteRewardRow, upsertReward } from '@/database/repositories/rewards';
+import { deleteRewardRows, upsertReward } from '@/database/repositories/rewards';
 import type { ReminderSettings } from '@/domain/reminders/reminder';
 import type { Reward } from '@/domain/rewards/reward';
 import type { Stores } from '@/stores/createStores';
 import { saveReminder } from '@/stores/reminders/reminderActions';
+import { writeWithUndo, type Undo } from '@/stores/undo';
 
 export type RewardInput = Omit<Reward, 'createdAt' | 'isDemo'>;
 
@@ -30,9 +31,6 @@ export function saveReward(
   });
 }
 
-export function deleteReward(stores: Stores, rewardId: string): Promise<void> {
-  return stores.database.write(async (db) => {
-    await deleteReminder(db, rewardId);
-    await deleteRewardRow(db, rewardId);
-  });
+export function deleteReward(stores: Stores, rewardId: string): Promise<Undo> {
+  return writeWithUndo(stores, (db) => deleteRewardRows(db, rewardId));
 }

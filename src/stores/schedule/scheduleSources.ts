@@ -1,6 +1,7 @@
 import type { Region } from '@duemap/contracts';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { IsoDate } from '@/domain/dates';
+import { combineStopFunctions } from '@/stores/combineStopFunctions';
 import type { Stores } from '@/stores/createStores';
 
 const SOURCE_NAMES = ['cards', 'loans', 'subscriptions', 'rewards', 'ledger', 'rates'] as const;
@@ -31,10 +32,8 @@ export function getScheduleSources(stores: Stores): ScheduleSources {
 }
 
 export function subscribeToScheduleSources(stores: Stores, listener: () => void): () => void {
-  const unsubscribeFunctions = ([...SOURCE_NAMES, 'today', 'settings'] as const).map((name) =>
-    stores[name].subscribe(listener),
-  );
-  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  const names = [...SOURCE_NAMES, 'today', 'settings'] as const;
+  return combineStopFunctions(names.map((name) => stores[name].subscribe(listener)));
 }
 
 /** Wraps `derive` so that Home and the calendar share one result for each state of the sources. */

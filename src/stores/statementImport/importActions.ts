@@ -13,6 +13,7 @@ import { createTransactionRecord } from '@/database/repositories/transactions';
 import { accounts, categories, imports, payments, transactions } from '@/database/schema';
 import type { Category } from '@/domain/ledger/categories';
 import type { Payment } from '@/domain/payments';
+import type { ProgressListener } from '@/domain/progress';
 import { getLayoutKey } from '@/domain/statements/accountMapping';
 import {
   planImport,
@@ -24,7 +25,7 @@ import type { Stores } from '@/stores/createStores';
 import { requireAccount } from '@/stores/ledger/ledgerSelectors';
 import { createCardPayments } from './importedPayments';
 import { getDateRange, loadLedgerContext } from './ledgerContext';
-import type { ImportPreview, ProgressListener } from './previewImport';
+import type { ImportPreview } from './previewImport';
 
 export interface ImportOptions {
   /** The indexes of the duplicates to import anyway. */
@@ -77,7 +78,9 @@ async function insertTransactions(
       isDemo,
     });
   });
-  await insertRows(db, transactions, records, (rowCount) => onProgress?.(rowCount / rows.length));
+  await insertRows(db, transactions, records, {
+    onProgress: (rowCount) => onProgress?.(rowCount / rows.length),
+  });
 }
 
 /** Imports a preview in one transaction. Resolves to `null` when no row is new. */

@@ -1,5 +1,6 @@
 import { findMapping } from '@/database/repositories/imports';
 import type { IsoDate } from '@/domain/dates';
+import type { ProgressListener } from '@/domain/progress';
 import { chooseMapping, getLayoutKey } from '@/domain/statements/accountMapping';
 import { listUnknownLabels } from '@/domain/statements/categorize';
 import { getHashText, type HashedTransaction } from '@/domain/statements/duplicates';
@@ -20,9 +21,6 @@ const HASH_BATCH_SIZE = 250;
 
 /** 128 bits of the digest, in hexadecimal. */
 const HASH_LENGTH = 32;
-
-/** Receives the finished share of the work, from 0 to 1. */
-export type ProgressListener = (ratio: number) => void;
 
 export interface ImportRequest {
   file: StatementFile;

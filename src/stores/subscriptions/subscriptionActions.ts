@@ -1,5 +1,4 @@
 import type { Sql } from '@/database/database';
-import { deleteReminder } from '@/database/repositories/reminders';
 import { deleteSubscriptionRows, upsertSubscription } from '@/database/repositories/subscriptions';
 import { getDayOfMonth, type IsoDate } from '@/domain/dates';
 import type { ReminderSettings } from '@/domain/reminders/reminder';
@@ -8,6 +7,7 @@ import { getNextCharge, listElapsedCharges } from '@/domain/subscriptions/subscr
 import type { Stores } from '@/stores/createStores';
 import { saveReminder } from '@/stores/reminders/reminderActions';
 import { assertItemWritable } from '@/stores/tiers/tierGuards';
+import { writeWithUndo, type Undo } from '@/stores/undo';
 
 function findSubscription(stores: Stores, subscriptionId: string): Subscription | undefined {
   return stores.subscriptions.getState().subscriptions.find(({ id }) => id === subscriptionId);
@@ -66,9 +66,6 @@ export function setSubscriptionPaused(
   });
 }
 
-export function deleteSubscription(stores: Stores, subscriptionId: string): Promise<void> {
-  return stores.database.write(async (db) => {
-    await deleteReminder(db, subscriptionId);
-    await deleteSubscriptionRows(db, subscriptionId);
-  });
+export function deleteSubscription(stores: Stores, subscriptionId: string): Promise<Undo> {
+  return writeWithUndo(stores, (db) => deleteSubscriptionRows(db, subscriptionId));
 }
