@@ -12,6 +12,7 @@ import { HStack } from '@/components/ui/Stack';
 import type { Card } from '@/domain/cards/card';
 import type { PlannedEntry } from '@/domain/decisions/simulation';
 import { useStores } from '@/hooks/useStores';
+import { joinLabels } from '@/i18n/joinLabels';
 import { PlannedEntrySheet } from './PlannedEntrySheet';
 import { useTimingLabel } from './useMonthLabel';
 
@@ -56,7 +57,7 @@ export function PlanSection({ cards, entries, onChange }: PlanSectionProps): Rea
         {...KIND_APPEARANCES[entry.kind]}
         key={entry.id}
         title={t(`simulator.kinds.${entry.kind}`)}
-        subtitle={`${card.name} · ${getTimingLabel(entry.monthNumber)}`}
+        subtitle={joinLabels([card.name, getTimingLabel(entry.monthNumber)])}
         trailing={<Amount amount={entry.amount} currency={card.currency} />}
         onPress={() => setDraft(entry)}
       />

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LineChart, type LineSeries } from '@/components/charts/LineChart';
 import { Amount } from '@/components/ui/Amount';
@@ -22,7 +22,10 @@ function toPoints({ months }: Simulation): LineSeries['points'] {
   return months.map(({ monthNumber, balance }) => ({ x: monthNumber, y: balance }));
 }
 
-export function ResultCard({ plan, baseline }: ResultCardProps): ReactElement {
+export const ResultCard = memo(function ResultCard({
+  plan,
+  baseline,
+}: ResultCardProps): ReactElement {
   const { t } = useTranslation('decisions');
   const format = useFormat();
   const getMonthLabel = useMonthLabel();
@@ -70,7 +73,7 @@ export function ResultCard({ plan, baseline }: ResultCardProps): ReactElement {
           comparison,
           amount: format.amount(endBalance, currency),
         })}
-        emptyMessage={t('simulator.noSelection.message')}
+        emptyMessage={t('simulator.noCards')}
         formatX={getMonthLabel}
         includesZero
       />
@@ -84,4 +87,4 @@ export function ResultCard({ plan, baseline }: ResultCardProps): ReactElement {
       </StatRow>
     </Card>
   );
-}
+});

@@ -1,14 +1,15 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '@/components/ui/Amount';
+import { CollapsibleRows } from '@/components/ui/CollapsibleRows';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { getUtilizationColor } from '@/constants/statusColors';
 import { getItemColor } from '@/constants/theme';
-import { SIMULATED_MONTHS } from '@/domain/decisions/simulation';
+import { SIMULATED_MONTHS, type CardSimulation } from '@/domain/decisions/simulation';
 import type { Simulation } from '@/domain/decisions/simulationTotals';
 import { sumBy, type Money } from '@/domain/money';
 import { useFormat } from '@/hooks/useStores';
@@ -49,7 +50,11 @@ function OutcomeRow({
   );
 }
 
-export function MonthTable({ simulation }: { simulation: Simulation }): ReactElement {
+export const MonthTable = memo(function MonthTable({
+  simulation,
+}: {
+  simulation: Simulation;
+}): ReactElement {
   const { t } = useTranslation('decisions');
   const getMonthLabel = useMonthLabel();
   const { months, currency, hasInterestFigure } = simulation;
@@ -68,30 +73,34 @@ export function MonthTable({ simulation }: { simulation: Simulation }): ReactEle
       </RowGroup>
     </Section>
   );
+});
+
+function renderCardOutcome({ summary, months, isInterestKnown }: CardSimulation): ReactElement {
+  const { id, name, currency, colorIndex } = summary.card;
+  const { balance, utilization } = months.at(-1) ?? summary;
+  return (
+    <OutcomeRow
+      key={id}
+      title={name}
+      icon={CreditCard}
+      iconColor={getItemColor(colorIndex)}
+      balance={{ amount: balance, currency }}
+      utilization={utilization}
+      interest={isInterestKnown ? sumBy(months, (month) => month.interest) : null}
+    />
+  );
 }
 
-export function CardOutcomes({ simulation }: { simulation: Simulation }): ReactElement {
+export const CardOutcomes = memo(function CardOutcomes({
+  simulation,
+}: {
+  simulation: Simulation;
+}): ReactElement {
   const { t } = useTranslation('decisions');
   const getMonthLabel = useMonthLabel();
   return (
     <Section title={t('simulator.byCard', { date: getMonthLabel(SIMULATED_MONTHS.length) })}>
-      <RowGroup>
-        {simulation.cards.map(({ summary, months, isInterestKnown }) => {
-          const { id, name, currency, colorIndex } = summary.card;
-          const { balance, utilization } = months.at(-1) ?? summary;
-          return (
-            <OutcomeRow
-              key={id}
-              title={name}
-              icon={CreditCard}
-              iconColor={getItemColor(colorIndex)}
-              balance={{ amount: balance, currency }}
-              utilization={utilization}
-              interest={isInterestKnown ? sumBy(months, (month) => month.interest) : null}
-            />
-          );
-        })}
-      </RowGroup>
+      <CollapsibleRows rows={simulation.cards.map(renderCardOutcome)} />
     </Section>
   );
-}
+});

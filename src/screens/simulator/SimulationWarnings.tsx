@@ -1,8 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
+import { CollapsibleRows } from '@/components/ui/CollapsibleRows';
+import { Row } from '@/components/ui/Row';
 import {
   findOverLimitMonth,
   findUnderpaidMonth,
@@ -13,54 +15,63 @@ import { useFormat } from '@/hooks/useStores';
 import { joinNames } from '@/i18n/joinLabels';
 import { useMonthLabel } from './useMonthLabel';
 
-function CardWarnings({ simulation }: { simulation: CardSimulation }): ReactElement {
+export const SimulationWarnings = memo(function SimulationWarnings({
+  simulation: { cards },
+}: {
+  simulation: Simulation;
+}): ReactElement {
   const { t } = useTranslation('decisions');
   const format = useFormat();
   const getMonthLabel = useMonthLabel();
-  const { name, currency } = simulation.summary.card;
-  const overLimitMonth = findOverLimitMonth(simulation);
-  const underpaidMonth = findUnderpaidMonth(simulation);
-  return (
-    <>
-      {overLimitMonth && (
-        <Banner
-          icon={CircleAlert}
-          color="negative"
-          message={t('simulator.overLimit', {
-            name,
-            amount: format.amount(overLimitMonth.overLimitAmount, currency),
-            date: getMonthLabel(overLimitMonth.monthNumber),
-          })}
-        />
-      )}
-      {underpaidMonth && (
-        <Banner
-          icon={TrendingUp}
-          color="warning"
-          message={t('simulator.underpaid', {
-            name,
-            payment: format.amount(underpaidMonth.payment, currency),
-            interest: format.amount(underpaidMonth.interest, currency),
-          })}
-        />
-      )}
-    </>
-  );
-}
 
-export function SimulationWarnings({ simulation }: { simulation: Simulation }): ReactElement {
-  const { t } = useTranslation('decisions');
-  const unknownNames = simulation.cards
+  function renderOverLimit(card: CardSimulation): ReactElement[] {
+    const { id, name, currency } = card.summary.card;
+    const month = findOverLimitMonth(card);
+    if (!month) return [];
+    return [
+      <Row
+        key={`overLimit:${id}`}
+        icon={CircleAlert}
+        iconColor="negative"
+        title={name}
+        subtitle={t('simulator.overLimit', {
+          amount: format.amount(month.overLimitAmount, currency),
+          date: getMonthLabel(month.monthNumber),
+        })}
+        subtitleColor="negative"
+      />,
+    ];
+  }
+
+  function renderUnderpaid(card: CardSimulation): ReactElement[] {
+    const { id, name, currency } = card.summary.card;
+    const month = findUnderpaidMonth(card);
+    if (!month) return [];
+    return [
+      <Row
+        key={`underpaid:${id}`}
+        icon={TrendingUp}
+        iconColor="warning"
+        title={name}
+        subtitle={t('simulator.underpaid', {
+          payment: format.amount(month.payment, currency),
+          interest: format.amount(month.interest, currency),
+        })}
+        subtitleColor="warning"
+      />,
+    ];
+  }
+
+  const rows = [...cards.flatMap(renderOverLimit), ...cards.flatMap(renderUnderpaid)];
+  const unknownNames = cards
     .filter((card) => !card.isInterestKnown)
     .map(({ summary }) => summary.card.name);
   return (
     <>
-      {simulation.cards.map((card) => (
-        <CardWarnings key={card.summary.card.id} simulation={card} />
-      ))}
+      {rows.length > 0 && <CollapsibleRows rows={rows} />}
       {unknownNames.length > 0 && (
         <Banner message={t('simulator.noApr', { names: joinNames(unknownNames) })} />
       )}
     </>
   );
-}
+});

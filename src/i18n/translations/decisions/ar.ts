@@ -68,10 +68,6 @@ export const ar: Translation<typeof en> = {
   simulator: {
     title: 'المحاكي',
     noCards: 'أضف بطاقة لتجربة الإنفاق والدفعات قبل تنفيذها.',
-    noSelection: {
-      title: 'اختر بطاقة',
-      message: 'اختر بطاقة أو أكثر لترى الأشهر الثلاثة القادمة.',
-    },
     balanceOn: 'الرصيد في {{date}}',
     baselineOnly: 'إذا دفعت الحد الأدنى فقط',
     same: 'مثل دفع الحد الأدنى فقط',
@@ -83,10 +79,9 @@ export const ar: Translation<typeof en> = {
     totalInterest: 'فائدة 3 أشهر',
     interest: 'الفائدة {{amount}}',
     interestUnknown: 'الفائدة غير معروفة',
-    noApr: '\u200f{{names}}: الفائدة غير معروفة فلم تُحتسب. أضف الفائدة السنوية للبطاقة لاحتسابها.',
-    overLimit: 'تتجاوز {{name}} حدها بـ {{amount}} بحلول {{date}}.',
-    underpaid:
-      '\u200f{{name}}: دفعة {{payment}} لا تزيد على الفائدة الشهرية {{interest}}، فلن ينخفض الرصيد.',
+    noApr: '‏{{names}}: الفائدة غير معروفة فلم تُحتسب. أضف الفائدة السنوية للبطاقة لاحتسابها.',
+    overLimit: 'تتجاوز حدها بمقدار {{amount}} بحلول {{date}}',
+    underpaid: 'دفعة {{payment}} لا تزيد على الفائدة الشهرية {{interest}}، فلن ينخفض الرصيد',
     kinds: {
       spend: 'إنفاق',
       payment: 'دفعة',
@@ -103,5 +98,6 @@ export const ar: Translation<typeof en> = {
     byCard: 'كل بطاقة في {{date}}',
     assumptions:
       'تُضاف كل شهر الفائدة (الرصيد × الفائدة السنوية ÷ 12) وإنفاقك، ثم تُخصم دفعاتك أو الحد الأدنى، أيهما أكبر. لا يُحفظ شيء هنا.',
+    allCards: 'كل البطاقات',
   },
 };

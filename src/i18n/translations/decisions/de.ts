@@ -25,7 +25,7 @@ export const de: Translation<typeof en> = {
     recorded: '{{amount}} auf {{name}} eingetragen',
     excluded: 'Nicht möglich',
     method:
-      'Die Reihenfolge gewichtet Zahlungsfrist (40\u00a0%), Auslastung nach dem Kauf (40\u00a0%) und verfügbaren Rahmen (20\u00a0%). Cashback und Angebote ändern sie nicht.',
+      'Die Reihenfolge gewichtet Zahlungsfrist (40 %), Auslastung nach dem Kauf (40 %) und verfügbaren Rahmen (20 %). Cashback und Angebote ändern sie nicht.',
   },
   reasons: {
     onlyOption: 'Die einzige passende Karte',
@@ -64,10 +64,6 @@ export const de: Translation<typeof en> = {
   simulator: {
     title: 'Simulator',
     noCards: 'Füge eine Karte hinzu, um Ausgaben und Zahlungen vorab durchzuspielen.',
-    noSelection: {
-      title: 'Wähle eine Karte',
-      message: 'Wähle oben Karten aus, um ihre nächsten drei Monate zu sehen.',
-    },
     balanceOn: 'Saldo am {{date}}',
     baselineOnly: 'Wenn du nur den Mindestbetrag zahlst',
     same: 'Genauso wie nur mit dem Mindestbetrag',
@@ -81,9 +77,9 @@ export const de: Translation<typeof en> = {
     interestUnknown: 'Zinsen unbekannt',
     noApr:
       '{{names}}: Zinsen unbekannt und nicht enthalten. Trage dafür bei der Karte den Jahreszins ein.',
-    overLimit: '{{name}} überschreitet das Limit bis {{date}} um {{amount}}.',
+    overLimit: 'Überschreitet das Limit bis {{date}} um {{amount}}',
     underpaid:
-      '{{name}}: {{payment}} übersteigen die monatlichen Zinsen von {{interest}} nicht, der Saldo sinkt also nie.',
+      '{{payment}} übersteigen die monatlichen Zinsen von {{interest}} nicht, der Saldo sinkt also nie',
     kinds: {
       spend: 'Ausgabe',
       payment: 'Zahlung',
@@ -100,5 +96,6 @@ export const de: Translation<typeof en> = {
     byCard: 'Karten am {{date}}',
     assumptions:
       'Jeden Monat kommen Zinsen (Saldo × Jahreszins ÷ 12) und Ausgaben hinzu. Dann gehen deine Zahlungen ab, mindestens der Mindestbetrag. Hier wird nichts gespeichert.',
+    allCards: 'Alle Karten',
   },
 };

@@ -61,10 +61,6 @@ export const en = {
   simulator: {
     title: 'Simulator',
     noCards: 'Add a card to try out spending and payments before you make them.',
-    noSelection: {
-      title: 'Pick a card',
-      message: 'Choose one or more cards above to see their next three months.',
-    },
     balanceOn: 'Balance on {{date}}',
     baselineOnly: 'If you pay only the minimum',
     same: 'The same as paying only the minimum',
@@ -77,9 +73,9 @@ export const en = {
     interest: '{{amount}} interest',
     interestUnknown: 'Interest unknown',
     noApr: '{{names}}: interest unknown, so it is left out. Add the APR to the card to include it.',
-    overLimit: '{{name}} goes {{amount}} over its limit by {{date}}.',
+    overLimit: 'Goes {{amount}} over its limit by {{date}}',
     underpaid:
-      '{{name}}: paying {{payment}} does not outpace {{interest}} of interest a month, so the balance never falls.',
+      'Paying {{payment}} does not outpace {{interest}} of interest a month, so the balance never falls',
     kinds: {
       spend: 'Spending',
       payment: 'Payment',
@@ -96,5 +92,6 @@ export const en = {
     byCard: 'Each card on {{date}}',
     assumptions:
       'Each month adds interest (balance × APR ÷ 12) and your spending, then takes your payments or the minimum, whichever is more. Nothing here is saved.',
+    allCards: 'All cards',
   },
 };

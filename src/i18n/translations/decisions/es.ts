@@ -25,7 +25,7 @@ export const es: Translation<typeof en> = {
     recorded: '{{amount}} anotados en {{name}}',
     excluded: 'Descartadas',
     method:
-      'El orden pondera el plazo de pago (40\u00a0%), el uso tras la compra (40\u00a0%) y el crédito disponible (20\u00a0%). Los reembolsos y las ofertas no lo cambian.',
+      'El orden pondera el plazo de pago (40 %), el uso tras la compra (40 %) y el crédito disponible (20 %). Los reembolsos y las ofertas no lo cambian.',
   },
   reasons: {
     onlyOption: 'La única que sirve',
@@ -64,10 +64,6 @@ export const es: Translation<typeof en> = {
   simulator: {
     title: 'Simulador',
     noCards: 'Añade una tarjeta para probar gastos y pagos antes de hacerlos.',
-    noSelection: {
-      title: 'Elige una tarjeta',
-      message: 'Elige tarjetas arriba para ver sus próximos tres meses.',
-    },
     balanceOn: 'Saldo el {{date}}',
     baselineOnly: 'Si pagas solo el mínimo',
     same: 'Igual que pagando solo el mínimo',
@@ -81,9 +77,9 @@ export const es: Translation<typeof en> = {
     interestUnknown: 'Intereses desconocidos',
     noApr:
       '{{names}}: intereses desconocidos, no se incluyen. Añade la TAE a la tarjeta para contarlos.',
-    overLimit: '{{name}} supera su límite en {{amount}} antes del {{date}}.',
+    overLimit: 'Supera su límite en {{amount}} antes del {{date}}',
     underpaid:
-      '{{name}}: pagar {{payment}} no supera {{interest}} de intereses al mes, así que el saldo no baja.',
+      'Pagar {{payment}} no supera {{interest}} de intereses al mes, así que el saldo no baja',
     kinds: {
       spend: 'Gasto',
       payment: 'Pago',
@@ -100,6 +96,7 @@ export const es: Translation<typeof en> = {
     byCard: 'Cada tarjeta el {{date}}',
     assumptions:
       'Cada mes suma intereses (saldo × TAE ÷ 12) y tus gastos, y resta tus pagos o el mínimo, lo que sea mayor. Aquí no se guarda nada.',
+    allCards: 'Todas las tarjetas',
   },
   daysToPay_many: '{{count}} días para pagar',
 };

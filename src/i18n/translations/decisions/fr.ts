@@ -19,13 +19,13 @@ export const fr: Translation<typeof en> = {
     best: 'Idéale',
     rank: 'N° {{rank}}',
     cashBack: '{{percent}} de cashback : {{amount}}',
-    savedOffer: 'Offre enregistrée · {{merchant}}',
+    savedOffer: 'Offre suivie · {{merchant}}',
     record: 'Noter {{amount}}',
     recordOn: 'Noter {{amount}} sur {{name}}',
     recorded: '{{amount}} notés sur {{name}}',
     excluded: 'Écartées',
     method:
-      'Le classement pèse le délai de paiement (40\u00a0%), l’utilisation après l’achat (40\u00a0%) et le crédit disponible (20\u00a0%). Le cashback et les offres n’y changent rien.',
+      'Le classement pèse le délai de paiement (40 %), l’utilisation après l’achat (40 %) et le crédit disponible (20 %). Le cashback et les offres n’y changent rien.',
   },
   reasons: {
     onlyOption: 'La seule carte possible',
@@ -64,10 +64,6 @@ export const fr: Translation<typeof en> = {
   simulator: {
     title: 'Simulateur',
     noCards: 'Ajoutez une carte pour tester dépenses et paiements avant de les faire.',
-    noSelection: {
-      title: 'Choisissez une carte',
-      message: 'Choisissez des cartes ci-dessus pour voir leurs trois prochains mois.',
-    },
     balanceOn: 'Solde au {{date}}',
     baselineOnly: 'En ne payant que le minimum',
     same: 'Comme avec le minimum seul',
@@ -81,9 +77,9 @@ export const fr: Translation<typeof en> = {
     interestUnknown: 'Intérêts inconnus',
     noApr:
       '{{names}} : intérêts inconnus, donc non comptés. Ajoutez le TAEG à la carte pour les inclure.',
-    overLimit: '{{name}} dépasse son plafond de {{amount}} d’ici le {{date}}.',
+    overLimit: 'Dépasse son plafond de {{amount}} d’ici le {{date}}',
     underpaid:
-      '{{name}} : {{payment}} ne dépassent pas {{interest}} d’intérêts mensuels ; le solde ne baisse donc pas.',
+      '{{payment}} ne dépassent pas {{interest}} d’intérêts mensuels ; le solde ne baisse donc pas',
     kinds: {
       spend: 'Dépense',
       payment: 'Paiement',
@@ -100,6 +96,7 @@ export const fr: Translation<typeof en> = {
     byCard: 'Chaque carte au {{date}}',
     assumptions:
       'Chaque mois ajoute les intérêts (solde × TAEG ÷ 12) et vos dépenses, puis déduit vos paiements, au moins le minimum. Rien n’est enregistré.',
+    allCards: 'Toutes les cartes',
   },
   daysToPay_many: '{{count}} jours pour payer',
 };
