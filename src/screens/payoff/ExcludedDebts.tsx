@@ -1,24 +1,28 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
 import { Amount } from '@/components/ui/Amount';
+import { CollapsibleRows } from '@/components/ui/CollapsibleRows';
 import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import type { ExcludedDebt } from '@/domain/payoff/payoffDebts';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOpenDebt } from './useOpenDebt';
 
 /** Names the debts that the plan leaves out. Each row leads to the missing figure. */
-export function ExcludedDebts({ debts }: { debts: readonly ExcludedDebt[] }): ReactElement | null {
+export const ExcludedDebts = memo(function ExcludedDebts({
+  debts,
+}: {
+  debts: readonly ExcludedDebt[];
+}): ReactElement | null {
   const { t } = useTranslation('payoff');
   const navigation = useAppNavigation();
   const openDebt = useOpenDebt();
   if (debts.length === 0) return null;
   return (
     <Section title={t('excluded.title')} footnote={t('excluded.footnote')}>
-      <RowGroup>
-        {debts.map((debt) => (
+      <CollapsibleRows
+        rows={debts.map((debt) => (
           <Row
             {...KIND_APPEARANCES[debt.kind]}
             key={debt.id}
@@ -31,7 +35,7 @@ export function ExcludedDebts({ debts }: { debts: readonly ExcludedDebt[] }): Re
             }
           />
         ))}
-      </RowGroup>
+      />
     </Section>
   );
-}
+});

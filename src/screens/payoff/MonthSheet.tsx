@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
 import { Amount } from '@/components/ui/Amount';
+import { CollapsibleRows } from '@/components/ui/CollapsibleRows';
 import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Footnote } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import type { MinorUnits } from '@/domain/money';
@@ -34,25 +34,24 @@ export function MonthSheet({ plan, monthNumber, onClose }: MonthSheetProps): Rea
       : t('monthly.minimum');
   }
 
+  const rows = plan.debts.flatMap((planned, index) => {
+    const payment = month.payments[index] ?? 0;
+    if (payment === 0) return [];
+    return (
+      <Row
+        {...KIND_APPEARANCES[planned.debt.kind]}
+        key={planned.debt.id}
+        title={planned.debt.name}
+        subtitle={describePayment(planned, payment)}
+        subtitleColor={payment === planned.debt.minimumPayment ? undefined : 'positive'}
+        trailing={<Amount amount={payment} currency={currency} />}
+      />
+    );
+  });
+
   return (
     <Sheet title={format.monthYear(getPlanMonth(today, monthNumber))} onClose={onClose}>
-      <RowGroup>
-        {plan.debts.map((planned, index) => {
-          const payment = month.payments[index] ?? 0;
-          return (
-            payment > 0 && (
-              <Row
-                {...KIND_APPEARANCES[planned.debt.kind]}
-                key={planned.debt.id}
-                title={planned.debt.name}
-                subtitle={describePayment(planned, payment)}
-                subtitleColor={payment === planned.debt.minimumPayment ? undefined : 'positive'}
-                trailing={<Amount amount={payment} currency={currency} />}
-              />
-            )
-          );
-        })}
-      </RowGroup>
+      <CollapsibleRows rows={rows} />
       <Footnote>
         {t('monthly.summary', {
           interest: format.amount(month.interest, currency),

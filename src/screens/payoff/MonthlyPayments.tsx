@@ -3,9 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '@/components/ui/Amount';
+import { CollapsibleRows } from '@/components/ui/CollapsibleRows';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { HStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -86,7 +86,7 @@ export const MonthlyPayments = memo(function MonthlyPayments({
   );
   return (
     <Section title={t('monthly.title')} trailing={yearSwitcher}>
-      <RowGroup>{plan.months.map(renderMonth)}</RowGroup>
+      <CollapsibleRows rows={plan.months.map(renderMonth).filter((row) => row !== null)} />
       {openMonthNumber !== null && (
         <MonthSheet
           plan={plan}

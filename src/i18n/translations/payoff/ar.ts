@@ -54,7 +54,6 @@ export const ar: Translation<typeof en> = {
   },
   order: {
     title: 'ترتيب السداد',
-    showAll: 'عرض الكل',
     footnote: 'كل دين مع شهر دفعته الأخيرة.',
   },
   monthly: {

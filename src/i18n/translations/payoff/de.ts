@@ -50,7 +50,6 @@ export const de: Translation<typeof en> = {
   },
   order: {
     title: 'Reihenfolge',
-    showAll: 'Alle zeigen',
     footnote: 'Jede Schuld mit dem Monat ihrer letzten Rate.',
   },
   monthly: {

@@ -47,7 +47,6 @@ export const en = {
   },
   order: {
     title: 'Payoff order',
-    showAll: 'Show all',
     footnote: 'Each debt with the month of its last payment.',
   },
   monthly: {

@@ -2,7 +2,7 @@ import type { Translation } from '@/i18n/translation';
 import type { en } from './en';
 
 export const es: Translation<typeof en> = {
-  title: 'Plan de pago',
+  title: 'Plan de amortización',
   debtFree: 'Sin deudas en',
   months_one: '{{count}} mes',
   months_other: '{{count}} meses',
@@ -50,7 +50,6 @@ export const es: Translation<typeof en> = {
   },
   order: {
     title: 'Orden de pago',
-    showAll: 'Ver todas',
     footnote: 'Cada deuda con el mes de su último pago.',
   },
   monthly: {
@@ -94,7 +93,7 @@ export const es: Translation<typeof en> = {
   },
   home: {
     title: 'Sin deudas en {{month}}',
-    never: 'Tu plan de pago ya no termina',
+    never: 'Tu plan de amortización ya no termina',
     extra: '{{amount}} extra al mes',
     without: 'Sin {{names}}',
   },

@@ -50,7 +50,6 @@ export const fr: Translation<typeof en> = {
   },
   order: {
     title: 'Ordre de remboursement',
-    showAll: 'Tout voir',
     footnote: 'Chaque dette avec le mois de son dernier paiement.',
   },
   monthly: {

@@ -50,7 +50,6 @@ export const tr: Translation<typeof en> = {
   },
   order: {
     title: 'Kapatma sırası',
-    showAll: 'Tümü',
     footnote: 'Her borç, son ödemesinin yapılacağı ayla birlikte.',
   },
   monthly: {
