@@ -1,4 +1,3 @@
-import type { SpendingCategory } from '@duemap/contracts';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,17 +13,13 @@ import { useFormat, useSetting } from '@/hooks/useStores';
 
 interface BestCardRowProps {
   price: Money;
-  merchant?: string | null;
-  /** Preselected in Which card. */
-  spendingCategory?: SpendingCategory;
+  /** Becomes the note of a purchase that is recorded from the ranking. */
+  title: string;
+  merchant: string | null;
 }
 
 /** The best card for a price, the day the money would leave, and the merchant's offer. */
-export function BestCardRow({
-  price,
-  merchant,
-  spendingCategory = 'shopping',
-}: BestCardRowProps): ReactElement {
+export function BestCardRow({ price, title, merchant }: BestCardRowProps): ReactElement {
   const { t } = useTranslation('decisions');
   const navigation = useAppNavigation();
   const format = useFormat();
@@ -41,7 +36,11 @@ export function BestCardRow({
   const joinLines = (...lines: (string | null | undefined)[]): string =>
     lines.filter(Boolean).join('\n');
   const openRanking = (): void =>
-    navigation.navigate('WhichCard', { ...price, categoryId: toCategoryId(spendingCategory) });
+    navigation.navigate('WhichCard', {
+      ...price,
+      categoryId: toCategoryId('shopping'),
+      note: title,
+    });
 
   if (!best) {
     const state = excluded.length > 0 ? 'noneFits' : 'noCards';

@@ -1,7 +1,8 @@
 import type { Currency, MinorUnits } from '@duemap/contracts';
 
 export type DecisionRoutes = {
-  WhichCard: { amount?: MinorUnits; currency?: Currency; categoryId?: string } | undefined;
+  WhichCard:
+    { amount?: MinorUnits; currency?: Currency; categoryId?: string; note?: string } | undefined;
   Simulator: undefined;
   PayoffPlan: undefined;
 };

@@ -11,6 +11,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { HStack } from '@/components/ui/Stack';
 import type { RootScreenProps } from '@/constants/routes';
 import type { Offer } from '@/domain/deals/offer';
+import { toCategoryId } from '@/domain/decisions/offerMatching';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOffers } from '@/hooks/useOffers';
 import { useFormat } from '@/hooks/useStores';
@@ -26,13 +27,18 @@ export function OfferDetailScreen({ route }: RootScreenProps<'OfferDetail'>): Re
 }
 
 function OfferDetail({ offer }: { offer: Offer }): ReactElement {
-  const { merchant, kind, cashbackPct, expiryDate, url } = offer;
+  const { merchant, kind, cashbackPct, expiryDate, spendingCategory, url } = offer;
   const { t } = useTranslation(['deals', 'common']);
   const navigation = useAppNavigation();
   const format = useFormat();
   const validity = useOfferValidity(offer);
   const isActive = offer.status === 'active';
   const color = isActive ? OFFER_APPEARANCES[kind].color : 'gray';
+
+  function openWhichCard(): void {
+    const categoryId = spendingCategory === null ? undefined : toCategoryId(spendingCategory);
+    navigation.navigate('WhichCard', { categoryId, note: merchant });
+  }
 
   return (
     <StackScreen
@@ -63,7 +69,7 @@ function OfferDetail({ offer }: { offer: Offer }): ReactElement {
             title={t('offers.whichCard')}
             subtitle={t('offers.whichCardHint')}
             showsChevron
-            onPress={() => navigation.navigate('WhichCard')}
+            onPress={openWhichCard}
           />
         </RowGroup>
       )}

@@ -1,8 +1,8 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CollapsibleRows } from '@/components/ui/CollapsibleRows';
 import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import type { ExcludedCard } from '@/domain/decisions/cardRanking';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -35,7 +35,7 @@ export function ExcludedCards({ cards }: { cards: readonly ExcludedCard[] }): Re
 
   return (
     <Section title={t('whichCard.excluded')}>
-      <RowGroup>{cards.map(renderCard)}</RowGroup>
+      <CollapsibleRows rows={cards.map(renderCard)} />
     </Section>
   );
 }

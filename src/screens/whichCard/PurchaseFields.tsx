@@ -3,13 +3,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CurrencyField } from '@/components/form/CurrencyField';
 import { SelectField } from '@/components/form/SelectField';
-import { AmountField } from '@/components/form/TextField';
+import { AmountField, TextField } from '@/components/form/TextField';
 import { useCategoryOptions } from '@/components/ledger/useCategoryOptions';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { MAX_NOTE_LENGTH } from '@/domain/ledger/entryForm';
 import type { PurchaseForm } from './usePurchaseForm';
 
 export function PurchaseFields({ form }: { form: PurchaseForm }): ReactElement {
-  const { t } = useTranslation(['decisions', 'common']);
+  const { t } = useTranslation(['decisions', 'common', 'ledger']);
   const { control } = form;
   const categoryOptions = useCategoryOptions('expense');
   return (
@@ -28,6 +29,13 @@ export function PurchaseFields({ form }: { form: PurchaseForm }): ReactElement {
         name="categoryId"
         label={t('whichCard.category')}
         options={[{ value: null, label: t('common:fields.none') }, ...categoryOptions]}
+      />
+      <TextField
+        control={control}
+        name="note"
+        label={t('ledger:entry.note')}
+        placeholder={t('common:fields.optional')}
+        maxLength={MAX_NOTE_LENGTH}
       />
     </RowGroup>
   );

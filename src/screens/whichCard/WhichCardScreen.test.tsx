@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addCard } from '@test/fixtures/cards';
-import { fillField, openLink, renderApp } from '@test/renderApp';
+import { fillField, openLink, press, renderApp } from '@test/renderApp';
 
 async function openWhichCard(query = '') {
   const services = await renderApp({
@@ -10,6 +10,7 @@ async function openWhichCard(query = '') {
     },
   });
   await openLink(services, `WhichCard${query}`);
+  return services;
 }
 
 it('lists a card that lacks the credit, with the reason', async () => {
@@ -34,4 +35,13 @@ it('asks for an amount above zero', async () => {
   await fillField('Amount', '0');
 
   expect(screen.getByText(/Enter an amount above zero/)).toBeOnTheScreen();
+});
+
+it('records the purchase in the ledger under its note', async () => {
+  const services = await openWhichCard('?amount=30000&note=Kettle');
+
+  await press('Record $300.00 on Summit Visa');
+  await openLink(services, 'ledger');
+
+  expect(await screen.findByRole('button', { name: /^Kettle/ })).toBeOnTheScreen();
 });

@@ -69,7 +69,7 @@ function RankingList({ route, navigation }: RootScreenProps<'WhichCard'>): React
       categoryId,
       destinationId: null,
       toAmount: null,
-      note: '',
+      note: form.getValues('note').trim(),
     });
     playSuccessHaptic();
     const values = { name: card.name, amount: format.amount(cardAmount, card.currency) };
@@ -77,25 +77,28 @@ function RankingList({ route, navigation }: RootScreenProps<'WhichCard'>): React
     if (navigation.isFocused()) navigation.goBack();
   }
 
+  // The offers follow the best card, which then stays in view above the keyboard.
+  const offers = <MatchingOffers categoryId={categoryId} />;
   const emptyKey = amount > 0 ? 'noneFits' : 'noAmount';
   return (
     <FlashList
       data={ranked}
       keyExtractor={({ summary }) => summary.card.id}
       renderItem={({ item, index }) => (
-        <VStack style={styles.spaced}>
+        <VStack gap="md" style={styles.spaced}>
           <RankedCardTile
             card={item}
             rank={index + 1}
             categoryId={categoryId}
             onRecord={() => void run(() => recordPurchase(item))}
           />
+          {index === 0 && offers}
         </VStack>
       )}
       ListHeaderComponent={
         <VStack gap="md" style={styles.spaced}>
           <PurchaseFields form={form} />
-          <MatchingOffers categoryId={categoryId} />
+          {ranked.length === 0 && offers}
           {ranked.length === 0 && (
             <EmptyState
               icon={amount > 0 ? CircleSlash : WandSparkles}

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { z } from 'zod';
 import type { DecisionRoutes } from '@/constants/routes/decisions';
 import { allowBlank, createAmountField } from '@/domain/fieldSchemas';
+import { MAX_NOTE_LENGTH } from '@/domain/ledger/entryForm';
 import type { Currency } from '@/domain/money';
 import { useLedger } from '@/hooks/useLedger';
 import { useFormat, useSetting } from '@/hooks/useStores';
@@ -12,6 +13,7 @@ interface PurchaseValues<Amount> {
   amount: Amount;
   currency: Currency;
   categoryId: string | null;
+  note: string;
 }
 
 export type PurchaseForm = ZodForm<PurchaseValues<string>, PurchaseValues<number | null>>;
@@ -28,6 +30,7 @@ export function usePurchaseForm(params: DecisionRoutes['WhichCard']): PurchaseFo
         amount: allowBlank(createAmountField(region)),
         currency: z.enum(CURRENCIES),
         categoryId: z.string().nullable(),
+        note: z.string(),
       }),
     [region],
   );
@@ -36,5 +39,6 @@ export function usePurchaseForm(params: DecisionRoutes['WhichCard']): PurchaseFo
     amount: Number.isSafeInteger(amount) ? format.amountInput(amount) : '',
     currency: CURRENCIES.find((currency) => currency === params?.currency) ?? homeCurrency,
     categoryId: categories.find(({ id }) => id === params?.categoryId)?.id ?? null,
+    note: params?.note?.slice(0, MAX_NOTE_LENGTH) ?? '',
   });
 }
