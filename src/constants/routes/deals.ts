@@ -1,6 +1,7 @@
 export const DEAL_SEGMENTS = ['products', 'offers', 'saved'] as const;
+export type DealSegment = (typeof DEAL_SEGMENTS)[number];
 
-export type DealsTabParams = { segment?: (typeof DEAL_SEGMENTS)[number] } | undefined;
+export type DealsTabParams = { segment?: DealSegment } | undefined;
 
 export type DealRoutes = {
   ProductDetail: { productId: string };

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useFeedAge } from '@/components/deals/useFeed';
 import { RowGroupItem } from '@/components/ui/RowGroup';
@@ -60,6 +61,16 @@ function FeedAge(): ReactElement {
   );
 }
 
+function getEntryKey({ key }: Entry): string {
+  return key;
+}
+
+/** A cell is recycled only for an entry of its own type. */
+function getEntryType({ content }: Entry): string {
+  if (typeof content === 'string') return 'title';
+  return 'timeline' in content ? 'product' : 'other';
+}
+
 function renderRow(item: DealItem): ReactElement {
   if ('timeline' in item) return <ProductRow product={item} />;
   return 'isSaved' in item ? <OfferRow offer={item} /> : <PriceDropRow drop={item} />;
@@ -95,14 +106,18 @@ export function DealList({ sections, header, emptyState, order }: DealListProps)
   const { colors } = useTheme();
   const { run, isRunning } = useAction();
   const entries = useMemo(() => listEntries(sections), [sections]);
+  const listRef = useRef<FlashListRef<Entry>>(null);
+
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [order]);
 
   return (
     <FlashList
-      key={order}
+      ref={listRef}
       data={entries}
       renderItem={renderEntry}
-      keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => typeof entry.content}
+      keyExtractor={getEntryKey}
+      getItemType={getEntryType}
       ListHeaderComponent={<VStack>{header}</VStack>}
       ListEmptyComponent={emptyState}
       // A new sort or filter must not scroll after the row that was on top.

@@ -69,6 +69,16 @@ describe('the Deals tab', () => {
     expect(screen.queryByText('Kettle')).toBeNull();
   });
 
+  it('keeps the search across a visit to another segment', async () => {
+    await openDeals('deals');
+    await fillField('Search products or stores', 'cafe');
+
+    await press('Offers', 'radio');
+    await press('Products', 'radio');
+
+    expect(screen.getByLabelText('Search products or stores')).toHaveDisplayValue('cafe');
+  });
+
   it('keeps a delisted favorite in Saved, labelled', async () => {
     await openDeals('deals?segment=saved', async (stores) => {
       await publishKettlePrices(stores, 100);

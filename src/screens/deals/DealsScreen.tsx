@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsDealsTabSelected } from '@/components/deals/useFeed';
@@ -19,16 +19,17 @@ import { refreshFeed } from '@/stores/deals/refreshFeed';
 import { OffersSegment } from './OffersSegment';
 import { ProductsSegment } from './ProductsSegment';
 import { SavedSegment } from './SavedSegment';
+import { SegmentPane } from './SegmentPane';
+import { useOpenSegment } from './useOpenSegment';
 
-export function DealsScreen({
-  route,
-  navigation,
-}: BottomTabScreenProps<TabRoutes, 'Deals'>): ReactElement {
+export function DealsScreen({ route }: BottomTabScreenProps<TabRoutes, 'Deals'>): ReactElement {
   const { t } = useTranslation(['deals', 'common']);
   const stores = useStores();
-  const rootNavigation = useAppNavigation();
+  const navigation = useAppNavigation();
+  const openSegment = useOpenSegment();
   const isSelected = useIsDealsTabSelected();
   const [sort, setSort] = useState<ProductSort>('discount');
+  const listSort = useDeferredValue(sort);
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const segment = DEAL_SEGMENTS.find((name) => name === route.params?.segment) ?? 'products';
 
@@ -45,7 +46,7 @@ export function DealsScreen({
       />
       <AddButton
         accessibilityLabel={t('own.add')}
-        onPress={() => rootNavigation.navigate('ProductForm')}
+        onPress={() => navigation.navigate('ProductForm')}
       />
     </>
   );
@@ -57,14 +58,20 @@ export function DealsScreen({
           label={t('common:tabs.deals')}
           options={DEAL_SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
           value={segment}
-          onChange={(value) => navigation.setParams({ segment: value })}
+          onChange={openSegment}
         />
       </View>
-      {segment === 'products' && <ProductsSegment sort={sort} />}
-      {segment === 'offers' && <OffersSegment />}
-      {segment === 'saved' && (
-        <SavedSegment onBrowse={() => navigation.setParams({ segment: 'products' })} />
-      )}
+      <View style={styles.panes}>
+        <SegmentPane isSelected={segment === 'products'}>
+          <ProductsSegment sort={listSort} />
+        </SegmentPane>
+        <SegmentPane isSelected={segment === 'offers'}>
+          <OffersSegment />
+        </SegmentPane>
+        <SegmentPane isSelected={segment === 'saved'}>
+          <SavedSegment />
+        </SegmentPane>
+      </View>
       {isSortSheetOpen && (
         <OptionSheet
           title={t('sort.title')}
@@ -84,4 +91,5 @@ export function DealsScreen({
 
 const styles = StyleSheet.create({
   segments: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
+  panes: { flex: 1 },
 });

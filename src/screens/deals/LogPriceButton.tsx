@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Product } from '@/domain/deals/product';
 import { createPositiveAmountField } from '@/domain/fieldSchemas';
+import { useFormId } from '@/hooks/useFormId';
 import { useSetting, useStores, useToday } from '@/hooks/useStores';
 import { useZodForm } from '@/hooks/useZodForm';
 import { logPrice } from '@/stores/deals/ownProductActions';
@@ -35,13 +36,10 @@ function LogPriceSheet({
   const stores = useStores();
   const today = useToday();
   const region = useSetting('region');
-  const [id] = useState(stores.services.crypto.createId);
+  const id = useFormId();
   const form = useZodForm(
     z.object({ price: createPositiveAmountField(region), date: z.iso.date() }),
-    {
-      price: '',
-      date: today,
-    },
+    { price: '', date: today },
   );
 
   return (

@@ -1,6 +1,6 @@
 import { OFFER_KINDS, type OfferKind } from '@duemap/contracts';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeed } from '@/components/deals/useFeed';
 import { Chip, ChipBar } from '@/components/ui/Chip';
@@ -11,25 +11,26 @@ import { useSetting } from '@/hooks/useStores';
 import { DealList } from './DealList';
 import { MissingFeedState, NoMatchState } from './FeedStates';
 
-export function OffersSegment(): ReactElement {
+export const OffersSegment = memo(function OffersSegment(): ReactElement {
   const { t } = useTranslation(['deals', 'common']);
   const region = useSetting('region');
   const offers = useOffers();
   const hasRegionalFeed = useFeed((state) => state.offerFeed?.region === region);
   const [kind, setKind] = useState<OfferKind | null>(null);
+  const listKind = useDeferredValue(kind);
   const regionName = t(`common:regions.${region}`);
 
+  const availableOffers = useMemo(
+    () => offers.filter((offer) => isOfferAvailable(offer, region)),
+    [offers, region],
+  );
   const sections = useMemo(() => {
-    const items = offers.filter(
-      (offer) => isOfferAvailable(offer, region) && (kind === null || offer.kind === kind),
-    );
+    const items = availableOffers.filter((offer) => listKind === null || offer.kind === listKind);
     return [{ title: regionName, items }];
-  }, [offers, region, regionName, kind]);
+  }, [availableOffers, regionName, listKind]);
 
   function renderEmptyState(): ReactElement {
-    if (offers.some((offer) => isOfferAvailable(offer, region))) {
-      return <NoMatchState onClear={() => setKind(null)} />;
-    }
+    if (availableOffers.length > 0) return <NoMatchState onClear={() => setKind(null)} />;
     if (!hasRegionalFeed) return <MissingFeedState />;
     return (
       <EmptyState
@@ -53,4 +54,4 @@ export function OffersSegment(): ReactElement {
     </ChipBar>
   );
   return <DealList sections={sections} header={header} emptyState={renderEmptyState()} />;
-}
+});

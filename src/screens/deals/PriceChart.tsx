@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LineChart, type LineSeries } from '@/components/charts/LineChart';
@@ -26,7 +26,10 @@ interface PriceChartProps {
   targetPrice: MinorUnits | null;
 }
 
-export function PriceChart({ product, targetPrice }: PriceChartProps): ReactElement {
+export const PriceChart = memo(function PriceChart({
+  product,
+  targetPrice,
+}: PriceChartProps): ReactElement {
   const { title, price, currency, timeline } = product;
   const { t } = useTranslation('deals');
   const format = useFormat();
@@ -85,6 +88,6 @@ export function PriceChart({ product, targetPrice }: PriceChartProps): ReactElem
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ card: { gap: SPACING.xl, padding: 14 } });

@@ -24,7 +24,7 @@ import { PriceLows } from './PriceLows';
 import { ProductHeader } from './ProductHeader';
 import { ProductStar } from './StarButtons';
 import { TargetRow } from './TargetRow';
-import { useFindProduct, useProductWatch } from './useProducts';
+import { useFindProduct, useTargetPrice, useWatches } from './useProducts';
 import { VerdictSummary } from './VerdictSummary';
 
 export function ProductDetailScreen({ route }: RootScreenProps<'ProductDetail'>): ReactElement {
@@ -47,23 +47,25 @@ function ProductDetail({ product }: { product: Product }): ReactElement {
   const { source, merchant, price, currency, url, timeline } = product;
   const { t } = useTranslation('deals');
   const format = useFormat();
-  const watch = useProductWatch(product.id);
-  const targetPrice = watch?.targetPrice ?? null;
+  const isWatched = useWatches().has(product.id);
+  const targetPrice = useTargetPrice(product.id);
   const verdict = useMemo(() => getPriceVerdict(timeline), [timeline]);
   const date = format.date(fromEpochDay(timeline.currentStep.endDay));
+  const hasHistory = hasPriceHistory(product);
+  const isOwn = source === 'own';
+  const merchantButton = url !== null && (
+    <MerchantButton merchant={merchant} url={url} variant={isOwn ? 'secondary' : 'primary'} />
+  );
 
   return (
     <StackScreen
       title={joinLabels([product.isDemo && t('sample'), merchant]) || t('product.title')}
       actions={<ProductStar product={product} variant="header" />}
+      footer={isOwn ? <LogPriceButton product={product} /> : merchantButton}
     >
       <ProductHeader product={product} />
-      {hasPriceHistory(product) ? (
-        <>
-          <VerdictSummary product={product} verdict={verdict} />
-          <PriceChart product={product} targetPrice={targetPrice} />
-          <PriceLows product={product} />
-        </>
+      {hasHistory ? (
+        <VerdictSummary product={product} verdict={verdict} />
       ) : (
         <Banner
           color="gray"
@@ -72,24 +74,23 @@ function ProductDetail({ product }: { product: Product }): ReactElement {
           })}
         />
       )}
+      {hasHistory && <PriceChart product={product} targetPrice={targetPrice} />}
+      {hasHistory && <PriceLows product={product} />}
       <RowGroup>
         <TargetRow product={product} targetPrice={targetPrice} />
-        {hasPriceHistory(product) && (
-          <BestCardRow price={{ amount: price, currency }} merchant={merchant} />
+        {hasHistory && (
+          <BestCardRow
+            price={{ amount: price, currency }}
+            title={product.title}
+            merchant={merchant}
+          />
         )}
       </RowGroup>
-      {source === 'own' && <LogPriceButton product={product} />}
-      {url !== null && (
-        <MerchantButton
-          merchant={merchant}
-          url={url}
-          variant={source === 'own' ? 'secondary' : 'primary'}
-        />
-      )}
-      {watch && !product.isDemo && <PermissionBanner reason="prices" />}
+      {isOwn && merchantButton}
+      {isWatched && !product.isDemo && <PermissionBanner reason="prices" />}
       {verdict && <PriceEvidence product={product} verdict={verdict} />}
       {source === 'feed' && <Footnote>{t('product.asOf', { date })}</Footnote>}
-      {source === 'own' && <OwnProductSection product={product} />}
+      {isOwn && <OwnProductSection product={product} />}
       {product.isDemo && <DemoItemBanner />}
     </StackScreen>
   );

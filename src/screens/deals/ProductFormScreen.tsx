@@ -1,5 +1,5 @@
 import { PRODUCT_CATEGORIES } from '@duemap/contracts';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -14,6 +14,7 @@ import type { RootScreenProps } from '@/constants/routes';
 import { createProductFormSchema } from '@/domain/deals/productForm';
 import type { OwnProduct } from '@/domain/deals/product';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormId } from '@/hooks/useFormId';
 import { useSetting, useStores } from '@/hooks/useStores';
 import { useZodForm } from '@/hooks/useZodForm';
 import { addOwnProduct, updateOwnProduct } from '@/stores/deals/ownProductActions';
@@ -36,7 +37,7 @@ function ProductForm({ product }: { product: OwnProduct | undefined }): ReactEle
   const stores = useStores();
   const navigation = useAppNavigation();
   const homeCurrency = useSetting('homeCurrency');
-  const [id] = useState(() => product?.id ?? stores.services.crypto.createId());
+  const id = useFormId(product?.id);
   const form = useZodForm(createProductFormSchema(useSetting('region'), !product), {
     title: product?.title ?? '',
     price: '',

@@ -1,17 +1,15 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Amount } from '@/components/ui/Amount';
 import { Badge } from '@/components/ui/Badge';
-import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { hasPriceHistory, type Product } from '@/domain/deals/product';
 import { isTargetMet } from '@/domain/deals/watch';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useFormat, useRates, useStores } from '@/hooks/useStores';
+import { useFormat, useRates } from '@/hooks/useStores';
 import { createStyleHook } from '@/hooks/useTheme';
 import { joinLabels } from '@/i18n/joinLabels';
 import { FeedText } from './FeedText';
@@ -19,6 +17,7 @@ import { ProductImage } from './ProductImage';
 import { formatDiscount, formatHomePrice, getProductBadge } from './productLabels';
 import { Sparkline } from './Sparkline';
 import { ProductStar } from './StarButtons';
+import { useTargetPrice } from './useProducts';
 
 export const ROW_IMAGE_SIZE = 60;
 
@@ -29,10 +28,7 @@ export const ProductRow = memo(function ProductRow({ product }: { product: Produ
   const navigation = useAppNavigation();
   const format = useFormat();
   const rates = useRates();
-  const targetPrice = useStore(
-    useStores().deals.watches,
-    (state) => state.byProductId.get(id)?.targetPrice ?? null,
-  );
+  const targetPrice = useTargetPrice(id);
 
   const badge = getProductBadge(t, product);
   const discount = formatDiscount(format, product);
@@ -71,9 +67,9 @@ export const ProductRow = memo(function ProductRow({ product }: { product: Produ
             </View>
           )}
         </View>
-        <VStack isFlexible style={styles.details}>
+        <View style={styles.details}>
           <FeedText weight="medium" numberOfLines={2} style={styles.title} text={title} />
-          <HStack>
+          <View style={styles.line}>
             <Text
               variant="subtitle"
               color="textSecondary"
@@ -85,14 +81,14 @@ export const ProductRow = memo(function ProductRow({ product }: { product: Produ
             {hasPriceHistory(product) && (
               <Sparkline timeline={product.timeline} color={badge?.color ?? 'gray'} />
             )}
-          </HStack>
+          </View>
           {target && (
             <Text variant="subtitle" color={isMet ? 'positive' : 'info'}>
               {target}
             </Text>
           )}
-          <HStack gap="xs" justify="space-between" wraps>
-            <HStack align="baseline" wraps style={styles.prices}>
+          <View style={styles.priceLine}>
+            <View style={styles.prices}>
               <Amount amount={price} currency={currency} variant="title" />
               {change && discount !== null && (
                 <Amount
@@ -104,10 +100,10 @@ export const ProductRow = memo(function ProductRow({ product }: { product: Produ
                   style={styles.referencePrice}
                 />
               )}
-            </HStack>
+            </View>
             {badge && <Badge {...badge} />}
-          </HStack>
-        </VStack>
+          </View>
+        </View>
       </Touchable>
       <View style={styles.star}>
         <ProductStar product={product} variant="plain" />
@@ -128,10 +124,24 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.surface,
     backgroundColor: colors.positive,
   },
-  details: { gap: 5 },
+  details: { flex: 1, gap: 5 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { marginEnd: 28 },
   subtitle: { flex: 1 },
-  prices: { maxWidth: '100%', columnGap: 6, rowGap: 0 },
+  priceLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  prices: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
   referencePrice: { textDecorationLine: 'line-through' },
   star: { position: 'absolute', top: -1, end: 0 },
 }));

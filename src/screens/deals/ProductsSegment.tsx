@@ -1,6 +1,6 @@
 import { PRODUCT_CATEGORIES } from '@duemap/contracts';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFeed } from '@/components/deals/useFeed';
@@ -23,7 +23,11 @@ import { useProducts } from './useProducts';
 
 const NO_WATCHES = new Map();
 
-export function ProductsSegment({ sort }: { sort: ProductSort }): ReactElement {
+export const ProductsSegment = memo(function ProductsSegment({
+  sort,
+}: {
+  sort: ProductSort;
+}): ReactElement {
   const { t } = useTranslation('deals');
   const navigation = useAppNavigation();
   const products = useProducts();
@@ -83,10 +87,10 @@ export function ProductsSegment({ sort }: { sort: ProductSort }): ReactElement {
         onChange={(text) => changeFilter({ query: text })}
       />
       <ProductFilters {...chipFilter} categories={categories} onChange={changeFilter} />
-      {query === '' && <TargetReachedCard />}
+      {listFilter.query === '' && <TargetReachedCard />}
     </>
   );
   return (
     <DealList sections={sections} header={header} emptyState={renderEmptyState()} order={sort} />
   );
-}
+});

@@ -1,5 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { PermissionBanner } from '@/components/reminders/PermissionBanner';
@@ -9,12 +9,14 @@ import { useOffers } from '@/hooks/useOffers';
 import { useRates, useStores } from '@/hooks/useStores';
 import { DealList } from './DealList';
 import { ServerAlertsSwitch } from './ServerAlertsSwitch';
+import { useOpenSegment } from './useOpenSegment';
 import { useWatchedProducts, useWatches } from './useProducts';
 
 const RECENT_DROP_COUNT = 5;
 
-export function SavedSegment({ onBrowse }: { onBrowse: () => void }): ReactElement {
+export const SavedSegment = memo(function SavedSegment(): ReactElement {
   const { t } = useTranslation('deals');
+  const openSegment = useOpenSegment();
   const rates = useRates();
   const offers = useOffers();
   const watchedProducts = useWatchedProducts();
@@ -43,8 +45,8 @@ export function SavedSegment({ onBrowse }: { onBrowse: () => void }): ReactEleme
       icon={Star}
       title={t('saved.emptyTitle')}
       message={t('saved.emptyMessage')}
-      action={{ label: t('saved.browse'), onPress: onBrowse }}
+      action={{ label: t('saved.browse'), onPress: () => openSegment('products') }}
     />
   );
   return <DealList sections={sections} header={header} emptyState={emptyState} />;
-}
+});

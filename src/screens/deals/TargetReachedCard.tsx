@@ -9,6 +9,7 @@ import { isTargetMet } from '@/domain/deals/watch';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { createStyleHook } from '@/hooks/useTheme';
 import { joinLabels } from '@/i18n/joinLabels';
+import { useOpenSegment } from './useOpenSegment';
 import { useWatchedProducts } from './useProducts';
 
 /** Opens the one product that is at or under its target, or Saved when there are several. */
@@ -16,6 +17,7 @@ export const TargetReachedCard = memo(function TargetReachedCard() {
   const styles = useStyles();
   const { t } = useTranslation('deals');
   const navigation = useAppNavigation();
+  const openSegment = useOpenSegment();
   const products = useWatchedProducts()
     .filter(({ product, watch }) => isTargetMet(product, watch.targetPrice))
     .map(({ product }) => product);
@@ -39,9 +41,7 @@ export const TargetReachedCard = memo(function TargetReachedCard() {
           iconColor="positive"
           title={t('target.reachedCount', { targetCount: products.length })}
           showsChevron
-          onPress={() =>
-            navigation.navigate('Tabs', { screen: 'Deals', params: { segment: 'saved' } })
-          }
+          onPress={() => openSegment('saved')}
         />
       )}
     </View>

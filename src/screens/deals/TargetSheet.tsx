@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,10 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { AmountField } from '@/components/form/TextField';
 import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { HStack } from '@/components/ui/Stack';
 import { parseAmountInput } from '@/domain/amountInput';
 import type { Product } from '@/domain/deals/product';
 import { isTargetMet } from '@/domain/deals/watch';
@@ -89,9 +92,13 @@ export function TargetSheet({ product, targetPrice, onClose }: TargetSheetProps)
                 ? formatLowName(t, basis.windowDays)
                 : t('target.drop', { percent: format.percent(basis.dropRatio) })
             }
-            titleColor={price === typedPrice ? 'accent' : 'text'}
             subtitle={describeReach(price)}
-            trailing={<Amount amount={price} currency={currency} />}
+            trailing={
+              <HStack>
+                {price === typedPrice && <Icon icon={Check} color="accent" />}
+                <Amount amount={price} currency={currency} />
+              </HStack>
+            }
             onPress={() =>
               form.setValue('price', format.amountInput(price), { shouldValidate: true })
             }

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useFeed } from '@/components/deals/useFeed';
 import { listOwnProducts, type Product } from '@/domain/deals/product';
 import { createSnapshotProduct, type ProductWatch } from '@/domain/deals/watch';
+import type { MinorUnits } from '@/domain/money';
 import { useStores, useToday } from '@/hooks/useStores';
 
 function useOwnProducts(): Product[] {
@@ -25,8 +26,9 @@ export function useWatches(): ReadonlyMap<string, ProductWatch> {
   return useStore(useStores().deals.watches, (state) => state.byProductId);
 }
 
-export function useProductWatch(productId: string): ProductWatch | undefined {
-  return useStore(useStores().deals.watches, (state) => state.byProductId.get(productId));
+export function useTargetPrice(productId: string): MinorUnits | null {
+  const { watches } = useStores().deals;
+  return useStore(watches, (state) => state.byProductId.get(productId)?.targetPrice ?? null);
 }
 
 /** The returned function also finds a watched product that the feed lacks. */

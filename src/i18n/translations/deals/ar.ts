@@ -58,7 +58,7 @@ export const ar: Translation<typeof en> = {
     updatedDaysAgo_many: 'آخر تحديث قبل {{count}} يومًا',
   },
   offline: {
-    title: 'العروض غير متصلة',
+    title: 'لا يوجد اتصال',
     noCache: 'لم يُنزَّل شيء بعد',
     dismiss: 'إغلاق تنبيه عدم الاتصال',
     emptyTitle: 'تعذّر تحميل العروض',
@@ -198,7 +198,6 @@ export const ar: Translation<typeof en> = {
     emptyMessage: 'سجّل الأسعار التي تراها في أي متجر لتحصل على رسم وأدنى الأسعار وتقييم.',
     logPrice: 'تسجيل سعر',
     log: 'الأسعار المسجلة',
-    showMore: 'المزيد',
     deletePrice: 'حذف سعر {{date}}',
     priceDeleted: 'حُذف السعر',
     lastPrice: 'يحتاج المنتج إلى سعر واحد على الأقل.',

@@ -187,7 +187,6 @@ export const de: Translation<typeof en> = {
       'Trage Preise aus jedem Laden ein und erhalte Verlauf, Tiefpreise und eine Bewertung.',
     logPrice: 'Preis eintragen',
     log: 'Eingetragene Preise',
-    showMore: 'Mehr',
     deletePrice: 'Preis vom {{date}} löschen',
     priceDeleted: 'Preis gelöscht',
     lastPrice: 'Ein Produkt braucht mindestens einen Preis.',

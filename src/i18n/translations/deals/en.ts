@@ -181,7 +181,6 @@ export const en = {
     emptyMessage: 'Log the prices you see in any store to get a chart, the lows and a verdict.',
     logPrice: 'Log a price',
     log: 'Logged prices',
-    showMore: 'Show more',
     deletePrice: 'Delete the price of {{date}}',
     priceDeleted: 'Price deleted',
     lastPrice: 'A product needs at least one price.',

@@ -190,7 +190,6 @@ export const es: Translation<typeof en> = {
       'Anota los precios que veas en cualquier tienda y tendrás gráfico, mínimos y valoración.',
     logPrice: 'Anotar un precio',
     log: 'Precios anotados',
-    showMore: 'Ver más',
     deletePrice: 'Eliminar el precio del {{date}}',
     priceDeleted: 'Precio eliminado',
     lastPrice: 'Un producto necesita al menos un precio.',

@@ -154,13 +154,13 @@ export const fr: Translation<typeof en> = {
   product: {
     lastKnown: 'Dernier prix connu',
     homePrice: '{{price}} au taux du {{date}}',
-    asOf: 'Prix au {{date}}. Vérifiez-le en magasin avant d’acheter.',
+    asOf: 'Prix au {{date}}. Vérifiez-le chez le marchand avant d’acheter.',
     delistedNotice:
       'Vu pour la dernière fois le {{date}}. Votre étoile et votre prix cible sont conservés s’il revient.',
     snapshotNotice:
       'Ce prix date du {{date}}. Son historique reviendra une fois les bons plans chargés.',
     viewAt: 'Voir chez {{merchant}}',
-    openLink: 'Voir en magasin',
+    openLink: 'Voir chez le marchand',
     title: 'Produit',
   },
   target: {
@@ -193,7 +193,6 @@ export const fr: Translation<typeof en> = {
       'Notez les prix vus dans n’importe quel magasin pour obtenir un graphique, les plus bas et un avis.',
     logPrice: 'Noter un prix',
     log: 'Prix notés',
-    showMore: 'Voir plus',
     deletePrice: 'Supprimer le prix du {{date}}',
     priceDeleted: 'Prix supprimé',
     lastPrice: 'Un produit doit avoir au moins un prix.',

@@ -5,7 +5,7 @@ export const tr: Translation<typeof en> = {
   drops: {
     target: {
       title: 'Hedefe ulaşıldı',
-      notification: '{{title}} şimdi {{price}}. Hedefin: {{comparedPrice}}.',
+      notification: '{{title}} şimdi {{price}}. Hedefiniz: {{comparedPrice}}.',
     },
     favorite: {
       title: 'Fiyat düştü',
@@ -58,11 +58,11 @@ export const tr: Translation<typeof en> = {
     noCache: 'Henüz indirilmedi',
     dismiss: 'Çevrimdışı uyarısını kapat',
     emptyTitle: 'Fırsatlar yüklenemedi',
-    emptyMessage: 'Bağlantını kontrol et. Yüklenen fırsatlar çevrimdışı da görünür.',
+    emptyMessage: 'Bağlantınızı kontrol edin. Yüklenen fırsatlar çevrimdışı da görünür.',
   },
   noMatch: {
     title: 'Eşleşen sonuç yok',
-    message: 'Başka bir arama veya filtre dene.',
+    message: 'Başka bir arama veya filtre deneyin.',
     action: 'Tümünü göster',
   },
   filters: {
@@ -81,7 +81,7 @@ export const tr: Translation<typeof en> = {
     },
     price: {
       ranked: 'En düşük fiyat',
-      hint: 'Ana para biriminde karşılaştırılır',
+      hint: 'Ana para biriminizde karşılaştırılır',
       remaining: 'Henüz kur yok',
     },
     target: {
@@ -149,9 +149,9 @@ export const tr: Translation<typeof en> = {
   product: {
     lastKnown: 'Bilinen son fiyat',
     homePrice: '{{price}} ({{date}} kuru)',
-    asOf: '{{date}} tarihli fiyat. Almadan önce mağazada kontrol et.',
+    asOf: '{{date}} tarihli fiyat. Almadan önce mağazada kontrol edin.',
     delistedNotice:
-      'Son görülme: {{date}}. Yıldızın ve hedefin korunur, ürün dönerse yeniden çalışır.',
+      'Son görülme: {{date}}. Yıldızınız ve hedefiniz korunur, ürün dönerse yeniden çalışır.',
     snapshotNotice: 'Bu fiyat {{date}} tarihli. Fırsatlar yüklenince geçmişi görünür.',
     viewAt: '{{merchant}} sitesinde gör',
     openLink: 'Mağazada gör',
@@ -159,15 +159,15 @@ export const tr: Translation<typeof en> = {
   },
   target: {
     title: 'Hedef fiyat',
-    hint: 'Düşünce haber al',
+    hint: 'Düşünce haber alın',
     label: 'Hedef {{price}}',
-    metLabel: 'Hedef {{price}} gerçekleşti',
+    metLabel: '{{price}} hedefine ulaşıldı',
     reachedCount: 'Ulaşılan hedef: {{targetCount}}',
     distance: '{{amount}} kaldı',
     reachedOn: '{{date}} günü ulaşıldı',
     field: 'Haber verilecek fiyat',
     currentPrice: 'Şu anki fiyat {{price}}.',
-    alreadyMet: 'Hedef zaten gerçekleşti: şu anki fiyat {{price}}.',
+    alreadyMet: 'Hedefe zaten ulaşıldı: şu anki fiyat {{price}}.',
     neverReached: 'Son bir yılda görülmedi',
     reached_one: '{{count}} gün görüldü: {{date}}',
     reached_other: '{{count}} gün görüldü, en son {{date}}',
@@ -181,12 +181,11 @@ export const tr: Translation<typeof en> = {
     title: 'Ürünlerim',
     label: 'Benim',
     add: 'Ürün takip et',
-    emptyTitle: 'Her şeyi takip et',
+    emptyTitle: 'Her şeyi takip edin',
     emptyMessage:
-      'Herhangi bir mağazada gördüğün fiyatları gir; grafiği, dip fiyatları ve değerlendirmeyi gör.',
+      'Herhangi bir mağazada gördüğünüz fiyatları girin; grafiği, dip fiyatları ve değerlendirmeyi görün.',
     logPrice: 'Fiyat gir',
     log: 'Girilen fiyatlar',
-    showMore: 'Daha fazla',
     deletePrice: '{{date}} tarihli fiyatı sil',
     priceDeleted: 'Fiyat silindi',
     lastPrice: 'Bir ürünün en az bir fiyatı olmalı.',
@@ -200,8 +199,8 @@ export const tr: Translation<typeof en> = {
     merchant: 'Mağaza',
     category: 'Kategori',
     url: 'Bağlantı',
-    invalidUrl: 'https:// ile başlayan bir bağlantı gir',
-    note: 'Ürünlerin bu telefonda kalır. Gördükçe fiyat gir, geçmiş oluşsun.',
+    invalidUrl: 'https:// ile başlayan bir bağlantı girin',
+    note: 'Ürünleriniz bu telefonda kalır. Gördükçe fiyat girin, geçmiş oluşsun.',
   },
   offers: {
     kinds: {
@@ -221,9 +220,10 @@ export const tr: Translation<typeof en> = {
     endsInDays_one: 'Yarın bitiyor',
     endsInDays_other: '{{count}} gün sonra bitiyor',
     whichCard: 'Hangi kartı kullanmalıyım?',
-    whichCardHint: 'Kayıtlı kampanyalar kartlarının yanında görünür',
+    whichCardHint: 'Kayıtlı kampanyalar kartlarınızın yanında görünür',
     emptyTitle: 'Şu anda kampanya yok',
-    emptyMessage: 'Bölgen: {{region}}. Yenilemek için aşağı çek ya da bölgeyi ayarlardan değiştir.',
+    emptyMessage:
+      'Bölgeniz: {{region}}. Yenilemek için aşağı çekin ya da bölgeyi Diğer sekmesinden değiştirin.',
   },
   saved: {
     drops: 'Son fiyat bildirimleri',
@@ -231,22 +231,22 @@ export const tr: Translation<typeof en> = {
     favorites: 'Favoriler',
     emptyTitle: 'Henüz kayıt yok',
     emptyMessage:
-      '%5 veya daha fazla düşünce haber almak için bir ürünü yıldızla ya da hedef fiyat belirle.',
+      '%5 veya daha fazla düşünce haber almak için bir ürünü yıldızlayın ya da hedef fiyat belirleyin.',
     browse: 'Ürünlere göz at',
   },
   serverAlerts: {
     title: 'Uygulama kapalıyken de haber ver',
     off: {
       synced: 'Fiyatlar uygulamayı açınca kontrol edilir',
-      pending: 'Hedeflerin çevrimiçi olunca sunucudan silinir',
+      pending: 'Hedefleriniz çevrimiçi olunca sunucudan silinir',
     },
     on: {
-      synced: 'Hedeflerini sunucu izliyor',
+      synced: 'Hedeflerinizi sunucu izliyor',
       pending: 'Sunucu bekleniyor',
     },
     uploaded:
-      'Bunun için Duemap sunucusuna hedef fiyatlarını ve ait oldukları ürünleri, bu telefonun bildirim kimliğini, dilini, bölgeni ve Gizlilik Modu’nun açık olup olmadığını gönderir. Giriş yapman gerekmez.',
-    kept: 'Favorilerin, kendi ürünlerin ve finansal verilerin bu telefonda kalır. Kapatınca gönderilenler silinir.',
+      'Bunun için Duemap sunucusuna hedef fiyatlarınızı ve ait oldukları ürünleri, bu telefonun bildirim kimliğini, dilinizi, bölgenizi ve Gizlilik Modu’nun açık olup olmadığını gönderir. Giriş yapmanız gerekmez.',
+    kept: 'Favorileriniz, kendi ürünleriniz ve finansal verileriniz bu telefonda kalır. Kapatınca gönderilenler silinir.',
     confirm: 'Aç',
     unavailable:
       'Bu telefon şu anda sunucudan bildirim alamıyor. Fiyatlar uygulamayı açınca yine kontrol edilir.',
