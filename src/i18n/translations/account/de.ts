@@ -12,7 +12,7 @@ export const de: Translation<typeof en> = {
     send: 'Code senden',
   },
   disclosure: {
-    sentTitle: 'Was dieses Telefon verlässt',
+    sentTitle: 'Was dieses Handy verlässt',
     sent: 'Adresse, Sprache und Region. Je E-Mail-Erinnerung: Art des Eintrags, Termine und fälliger Betrag. Im Privatmodus entfällt der Betrag.',
     keptTitle: 'Was hier bleibt',
     kept: 'Namen, Salden, Limits, Kartennummern und alle Buchungen.',
@@ -47,12 +47,12 @@ export const de: Translation<typeof en> = {
     addEmail: 'Für alle an',
   },
   planNotice:
-    'Auch dein bezahlter Tarif endet auf diesem Telefon; „Käufe wiederherstellen“ holt ihn zurück.',
+    'Auch dein bezahlter Tarif endet auf diesem Handy; „Käufe wiederherstellen“ holt ihn zurück.',
   signOut: {
     label: 'Abmelden',
     title: 'Abmelden?',
     message:
-      'Die E-Mails enden und deine Erinnerungen werden vom Server entfernt. Mitteilungen und alles auf diesem Telefon bleiben.',
+      'Die E-Mails enden und deine Erinnerungen werden vom Server entfernt. Mitteilungen und alles auf diesem Handy bleiben.',
     done: 'Abgemeldet. Es kommen keine E-Mails mehr.',
     failed:
       'Der Server ist nicht erreichbar, daher bleibst du angemeldet. Versuch es erneut, wenn du online bist.',
@@ -61,7 +61,7 @@ export const de: Translation<typeof en> = {
     label: 'Konto löschen',
     title: 'Konto löschen?',
     message:
-      'Adresse, E-Mail-Erinnerungen und Preisalarme werden endgültig vom Server gelöscht. Alles auf diesem Telefon bleibt. Ein Store-Abo wird dadurch nicht gekündigt.',
+      'Adresse, E-Mail-Erinnerungen und Preisalarme werden endgültig vom Server gelöscht. Alles auf diesem Handy bleibt. Ein Store-Abo wird dadurch nicht gekündigt.',
     done: 'Dein Konto ist gelöscht',
     failed:
       'Der Server ist nicht erreichbar, dein Konto wurde nicht gelöscht. Versuch es erneut, wenn du online bist.',

@@ -46,7 +46,7 @@ export const es: Translation<typeof en> = {
     withoutEmail: 'Recordatorios aún sin correo: {{number}}',
     addEmail: 'Activar todos',
   },
-  planNotice: 'Tu plan de pago también sale de este teléfono; «Restaurar compras» lo recupera.',
+  planNotice: 'Tu plan Pro o Max también sale de este teléfono; «Restaurar compras» lo recupera.',
   signOut: {
     label: 'Cerrar sesión',
     title: '¿Cerrar sesión?',

@@ -47,7 +47,7 @@ export const de: Translation<typeof en> = {
       reminders:
         'Duemap meldet sich vor einer Fälligkeit, auch wenn die App geschlossen ist. Du bekommst nur Erinnerungen, die du einschaltest.',
       prices:
-        'Duemap meldet sich, wenn ein gemerktes Produkt billiger wird oder deinen Zielpreis erreicht.',
+        'Duemap meldet sich, wenn ein gemerktes Produkt billiger wird oder deinen Wunschpreis erreicht.',
       budgets: 'Duemap meldet sich, wenn ein Budget fast und wenn es ganz aufgebraucht ist.',
     },
     allow: 'Weiter',

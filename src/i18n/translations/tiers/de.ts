@@ -61,6 +61,6 @@ export const de: Translation<typeof en> = {
     limits:
       'Kredite, Kreditlinien und Prämien sind unbegrenzt, Beispiele zählen nie. Endet dein Tarif, wird nichts gelöscht: Die neuesten Einträge über dem Limit sind dann schreibgeschützt.',
     billing:
-      'Bezahlte Tarife verlängern sich, bis du sie im Store deines Telefons kündigst. Beim Kauf geht der Beleg an den Server von Duemap, aber keine deiner Zahlen.',
+      'Bezahlte Tarife verlängern sich, bis du sie im Store deines Handys kündigst. Beim Kauf geht der Beleg an den Server von Duemap, aber keine deiner Zahlen.',
   },
 };

@@ -60,6 +60,6 @@ export const es: Translation<typeof en> = {
     limits:
       'Préstamos, líneas de crédito y recompensas no tienen límite, y los ejemplos no cuentan. Si tu plan termina, no se borra nada: los elementos más recientes que superen el límite quedan en solo lectura.',
     billing:
-      'Los planes de pago se renuevan hasta que los canceles en la tienda de tu teléfono. Una compra envía su recibo al servidor de Duemap, pero ninguna de tus cifras.',
+      'Los planes Pro y Max se renuevan hasta que los canceles en la tienda de tu teléfono. Una compra envía su recibo al servidor de Duemap, pero ninguna de tus cifras.',
   },
 };
