@@ -5,6 +5,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStores } from '@/hooks/useStores';
 import { showToast } from '@/stores/toasts/toastStore';
+import type { Undo } from '@/stores/undo';
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -13,7 +14,7 @@ interface DeleteButtonProps {
   itemName: string;
   /** Says what else the delete removes. */
   message: string;
-  onDelete: () => Promise<unknown>;
+  onDelete: () => Promise<Undo>;
 }
 
 /** Deletes a detail screen's item after a confirmation, and leaves that screen. */
@@ -32,8 +33,8 @@ export function DeleteButton({
   async function deleteItem(): Promise<void> {
     // Leaving first keeps the screen from showing its not-found state.
     navigation.goBack();
-    await onDelete();
-    showToast(stores, { message: t('delete.done', { name }) });
+    const undo = await onDelete();
+    showToast(stores, { message: t('delete.done', { name }), undo });
   }
 
   return (
