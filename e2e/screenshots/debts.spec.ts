@@ -53,7 +53,7 @@ defineScene('debts', { seed: startDemo }, async (scene) => {
   await pressButton(scene, t('actions.edit'));
   await capture('loan-edit');
   await pressButton(scene, t('actions.back'));
-  await pressButton(scene, t('loans:logPayment'));
+  await pressButton(scene, t('cards:payments.log'));
   await page.getByRole('radio', { name: t('loans:sheet.modes.extra') }).click();
   await page.getByLabel(t('fields.amount'), { exact: true }).fill('2000');
   await capture('extra-payment');

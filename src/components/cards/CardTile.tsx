@@ -1,8 +1,5 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
 import type { CardSummary } from '@/domain/cards/cardSummary';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat, useToday } from '@/hooks/useStores';
@@ -16,7 +13,7 @@ interface CardTileProps {
 
 /** A card with its status and next date. A tap opens its detail. */
 export function CardTile({ summary, isReadOnly = false }: CardTileProps): ReactElement {
-  const { t } = useTranslation(['cards', 'common']);
+  const { t } = useTranslation('cards');
   const navigation = useAppNavigation();
   const format = useFormat();
   const today = useToday();
@@ -31,22 +28,12 @@ export function CardTile({ summary, isReadOnly = false }: CardTileProps): ReactE
       : t('tile.due', { date: format.monthDay(nextDueDate.date) });
   }
 
-  const badge = (
-    <>
-      {isReadOnly && (
-        <View accessible role="img" aria-label={t('common:readOnly.badge')}>
-          <Icon icon={Lock} color="textSecondary" size={16} />
-        </View>
-      )}
-      <CardStatusBadge summary={summary} />
-    </>
-  );
-
   return (
     <CardFace
       card={card}
       balance={summary.balance}
-      badge={badge}
+      badge={<CardStatusBadge summary={summary} />}
+      isReadOnly={isReadOnly}
       caption={getCaption()}
       onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
     />

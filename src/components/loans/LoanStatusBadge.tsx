@@ -8,7 +8,7 @@ const STATUS_COLORS: Record<LoanStatus, ColorName> = {
   current: 'positive',
   overdue: 'negative',
   endless: 'warning',
-  finished: 'info',
+  finished: 'positive',
   unused: 'gray',
 };
 

@@ -1,8 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Footnote, Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 
 const FIRST_PAGE_SIZE = 3;
 const PAGE_SIZE = 12;
@@ -27,20 +30,23 @@ export function HistorySection<Item>({
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
   return (
     <Section title={title}>
-      {items.length === 0 ? (
-        <Footnote>{emptyMessage}</Footnote>
-      ) : (
-        <RowGroup>
-          {items.slice(-visibleCount).reverse().map(renderItem)}
-          {items.length > visibleCount && (
-            <Row
-              title={t('payments.showOlder')}
-              titleColor="accent"
-              onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-            />
-          )}
-        </RowGroup>
-      )}
+      <RowGroup>
+        {items.length === 0 && (
+          <Text variant="subtitle" color="textSecondary" style={styles.empty}>
+            {emptyMessage}
+          </Text>
+        )}
+        {items.slice(-visibleCount).reverse().map(renderItem)}
+        {items.length > visibleCount && (
+          <Row
+            title={t('payments.showOlder')}
+            titleColor="accent"
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          />
+        )}
+      </RowGroup>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ empty: { paddingHorizontal: 14, paddingVertical: SPACING.lg } });

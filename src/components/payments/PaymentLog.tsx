@@ -13,23 +13,27 @@ interface PaymentLogProps {
   /** Oldest first. */
   payments: readonly Payment[];
   currency: Currency;
+  getTitle: (payment: Payment) => string;
   onSelect: (payment: Payment) => void;
 }
 
-export function PaymentLog({ payments, currency, onSelect }: PaymentLogProps): ReactElement {
+export function PaymentLog({
+  payments,
+  currency,
+  getTitle,
+  onSelect,
+}: PaymentLogProps): ReactElement {
   const { t } = useTranslation('cards');
   const format = useFormat();
 
   function renderPayment(payment: Payment): ReactElement {
     const date = format.date(payment.date);
-    // "Paid in full" on one installment would read as if the loan were paid off.
-    const kind = payment.targetType === 'loan' && payment.kind === 'full' ? 'other' : payment.kind;
     return (
       <Row
         key={payment.id}
         icon={payment.isAutomatic ? RefreshCw : Check}
         iconColor="positive"
-        title={t(`payments.kinds.${kind}`)}
+        title={getTitle(payment)}
         subtitle={payment.isAutomatic ? t('payments.automatic', { date }) : date}
         trailing={<Amount amount={payment.amount} currency={currency} />}
         onPress={() => onSelect(payment)}

@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +12,9 @@ import type { DueItem } from '@/domain/schedule';
 import { useOverdueItems } from '@/hooks/useSchedule';
 import { useRates } from '@/hooks/useStores';
 import { createStyleHook } from '@/hooks/useTheme';
-import { DueItemRow, useHasRoomForIcon } from './DueItemRow';
+import { DueItemRow } from './DueItemRow';
+import { OVERDUE_APPEARANCE } from './kindAppearance';
+import { useHasRoomForIcon } from './useHasRoomForIcon';
 
 interface OverdueItemsProps {
   /** More items than this collapse into one row that expands. */
@@ -43,8 +44,7 @@ export const OverdueItems = memo(function OverdueItems({
       <View style={styles.tint} />
       {hasSummary && (
         <Row
-          icon={hasRoomForIcon ? CircleAlert : undefined}
-          iconColor="negative"
+          {...(hasRoomForIcon && OVERDUE_APPEARANCE)}
           title={t('overdue.summary', { count: items.length })}
           trailing={
             <View style={styles.total}>

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Gift from 'lucide-react-native/icons/gift';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -22,5 +23,7 @@ export const KIND_APPEARANCES: Record<DueItemKind, IconAppearance> = {
   subscription: { icon: Repeat, iconColor: 'purple' },
   bill: { icon: ReceiptText, iconColor: 'gray' },
 };
+
+export const OVERDUE_APPEARANCE: IconAppearance = { icon: CircleAlert, iconColor: 'negative' };
 
 export const REWARD_APPEARANCE: IconAppearance = { icon: Gift, iconColor: 'yellow' };

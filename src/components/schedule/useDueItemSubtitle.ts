@@ -4,6 +4,7 @@ import { countDaysBetween, DAYS_PER_WEEK } from '@/domain/dates';
 import type { DueItem } from '@/domain/schedule';
 import { useRelativeDay } from '@/hooks/useRelativeDay';
 import { useFormat, useToday } from '@/hooks/useStores';
+import { joinLabels } from '@/i18n/joinLabels';
 
 /** Returns the item's state and its most useful detail, such as "In 3 days · Min $35.00". */
 export function useDueItemSubtitle(
@@ -38,7 +39,7 @@ export function useDueItemSubtitle(
       dayCount < 0 ? t('item.daysOverdue', { count: -dayCount }) : t('common:status.overdue');
     const isMinimumPaid =
       item.status === 'overdue' && item.paidAmount > 0 && item.remainingMinimum === 0;
-    return isMinimumPaid ? `${delay} · ${t('common:status.min_paid')}` : delay;
+    return joinLabels([delay, isMinimumPaid && t('common:status.min_paid')]);
   }
   if (item.status === 'carried') return t('item.carried');
   if (item.status !== 'unpaid' && !showsDate) return t(`common:status.${item.status}`);
@@ -50,5 +51,5 @@ export function useDueItemSubtitle(
     item.status === 'unpaid' ? describeDetail() : t(`common:status.${item.status}`),
     isAutopayDebt && t('item.autopay'),
   ];
-  return parts.filter(Boolean).join(' · ') || t('common:status.unpaid');
+  return joinLabels(parts) || t('common:status.unpaid');
 }

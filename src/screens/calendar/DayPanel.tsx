@@ -1,9 +1,11 @@
-import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { DueItemRow, useHasRoomForIcon } from '@/components/schedule/DueItemRow';
+import { DueItemRow } from '@/components/schedule/DueItemRow';
+import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
+import { useHasRoomForIcon } from '@/components/schedule/useHasRoomForIcon';
 import { Badge } from '@/components/ui/Badge';
+import { CollapsibleRows } from '@/components/ui/CollapsibleRows';
 import { Row } from '@/components/ui/Row';
 import { Footnote } from '@/components/ui/Section';
 import { HStack, VStack } from '@/components/ui/Stack';
@@ -16,7 +18,6 @@ import { useHolidayName } from '@/hooks/useShiftReason';
 import { useFormat, useSetting } from '@/hooks/useStores';
 import { AmountLine } from './AmountLine';
 import type { CalendarViewProps } from './CalendarAlerts';
-import { CollapsibleRows } from './CollapsibleRows';
 import { MilestoneRow } from './MilestoneRow';
 
 interface DayPanelProps extends Pick<CalendarViewProps, 'onShowDate' | 'onOpenItem'> {
@@ -49,7 +50,7 @@ export function DayPanel(props: DayPanelProps): ReactElement {
     ...day.shiftedItems.map((item) => (
       <Row
         key={item.id}
-        icon={hasRoomForIcon ? CornerDownRight : undefined}
+        icon={hasRoomForIcon ? KIND_APPEARANCES[item.kind].icon : undefined}
         iconColor="gray"
         title={item.name}
         subtitle={t('day.movedTo', { date: format.shortWeekdayDate(item.date) })}

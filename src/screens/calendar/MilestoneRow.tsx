@@ -4,14 +4,15 @@ import Flag from 'lucide-react-native/icons/flag';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHasRoomForIcon } from '@/components/schedule/DueItemRow';
 import { REWARD_APPEARANCE, type IconAppearance } from '@/components/schedule/kindAppearance';
+import { useHasRoomForIcon } from '@/components/schedule/useHasRoomForIcon';
 import { Amount } from '@/components/ui/Amount';
 import { Row } from '@/components/ui/Row';
 import type { Milestone, MilestoneKind } from '@/domain/schedule';
 import { useOpenScheduleEntry } from '@/hooks/useOpenScheduleEntry';
 import { usePointsFormat } from '@/hooks/usePointsFormat';
 import { useFormat } from '@/hooks/useStores';
+import { joinLabels } from '@/i18n/joinLabels';
 
 const MILESTONE_APPEARANCES: Record<MilestoneKind, IconAppearance> = {
   statementClosing: { icon: FileText, iconColor: 'info' },
@@ -56,7 +57,7 @@ export const MilestoneRow = memo(function MilestoneRow({
     <Row
       {...(hasRoomForIcon && MILESTONE_APPEARANCES[kind])}
       title={t(`milestones.${kind}`, { name })}
-      subtitle={[showsDate && format.monthDay(date), describeDetail()].filter(Boolean).join(' · ')}
+      subtitle={joinLabels([showsDate && format.monthDay(date), describeDetail()])}
       trailing={
         kind === 'payday' &&
         currency && <Amount amount={amount} currency={currency} color="positive" showsPlus />

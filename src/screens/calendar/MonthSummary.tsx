@@ -4,7 +4,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useHasRoomForIcon } from '@/components/schedule/DueItemRow';
+import { useHasRoomForIcon } from '@/components/schedule/useHasRoomForIcon';
 import { Amount } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';

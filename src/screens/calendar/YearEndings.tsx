@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CollapsibleRows } from '@/components/ui/CollapsibleRows';
 import { Footnote, Section } from '@/components/ui/Section';
 import type { CalendarDay } from '@/domain/calendar/calendarDays';
 import { getYear } from '@/domain/dates';
 import { isEnding } from '@/domain/schedule';
 import { useToday } from '@/hooks/useStores';
-import { CollapsibleRows } from './CollapsibleRows';
 import { MilestoneRow } from './MilestoneRow';
 
 interface YearEndingsProps {

@@ -10,10 +10,12 @@ import type { Statement } from '@/domain/cards/card';
 import type { CardCycle } from '@/domain/cards/cardCycles';
 import type { CardSummary } from '@/domain/cards/cardSummary';
 import { useFormat, useStores } from '@/hooks/useStores';
+import { joinLabels } from '@/i18n/joinLabels';
 import { deleteCardPayment, updateCardPayment } from '@/stores/cards/cardPaymentActions';
 import { StatementSheet } from './StatementSheet';
 
 export function CardPaymentLog({ summary }: { summary: CardSummary }): ReactElement {
+  const { t } = useTranslation('cards');
   const stores = useStores();
   const [paymentId, setPaymentId] = useState<string | null>(null);
   const { id: cardId, currency } = summary.card;
@@ -22,6 +24,7 @@ export function CardPaymentLog({ summary }: { summary: CardSummary }): ReactElem
       <PaymentLog
         payments={summary.payments}
         currency={currency}
+        getTitle={({ kind }) => t(`payments.kinds.${kind}`)}
         onSelect={({ id }) => setPaymentId(id)}
       />
       {paymentId !== null && (
@@ -55,7 +58,7 @@ export function StatementHistory({ summary }: { summary: CardSummary }): ReactEl
       <Row
         key={statement.cycleKey}
         title={format.date(statement.closingDate)}
-        subtitle={statement.isConfirmed ? dueText : `${dueText} · ${t('statement.unconfirmed')}`}
+        subtitle={joinLabels([dueText, !statement.isConfirmed && t('statement.unconfirmed')])}
         trailing={
           <>
             <Amount amount={statement.balance} currency={summary.card.currency} />

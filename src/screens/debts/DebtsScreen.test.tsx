@@ -65,6 +65,18 @@ it('shows a changed payment after an edit', async () => {
   expect(screen.getByRole('button', { name: 'Mark $250.00 paid' })).toBeOnTheScreen();
 });
 
+it('pays one installment when the check mark is tapped twice', async () => {
+  const services = await renderApp({ seed: (stores) => saveLoan(stores, buildLoanInput()) });
+  await openLink(services, 'loan/loan-1');
+  const now = jest.spyOn(performance, 'now').mockReturnValue(0);
+
+  await press('Mark $150.00 paid');
+  await press('Mark $150.00 paid');
+
+  expect(screen.getByText('1 of 65')).toBeOnTheScreen();
+  now.mockRestore();
+});
+
 it('leaves the rest due when a logged payment is lowered', async () => {
   const services = await renderApp({ seed: (stores) => saveLoan(stores, buildLoanInput()) });
   await openLink(services, 'loan/loan-1');

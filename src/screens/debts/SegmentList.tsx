@@ -26,7 +26,7 @@ const DRAW_DISTANCE = 150;
 
 /** One list serves every segment, so that a switch keeps its header and recycles its rows. */
 export const SegmentList = memo(function SegmentList({ segment }: { segment: DebtSegment }) {
-  const { t } = useTranslation(['debts', 'subscriptions']);
+  const { t } = useTranslation(['debts', 'subscriptions', 'rewards']);
   const contentPadding = useContentPadding();
   const listRef = useRef<FlashListRef<SegmentRow>>(null);
   const rows = useSegmentRows(segment);

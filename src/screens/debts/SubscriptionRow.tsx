@@ -8,6 +8,7 @@ import type { IsoDate } from '@/domain/dates';
 import { getSubscriptionStatus, type Subscription } from '@/domain/subscriptions/subscription';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat, useToday } from '@/hooks/useStores';
+import { joinLabels } from '@/i18n/joinLabels';
 
 interface SubscriptionRowProps {
   subscription: Subscription;
@@ -26,15 +27,15 @@ export function SubscriptionRow({
   const { id, name, amount, currency, cycle, isPaused } = subscription;
   const details = [
     t(`cycles.${cycle}`),
-    ...(isPaused ? [] : [format.monthDay(nextDate)]),
-    ...(isReadOnly ? [t('common:readOnly.badge')] : []),
+    !isPaused && format.monthDay(nextDate),
+    isReadOnly && t('common:readOnly.badge'),
   ];
   return (
     <Row
       icon={KIND_APPEARANCES.subscription.icon}
       iconColor={isPaused ? 'gray' : KIND_APPEARANCES.subscription.iconColor}
       title={name}
-      subtitle={details.join(' · ')}
+      subtitle={joinLabels(details)}
       trailing={
         <>
           <Amount amount={amount} currency={currency} />

@@ -8,9 +8,7 @@ import { compareRewards, getRewardStatus, type Reward } from '@/domain/rewards/r
 import type { Subscription } from '@/domain/subscriptions/subscription';
 import { getNextCharge } from '@/domain/subscriptions/subscriptionSchedule';
 
-const REWARD_GROUP_ORDER = ['expiring', 'active', 'expired'] as const;
-
-type HeadingKey = 'debts:finished' | 'subscriptions:status.paused';
+type HeadingKey = 'debts:finished' | 'subscriptions:status.paused' | 'rewards:status.expired';
 
 type ItemRow = { key: string } & (
   | { type: 'card'; summary: CardSummary }
@@ -71,12 +69,10 @@ export function listSubscriptionRows(
 }
 
 export function listRewardRows(rewards: readonly Reward[], today: IsoDate): SegmentRow[] {
-  return REWARD_GROUP_ORDER.flatMap((status) =>
-    listGroupRows(
-      rewards
-        .filter((reward) => getRewardStatus(reward, today) === status)
-        .sort(compareRewards)
-        .map((reward) => ({ type: 'reward', key: reward.id, reward })),
-    ),
-  );
+  const rows = [...rewards]
+    .sort(compareRewards)
+    .map((reward) => ({ type: 'reward', key: reward.id, reward }) as const);
+  const validRows = rows.filter(({ reward }) => getRewardStatus(reward, today) !== 'expired');
+  const expiredRows = rows.filter(({ reward }) => getRewardStatus(reward, today) === 'expired');
+  return [...listGroupRows(validRows), ...listGroupRows(expiredRows, 'rewards:status.expired')];
 }

@@ -22,7 +22,7 @@ interface DrawSheetProps {
 }
 
 export function DrawSheet({ line: { loan, balance }, onClose }: DrawSheetProps): ReactElement {
-  const { t } = useTranslation(['loans', 'common']);
+  const { t } = useTranslation(['loans', 'cards', 'common']);
   const stores = useStores();
   const format = useFormat();
   const today = useToday();
@@ -52,7 +52,7 @@ export function DrawSheet({ line: { loan, balance }, onClose }: DrawSheetProps):
         <DateField control={control} name="date" label={t('common:fields.date')} maxDate={today} />
       </RowGroup>
       <Footnote>
-        {t(availableCredit < 0 ? 'overLimit' : 'available', {
+        {t(availableCredit < 0 ? 'cards:tile.overLimit' : 'cards:tile.available', {
           amount: format.amount(Math.abs(availableCredit), loan.currency),
         })}
       </Footnote>

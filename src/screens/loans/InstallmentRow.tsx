@@ -9,29 +9,30 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { getTermsAt } from '@/domain/loans/loan';
 import { getInstallmentStatus } from '@/domain/loans/loanSchedule';
-import { addDueDate } from '@/domain/loans/loanSummary';
-import type { Installment, TrackedLoan } from '@/domain/loans/trackLoan';
+import { addDueDate, type LoanSummary } from '@/domain/loans/loanSummary';
+import type { Installment } from '@/domain/loans/trackLoan';
 import { useFormat, useSetting, useToday } from '@/hooks/useStores';
 
 interface InstallmentRowProps {
-  tracked: TrackedLoan;
+  summary: LoanSummary;
   installment: Installment;
 }
 
-export function InstallmentRow({ tracked, installment }: InstallmentRowProps): ReactElement {
+export function InstallmentRow({ summary, installment }: InstallmentRowProps): ReactElement {
   const { t } = useTranslation('loans');
   const format = useFormat();
-  const { kind, currency, priorPaymentCount } = tracked.loan;
+  const { kind, currency, priorPaymentCount } = summary.loan;
   const { index, date, interest, paidAmount, remainingAmount, balance } = addDueDate(
-    tracked,
+    summary,
     installment,
     useSetting('region'),
   );
   const status = getInstallmentStatus(installment, date, useToday());
+  const isNext = index === summary.nextInstallment?.index;
   const amount = paidAmount + remainingAmount;
 
   function describeSplit(): string {
-    const { annualRatePercent } = getTermsAt(tracked, index);
+    const { annualRatePercent } = getTermsAt(summary, index);
     if (annualRatePercent === null) return t('schedule.interestUnknown');
     if (annualRatePercent === 0) return t('interestFree');
     return t('schedule.split', {
@@ -43,14 +44,16 @@ export function InstallmentRow({ tracked, installment }: InstallmentRowProps): R
   return (
     <VStack accessible gap="xs" style={styles.row}>
       <HStack>
-        {kind !== 'line' && <Badge label={String(priorPaymentCount + index + 1)} color="gray" />}
-        <HStack gap="xs" isFlexible wraps>
+        {kind !== 'line' && (
+          <Badge label={String(priorPaymentCount + index + 1)} color={isNext ? 'accent' : 'gray'} />
+        )}
+        <HStack isFlexible wraps style={styles.wrapping}>
           <Text weight="medium">{format.date(date)}</Text>
           {status !== 'unpaid' && <StatusBadge status={status} />}
         </HStack>
         <Amount amount={amount} currency={currency} />
       </HStack>
-      <HStack justify="space-between" gap="xs" wraps>
+      <HStack justify="space-between" wraps style={styles.wrapping}>
         <Text variant="caption" color="textSecondary">
           {describeSplit()}
         </Text>
@@ -64,4 +67,5 @@ export function InstallmentRow({ tracked, installment }: InstallmentRowProps): R
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14, paddingVertical: SPACING.md },
+  wrapping: { rowGap: 2 },
 });

@@ -12,6 +12,7 @@ import { Row } from '@/components/ui/Row';
 import type { LoanAdjustment } from '@/domain/loans/loan';
 import type { LoanSummary } from '@/domain/loans/loanSummary';
 import type { Currency } from '@/domain/money';
+import type { Payment } from '@/domain/payments';
 import { useAction } from '@/hooks/useAction';
 import { useFormat, useStores } from '@/hooks/useStores';
 import { deleteLoanAdjustment } from '@/stores/loans/loanActions';
@@ -57,14 +58,28 @@ function AdjustmentRow({ adjustment, currency }: AdjustmentRowProps): ReactEleme
 
 /** The payments, draws and balance corrections of a loan. */
 export function LoanActivity({ summary }: { summary: LoanSummary }): ReactElement {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation(['loans', 'calendar', 'cards']);
   const stores = useStores();
   const [paymentId, setPaymentId] = useState<string | null>(null);
   const { loan, payments, adjustments } = summary;
   const { currency } = loan;
+
+  function getPaymentTitle({ kind, cycleKey }: Payment): string {
+    if (kind === 'extra') return t('cards:payments.kinds.extra');
+    if (loan.kind === 'line') return t('cards:payments.kinds.other');
+    return t('calendar:item.installment', {
+      number: loan.priorPaymentCount + Number(cycleKey) + 1,
+    });
+  }
+
   return (
     <>
-      <PaymentLog payments={payments} currency={currency} onSelect={({ id }) => setPaymentId(id)} />
+      <PaymentLog
+        payments={payments}
+        currency={currency}
+        getTitle={getPaymentTitle}
+        onSelect={({ id }) => setPaymentId(id)}
+      />
       {(loan.kind === 'line' || adjustments.length > 0) && (
         <HistorySection
           title={t(loan.kind === 'line' ? 'adjustments.draws' : 'adjustments.corrections')}

@@ -1,17 +1,17 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailHero } from '@/components/debts/DetailHero';
+import { LoanPaymentSheet } from '@/components/loans/LoanPaymentSheet';
 import { LoanProgress } from '@/components/loans/LoanProgress';
 import { LoanStatusBadge } from '@/components/loans/LoanStatusBadge';
 import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
 import { Amount } from '@/components/ui/Amount';
-import { Card } from '@/components/ui/Card';
-import { HStack, VStack } from '@/components/ui/Stack';
 import { Stat, StatRow } from '@/components/ui/Stat';
-import { Text } from '@/components/ui/Text';
 import { getRemainingTotals } from '@/domain/loans/installments';
 import type { LoanSummary } from '@/domain/loans/loanSummary';
 import { sumBy } from '@/domain/money';
 import { useFormat } from '@/hooks/useStores';
+import { DrawSheet } from './DrawSheet';
 
 function LoanOutlook({ summary }: { summary: LoanSummary }): ReactElement | null {
   const { t } = useTranslation('loans');
@@ -37,21 +37,30 @@ function LoanOutlook({ summary }: { summary: LoanSummary }): ReactElement | null
 }
 
 export function LoanHero({ summary }: { summary: LoanSummary }): ReactElement {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation(['loans', 'cards']);
+  const [openSheet, setOpenSheet] = useState<'payment' | 'draw' | null>(null);
   const { loan, status, balance } = summary;
+  const closeSheet = (): void => setOpenSheet(null);
+
   return (
-    <Card tint={KIND_APPEARANCES[loan.kind].iconColor}>
-      <VStack gap="none">
-        <HStack justify="space-between" wraps>
-          <Text variant="subtitle" color="textSecondary">
-            {t('remainingBalance')}
-          </Text>
-          <LoanStatusBadge status={status} />
-        </HStack>
-        <Amount amount={balance} currency={loan.currency} variant="hero" />
-      </VStack>
+    <DetailHero
+      tint={KIND_APPEARANCES[loan.kind].iconColor}
+      label={t('remainingBalance')}
+      badge={<LoanStatusBadge status={status} />}
+      figure={<Amount amount={balance} currency={loan.currency} variant="hero" />}
+      actions={[
+        balance > 0 && { label: t('cards:payments.log'), onPress: () => setOpenSheet('payment') },
+        loan.kind === 'line' && {
+          label: t('draw.action'),
+          variant: 'secondary',
+          onPress: () => setOpenSheet('draw'),
+        },
+      ]}
+    >
       <LoanProgress summary={summary} />
       <LoanOutlook summary={summary} />
-    </Card>
+      {openSheet === 'payment' && <LoanPaymentSheet loanId={loan.id} onClose={closeSheet} />}
+      {openSheet === 'draw' && <DrawSheet line={summary} onClose={closeSheet} />}
+    </DetailHero>
   );
 }

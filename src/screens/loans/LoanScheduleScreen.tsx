@@ -88,10 +88,11 @@ export function LoanScheduleScreen({ route }: RootScreenProps<'LoanSchedule'>): 
         keyExtractor={({ index }) => String(index)}
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === installments.length - 1}>
-            <InstallmentRow tracked={summary} installment={item} />
+            <InstallmentRow summary={summary} installment={item} />
           </RowGroupItem>
         )}
         ListHeaderComponent={header}
+        showsVerticalScrollIndicator={false}
         contentContainerStyle={contentPadding}
       />
     </StackScreen>

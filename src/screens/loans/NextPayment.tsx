@@ -1,34 +1,36 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { OVERDUE_APPEARANCE } from '@/components/schedule/kindAppearance';
+import { ShiftNote } from '@/components/schedule/ShiftNote';
+import { useHasRoomForIcon } from '@/components/schedule/useHasRoomForIcon';
 import { Amount } from '@/components/ui/Amount';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Footnote } from '@/components/ui/Section';
-import type { DatedInstallment, LoanSummary } from '@/domain/loans/loanSummary';
-import { useAction } from '@/hooks/useAction';
+import type { LoanSummary } from '@/domain/loans/loanSummary';
+import { useOneTapPayment } from '@/hooks/useOneTapPayment';
 import { useRelativeDay } from '@/hooks/useRelativeDay';
-import { useShiftReason } from '@/hooks/useShiftReason';
 import { useFormat, useStores } from '@/hooks/useStores';
-import { playSuccessHaptic } from '@/services/haptics';
+import { joinLabels } from '@/i18n/joinLabels';
 import { payLoanInstallment } from '@/stores/loans/loanPaymentActions';
-import { showToast } from '@/stores/toasts/toastStore';
+
+const UPCOMING_APPEARANCE = { icon: CalendarClock, iconColor: 'accent' } as const;
 
 /** The earliest unpaid installment, which one tap pays. */
 export function NextPayment({ summary }: { summary: LoanSummary }): ReactElement | null {
-  const { t } = useTranslation(['loans', 'cards']);
+  const { t } = useTranslation(['loans', 'calendar', 'cards']);
   const stores = useStores();
   const format = useFormat();
   const describeDay = useRelativeDay();
-  const describeShift = useShiftReason();
-  const { run } = useAction();
+  const hasRoomForIcon = useHasRoomForIcon();
+  const payOnce = useOneTapPayment();
   const { loan, status, nextInstallment, overdueInstallments, overdueAmount } = summary;
   if (!nextInstallment) return null;
 
-  const { date, remainingAmount, paidAmount } = nextInstallment;
+  const { index, date, remainingAmount, paidAmount } = nextInstallment;
   const isOverdue = status === 'overdue';
   const amount = format.amount(remainingAmount, loan.currency);
   const details = [
@@ -36,22 +38,21 @@ export function NextPayment({ summary }: { summary: LoanSummary }): ReactElement
     paidAmount > 0 && t('partlyPaid', { amount: format.amount(paidAmount, loan.currency) }),
     loan.autopayStartDate !== null && !isOverdue && t('autopay'),
   ];
-  const shiftReason = describeShift(nextInstallment);
 
-  async function payInstallment({ index }: DatedInstallment): Promise<void> {
-    const undo = await payLoanInstallment(stores, { loanId: loan.id, cycleKey: String(index) });
-    playSuccessHaptic();
-    showToast(stores, { message: t('cards:payments.saved', { amount }), undo });
+  function payInstallment(): void {
+    payOnce(
+      () => payLoanInstallment(stores, { loanId: loan.id, cycleKey: String(index) }),
+      t('cards:payments.saved', { amount }),
+    );
   }
 
   return (
-    <>
-      <RowGroup>
+    <RowGroup>
+      <View>
         <Row
-          icon={isOverdue ? CircleAlert : CalendarClock}
-          iconColor={isOverdue ? 'negative' : 'accent'}
+          {...(hasRoomForIcon && (isOverdue ? OVERDUE_APPEARANCE : UPCOMING_APPEARANCE))}
           title={t(isOverdue ? 'wasDue' : 'due', { date: format.monthDay(date) })}
-          subtitle={details.filter(Boolean).join(' · ')}
+          subtitle={joinLabels(details)}
           subtitleColor={isOverdue ? 'negative' : undefined}
           trailing={<Amount amount={remainingAmount} currency={loan.currency} />}
           control={
@@ -60,20 +61,18 @@ export function NextPayment({ summary }: { summary: LoanSummary }): ReactElement
               label={t('markPaid', { amount })}
               variant="outline"
               color="accent"
-              onPress={() => void run(() => payInstallment(nextInstallment))}
+              onPress={payInstallment}
             />
           }
         />
-      </RowGroup>
-      {shiftReason !== null && <Footnote>{shiftReason}</Footnote>}
+        <ShiftNote dueDate={nextInstallment} />
+      </View>
       {overdueInstallments.length > 1 && (
-        <Footnote>
-          {t('overdueTotal', {
-            number: overdueInstallments.length,
-            amount: format.amount(overdueAmount, loan.currency),
-          })}
-        </Footnote>
+        <Row
+          title={t('calendar:overdue.summary', { count: overdueInstallments.length })}
+          trailing={<Amount amount={overdueAmount} currency={loan.currency} color="negative" />}
+        />
       )}
-    </>
+    </RowGroup>
   );
 }

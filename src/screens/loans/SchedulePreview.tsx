@@ -31,7 +31,7 @@ export function SchedulePreview({ summary }: { summary: LoanSummary }): ReactEle
           .slice(0, endIndex)
           .slice(-PREVIEW_ROW_COUNT)
           .map((installment) => (
-            <InstallmentRow key={installment.index} tracked={summary} installment={installment} />
+            <InstallmentRow key={installment.index} summary={summary} installment={installment} />
           ))}
       </RowGroup>
     </Section>

@@ -1,17 +1,16 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailHero } from '@/components/debts/DetailHero';
 import { DemoItemBanner } from '@/components/notices/ItemNotices';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { RewardStatusBadge } from '@/components/rewards/RewardStatusBadge';
+import { REWARD_APPEARANCE } from '@/components/schedule/kindAppearance';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { EditButton } from '@/components/ui/EditButton';
 import { NotFoundScreen, StackScreen } from '@/components/ui/HeaderScreens';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { HStack } from '@/components/ui/Stack';
 import { Stat, StatRow } from '@/components/ui/Stat';
 import { Text } from '@/components/ui/Text';
 import type { RootScreenProps } from '@/constants/routes';
@@ -45,14 +44,13 @@ export function RewardDetailScreen({
 
   return (
     <StackScreen title={program} actions={<EditButton onPress={openForm} />}>
-      <Card tint="yellow">
-        <HStack justify="space-between">
-          <Text variant="subtitle" color="textSecondary">
-            {t('points')}
-          </Text>
-          <RewardStatusBadge status={status} />
-        </HStack>
-        <Text variant="hero">{formatPoints(points)}</Text>
+      <DetailHero
+        tint={status === 'expired' ? 'gray' : REWARD_APPEARANCE.iconColor}
+        label={t('points')}
+        badge={<RewardStatusBadge status={status} />}
+        figure={<Text variant="hero">{formatPoints(points)}</Text>}
+        actions={[{ label: t('update'), variant: 'secondary', onPress: openForm }]}
+      >
         <StatRow>
           <Stat label={t('expiryDate')}>
             {expiryDate ? format.date(expiryDate) : t('noExpiry')}
@@ -63,7 +61,7 @@ export function RewardDetailScreen({
             </Stat>
           )}
         </StatRow>
-      </Card>
+      </DetailHero>
       {expiryDate !== null && status !== 'active' && (
         <Banner
           icon={Hourglass}
@@ -76,7 +74,6 @@ export function RewardDetailScreen({
           <ReminderRow target={{ targetType: 'reward', targetId: rewardId, isDemo }} />
         </RowGroup>
       )}
-      <Button label={t('update')} variant="secondary" onPress={openForm} />
       {isDemo && <DemoItemBanner />}
       <DeleteButton
         label={t('delete.action')}

@@ -13,6 +13,7 @@ import { useCardSummary } from '@/hooks/useCardSummaries';
 import { useRelativeDay } from '@/hooks/useRelativeDay';
 import { useShiftReason } from '@/hooks/useShiftReason';
 import { useFormat, useSetting, useStores, useToday } from '@/hooks/useStores';
+import { joinLabels } from '@/i18n/joinLabels';
 
 export function NextChargeRow({ subscription }: { subscription: Subscription }): ReactElement {
   const { t } = useTranslation('subscriptions');
@@ -27,7 +28,7 @@ export function NextChargeRow({ subscription }: { subscription: Subscription }):
       icon={CalendarClock}
       iconColor={KIND_APPEARANCES.subscription.iconColor}
       title={t('nextCharge')}
-      subtitle={[format.shortWeekdayDate(date), shiftReason ?? describeDay(date)].join(' · ')}
+      subtitle={joinLabels([format.shortWeekdayDate(date), shiftReason ?? describeDay(date)])}
       showsChevron
       onPress={() => navigation.navigate('Calendar', { date })}
     />

@@ -92,6 +92,7 @@ export const ar: Translation<typeof en> = {
     full: 'سداد كامل المبلغ',
     minimum: 'سداد الحد الأدنى',
     other: 'سداد مبلغ آخر',
+    installment: 'تسجيل السداد',
   },
   sheet: {
     open: 'فتح التفاصيل',
@@ -143,7 +144,6 @@ export const ar: Translation<typeof en> = {
     nextPayment: 'التالي: {{date}}',
     holiday: 'عطلة مصرفية: {{name}}',
     movedTo: 'تأجّل إلى {{date}}',
-    showAll: 'عرض الكل ({{number}})',
     total: 'مستحق هذا اليوم',
   },
   cash: {

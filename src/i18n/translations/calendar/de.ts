@@ -88,6 +88,7 @@ export const de: Translation<typeof en> = {
     full: 'Alles zahlen',
     minimum: 'Mindestbetrag zahlen',
     other: 'Anderen Betrag zahlen',
+    installment: 'Als bezahlt markieren',
   },
   sheet: {
     open: 'Details öffnen',
@@ -138,7 +139,6 @@ export const de: Translation<typeof en> = {
     nextPayment: 'Als Nächstes: {{date}}',
     holiday: 'Feiertag: {{name}}',
     movedTo: 'Verschoben auf {{date}}',
-    showAll: 'Alle {{number}} anzeigen',
     total: 'An diesem Tag fällig',
   },
   cash: {

@@ -85,6 +85,7 @@ export const en = {
     full: 'Pay in full',
     minimum: 'Pay the minimum',
     other: 'Pay another amount',
+    installment: 'Mark paid',
   },
   sheet: {
     open: 'Open details',
@@ -134,7 +135,6 @@ export const en = {
     nextPayment: 'Next: {{date}}',
     holiday: 'Bank holiday: {{name}}',
     movedTo: 'Moved to {{date}}',
-    showAll: 'Show all {{number}}',
     total: 'Due this day',
   },
   cash: {

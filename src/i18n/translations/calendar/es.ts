@@ -89,6 +89,7 @@ export const es: Translation<typeof en> = {
     full: 'Pagar todo',
     minimum: 'Pagar el mínimo',
     other: 'Pagar otro importe',
+    installment: 'Marcar como pagado',
   },
   sheet: {
     open: 'Ver detalles',
@@ -140,7 +141,6 @@ export const es: Translation<typeof en> = {
     nextPayment: 'Siguiente: {{date}}',
     holiday: 'Festivo: {{name}}',
     movedTo: 'Aplazado al {{date}}',
-    showAll: 'Ver los {{number}}',
     total: 'A pagar este día',
   },
   cash: {

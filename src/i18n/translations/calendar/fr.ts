@@ -89,6 +89,7 @@ export const fr: Translation<typeof en> = {
     full: 'Payer en totalité',
     minimum: 'Payer le minimum',
     other: 'Payer un autre montant',
+    installment: 'Marquer comme payé',
   },
   sheet: {
     open: 'Voir le détail',
@@ -140,7 +141,6 @@ export const fr: Translation<typeof en> = {
     nextPayment: 'Prochaine : {{date}}',
     holiday: 'Jour férié : {{name}}',
     movedTo: 'Reporté au {{date}}',
-    showAll: 'Tout afficher ({{number}})',
     total: 'À payer ce jour',
   },
   cash: {

@@ -88,6 +88,7 @@ export const tr: Translation<typeof en> = {
     full: 'Tamamını öde',
     minimum: 'Asgariyi öde',
     other: 'Başka tutar öde',
+    installment: 'Ödendi işaretle',
   },
   sheet: {
     open: 'Ayrıntıları aç',
@@ -137,7 +138,6 @@ export const tr: Translation<typeof en> = {
     nextPayment: 'Sıradaki: {{date}}',
     holiday: 'Resmî tatil: {{name}}',
     movedTo: '{{date}} gününe ertelendi',
-    showAll: 'Tümünü göster ({{number}})',
     total: 'Günün toplamı',
   },
   cash: {

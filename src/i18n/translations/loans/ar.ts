@@ -9,10 +9,7 @@ export const ar: Translation<typeof en> = {
     unused: 'لا مستحقات',
     endless: 'لا ينتهي',
   },
-  used: '{{percent}} مستخدم',
   repaid: '{{percent}} مسدَّد',
-  available: '{{amount}} متاح',
-  overLimit: '{{amount}} فوق الحد',
   borrowed: '{{amount}} مقترض',
   per: {
     weekly: '{{amount}} أسبوعيًا',
@@ -54,8 +51,6 @@ export const ar: Translation<typeof en> = {
   noRateNotice: 'دون نسبة فائدة لا يحتسب الجدول الفائدة وقد ينتهي مبكرًا.',
   partlyPaid: 'دُفع {{amount}}',
   markPaid: 'تسجيل دفع {{amount}}',
-  overdueTotal: 'الأقساط المتأخرة: {{number}}، بإجمالي {{amount}}.',
-  logPayment: 'تسجيل دفعة',
   draw: {
     action: 'تسجيل سحب',
     saved: 'تم تسجيل سحب {{amount}}',

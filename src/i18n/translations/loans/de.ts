@@ -9,10 +9,7 @@ export const de: Translation<typeof en> = {
     unused: 'Nichts offen',
     endless: 'Endet nie',
   },
-  used: '{{percent}} genutzt',
   repaid: '{{percent}} getilgt',
-  available: '{{amount}} verfügbar',
-  overLimit: '{{amount}} über dem Limit',
   borrowed: '{{amount}} aufgenommen',
   per: {
     weekly: '{{amount}} pro Woche',
@@ -54,8 +51,6 @@ export const de: Translation<typeof en> = {
   noRateNotice: 'Ohne Zinssatz fehlen die Zinsen im Plan, er endet also womöglich zu früh.',
   partlyPaid: '{{amount}} gezahlt',
   markPaid: '{{amount}} als bezahlt markieren',
-  overdueTotal: 'Überfällige Raten: {{number}}, zusammen {{amount}}.',
-  logPayment: 'Zahlung erfassen',
   draw: {
     action: 'Abruf erfassen',
     saved: 'Abruf von {{amount}} erfasst',

@@ -6,10 +6,7 @@ export const en = {
     unused: 'Nothing owed',
     endless: 'Never ends',
   },
-  used: '{{percent}} used',
   repaid: '{{percent}} repaid',
-  available: '{{amount}} available',
-  overLimit: '{{amount}} over the limit',
   borrowed: '{{amount}} borrowed',
   per: {
     weekly: '{{amount}} a week',
@@ -51,8 +48,6 @@ export const en = {
   noRateNotice: 'With no rate, the schedule leaves interest out and may end too early.',
   partlyPaid: '{{amount}} paid',
   markPaid: 'Mark {{amount}} paid',
-  overdueTotal: 'Overdue payments: {{number}}, {{amount}} in all.',
-  logPayment: 'Log payment',
   draw: {
     action: 'Log draw',
     saved: 'Draw of {{amount}} logged',

@@ -9,10 +9,7 @@ export const es: Translation<typeof en> = {
     unused: 'Sin deuda',
     endless: 'No termina',
   },
-  used: '{{percent}} usado',
   repaid: '{{percent}} pagado',
-  available: '{{amount}} disponibles',
-  overLimit: '{{amount}} sobre el límite',
   borrowed: '{{amount}} prestados',
   per: {
     weekly: '{{amount}} a la semana',
@@ -55,8 +52,6 @@ export const es: Translation<typeof en> = {
     'Sin tipo de interés, el cuadro no incluye intereses y puede acabar antes de tiempo.',
   partlyPaid: '{{amount}} pagados',
   markPaid: 'Marcar {{amount}} como pagados',
-  overdueTotal: 'Cuotas vencidas: {{number}}, {{amount}} en total.',
-  logPayment: 'Anotar pago',
   draw: {
     action: 'Anotar disposición',
     saved: 'Disposición de {{amount}} anotada',

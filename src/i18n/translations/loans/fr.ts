@@ -9,10 +9,7 @@ export const fr: Translation<typeof en> = {
     unused: 'Rien à payer',
     endless: 'Sans fin',
   },
-  used: '{{percent}} utilisé',
   repaid: '{{percent}} remboursé',
-  available: '{{amount}} disponibles',
-  overLimit: '{{amount}} au-delà du plafond',
   borrowed: '{{amount}} empruntés',
   per: {
     weekly: '{{amount}} par semaine',
@@ -54,8 +51,6 @@ export const fr: Translation<typeof en> = {
   noRateNotice: 'Sans taux, le tableau ignore les intérêts et peut finir trop tôt.',
   partlyPaid: '{{amount}} payés',
   markPaid: 'Marquer {{amount}} comme payés',
-  overdueTotal: 'Échéances en retard : {{number}}, soit {{amount}}.',
-  logPayment: 'Saisir un paiement',
   draw: {
     action: 'Saisir un tirage',
     saved: 'Tirage de {{amount}} enregistré',

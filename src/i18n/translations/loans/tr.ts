@@ -9,10 +9,7 @@ export const tr: Translation<typeof en> = {
     unused: 'Borç yok',
     endless: 'Bitmiyor',
   },
-  used: '{{percent}} kullanıldı',
   repaid: '{{percent}} ödendi',
-  available: '{{amount}} kullanılabilir',
-  overLimit: 'Limit {{amount}} aşıldı',
   borrowed: '{{amount}} anapara',
   per: {
     weekly: 'Haftada {{amount}}',
@@ -54,8 +51,6 @@ export const tr: Translation<typeof en> = {
   noRateNotice: 'Faiz oranı olmadan plan faizi içermez ve erken bitebilir.',
   partlyPaid: '{{amount}} ödendi',
   markPaid: '{{amount}} ödendi olarak işaretle',
-  overdueTotal: 'Geciken taksit: {{number}}, toplam {{amount}}.',
-  logPayment: 'Ödeme kaydet',
   draw: {
     action: 'Kullanım kaydet',
     saved: '{{amount}} kullanım kaydedildi',

@@ -1,0 +1,62 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailHero } from '@/components/debts/DetailHero';
+import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
+import { SubscriptionStatusBadge } from '@/components/subscriptions/SubscriptionStatusBadge';
+import { Amount } from '@/components/ui/Amount';
+import { Stat, StatRow } from '@/components/ui/Stat';
+import { roundAmount } from '@/domain/money';
+import {
+  getMonthlyCost,
+  getSubscriptionStatus,
+  getYearlyCost,
+  type Subscription,
+} from '@/domain/subscriptions/subscription';
+import { useAction } from '@/hooks/useAction';
+import { useStores, useToday } from '@/hooks/useStores';
+import { setSubscriptionPaused } from '@/stores/subscriptions/subscriptionActions';
+import { showToast } from '@/stores/toasts/toastStore';
+
+export function SubscriptionHero({ subscription }: { subscription: Subscription }): ReactElement {
+  const { t } = useTranslation(['subscriptions', 'debts']);
+  const stores = useStores();
+  const status = getSubscriptionStatus(subscription, useToday());
+  const { run } = useAction();
+  const { id, name, amount, currency, cycle, isPaused } = subscription;
+
+  async function togglePause(): Promise<void> {
+    await setSubscriptionPaused(stores, id, !isPaused);
+    showToast(stores, {
+      message: t(isPaused ? 'resumedToast' : 'pausedToast', { name }),
+      undo: () => setSubscriptionPaused(stores, id, isPaused),
+    });
+  }
+
+  return (
+    <DetailHero
+      tint={isPaused ? 'gray' : KIND_APPEARANCES.subscription.iconColor}
+      label={t(`cycles.${cycle}`)}
+      badge={<SubscriptionStatusBadge status={status} />}
+      figure={<Amount amount={amount} currency={currency} variant="hero" />}
+      actions={[
+        {
+          label: t(isPaused ? 'resume' : 'pause'),
+          icon: isPaused ? Play : Pause,
+          variant: isPaused ? 'primary' : 'secondary',
+          onPress: () => void run(togglePause),
+        },
+      ]}
+    >
+      <StatRow>
+        <Stat label={t('debts:totals.monthly')}>
+          <Amount amount={roundAmount(getMonthlyCost(subscription).amount)} currency={currency} />
+        </Stat>
+        <Stat label={t('debts:totals.yearly')} align="flex-end">
+          <Amount {...getYearlyCost(subscription)} />
+        </Stat>
+      </StatRow>
+    </DetailHero>
+  );
+}
