@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
+import {
+  createAccountDestination,
+  EntryAccountFields,
+} from '@/components/ledger/EntryAccountFields';
+import { EntryAmountField } from '@/components/ledger/EntryAmountField';
+import { EntryCategoryField } from '@/components/ledger/EntryCategoryField';
+import { EntryKindControl } from '@/components/ledger/EntryKindControl';
 import { UndoableDeleteButton } from '@/components/ledger/UndoableDeleteButton';
-import { createAccountDestination, EntryFields } from '@/components/ledger/EntryFields';
 import { useLeaveForm } from '@/components/ledger/useLeaveForm';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Footnote } from '@/components/ui/Section';
@@ -15,7 +21,6 @@ import {
   MAX_NOTE_LENGTH,
   type EntryFormValues,
 } from '@/domain/ledger/entryForm';
-import { ENTRY_KINDS } from '@/domain/ledger/transactions';
 import { useFormId } from '@/hooks/useFormId';
 import { useSetting, useStores, useToday } from '@/hooks/useStores';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -78,40 +83,39 @@ export function TransactionForm({
   );
 
   return (
-    <FormScreen
-      title={t(isNew ? 'entry.new' : 'entry.edit')}
-      form={form}
-      onSubmit={submitTransaction}
-      actions={!isNew && deleteButton}
-    >
-      <FormProvider {...form}>
-        <EntryFields
-          kinds={isPayment ? ['transfer'] : ENTRY_KINDS}
+    <FormProvider {...form}>
+      <FormScreen
+        title={t(isNew ? 'entry.new' : 'entry.edit')}
+        form={form}
+        onSubmit={submitTransaction}
+        actions={!isNew && deleteButton}
+      >
+        {!isPayment && <EntryKindControl />}
+        <EntryAmountField autoFocus={isNew} />
+        <EntryCategoryField />
+        <EntryAccountFields
           accounts={accounts}
           destinations={destinations}
           allowsUntracked={!isPayment}
-          focusesAmount={isNew}
-        >
-          <RowGroup>
-            <DateField
-              control={control}
-              name="date"
-              label={t('common:fields.date')}
-              maxDate={today}
-            />
-            <TextField
-              control={control}
-              name="note"
-              label={t('entry.note')}
-              placeholder={t('common:fields.optional')}
-              maxLength={MAX_NOTE_LENGTH}
-            />
-          </RowGroup>
-          {paidDebt && (
-            <Footnote>{t('entry.paymentHint', { name: paidDebt.option.label })}</Footnote>
-          )}
-        </EntryFields>
-      </FormProvider>
-    </FormScreen>
+          allowsRefund
+        />
+        <RowGroup>
+          <DateField
+            control={control}
+            name="date"
+            label={t('common:fields.date')}
+            maxDate={today}
+          />
+          <TextField
+            control={control}
+            name="note"
+            label={t('entry.note')}
+            placeholder={t('common:fields.optional')}
+            maxLength={MAX_NOTE_LENGTH}
+          />
+        </RowGroup>
+        {paidDebt && <Footnote>{t('entry.paymentHint', { name: paidDebt.option.label })}</Footnote>}
+      </FormScreen>
+    </FormProvider>
   );
 }

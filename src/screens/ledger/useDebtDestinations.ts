@@ -1,5 +1,5 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
-import { createAccountDestination, type Destination } from '@/components/ledger/EntryFields';
+import { createAccountDestination, type Destination } from '@/components/ledger/EntryAccountFields';
 import { useLedger } from '@/hooks/useLedger';
 import { useLoanSummaries } from '@/hooks/useLoanSummaries';
 

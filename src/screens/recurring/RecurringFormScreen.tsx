@@ -2,8 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form/FormScreen';
+import {
+  createAccountDestination,
+  EntryAccountFields,
+} from '@/components/ledger/EntryAccountFields';
+import { EntryAmountField } from '@/components/ledger/EntryAmountField';
+import { EntryCategoryField } from '@/components/ledger/EntryCategoryField';
+import { EntryKindControl } from '@/components/ledger/EntryKindControl';
 import { UndoableDeleteButton } from '@/components/ledger/UndoableDeleteButton';
-import { createAccountDestination, EntryFields } from '@/components/ledger/EntryFields';
 import { createBlankValues, createStoredValues } from '@/components/ledger/entryFormValues';
 import { NoAccountState } from '@/components/ledger/NoAccountState';
 import { useLeaveForm } from '@/components/ledger/useLeaveForm';
@@ -18,8 +24,6 @@ import { useFormat, useSetting, useStores, useToday } from '@/hooks/useStores';
 import { useZodForm } from '@/hooks/useZodForm';
 import { deleteRecurringRule, saveRecurringRule } from '@/stores/ledger/recurringActions';
 import { TimingFields } from './TimingFields';
-
-const KINDS = ['expense', 'income', 'transfer'] as const;
 
 export function RecurringFormScreen({ route }: RootScreenProps<'RecurringForm'>): ReactElement {
   const { t } = useTranslation('ledger');
@@ -64,31 +68,28 @@ function RecurringForm({ rule, accounts, defaultAccountId }: RecurringFormProps)
   // Cards and loans are left out, because their own autopay knows what is due.
   const destinations = accounts.filter(({ type }) => type !== 'card').map(createAccountDestination);
 
+  const deleteButton = (
+    <UndoableDeleteButton
+      message={t('recurring.deleted')}
+      onDelete={() => deleteRecurringRule(stores, id)}
+      onDeleted={leaveForm}
+    />
+  );
+
   return (
-    <FormScreen
-      title={t(rule ? 'recurring.edit' : 'recurring.new')}
-      form={form}
-      onSubmit={(values) => saveRecurringRule(stores, { ...values, id })}
-      actions={
-        rule && (
-          <UndoableDeleteButton
-            message={t('recurring.deleted')}
-            onDelete={() => deleteRecurringRule(stores, id)}
-            onDeleted={leaveForm}
-          />
-        )
-      }
-    >
-      <FormProvider {...form}>
-        <EntryFields
-          kinds={KINDS}
-          accounts={accounts}
-          destinations={destinations}
-          focusesAmount={!rule}
-        >
-          <TimingFields rule={rule} />
-        </EntryFields>
-      </FormProvider>
-    </FormScreen>
+    <FormProvider {...form}>
+      <FormScreen
+        title={t(rule ? 'recurring.edit' : 'recurring.new')}
+        form={form}
+        onSubmit={(values) => saveRecurringRule(stores, { ...values, id })}
+        actions={rule && deleteButton}
+      >
+        <EntryKindControl />
+        <EntryAmountField autoFocus={!rule} />
+        <EntryCategoryField />
+        <EntryAccountFields accounts={accounts} destinations={destinations} />
+        <TimingFields rule={rule} />
+      </FormScreen>
+    </FormProvider>
   );
 }
