@@ -2,26 +2,23 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { NoAccountState } from '@/components/ledger/NoAccountState';
 import { AddButton } from '@/components/ui/AddButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabScreen } from '@/components/ui/HeaderScreens';
 import { IconButton } from '@/components/ui/IconButton';
-import { SearchField } from '@/components/ui/SearchField';
 import { VStack } from '@/components/ui/Stack';
-import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLedger } from '@/hooks/useLedger';
 import { useFormat } from '@/hooks/useStores';
-import { AccountActions } from './AccountActions';
 import { AccountStrip } from './AccountStrip';
 import { FilterChips } from './FilterChips';
 import { MonthCard } from './MonthCard';
 import { ToolChips } from './ToolChips';
 import { TransactionList } from './TransactionList';
+import { TransactionSearch } from './TransactionSearch';
 import { useLedgerParams } from './useLedgerParams';
 import { useTransactionFilter } from './useTransactionFilter';
 
@@ -35,6 +32,7 @@ export function LedgerScreen(): ReactElement {
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
   const filter = useTransactionFilter(params, searchText);
+  const selectAccount = useCallback((id?: string) => setParams({ accountId: id }), [setParams]);
 
   function openForm(): void {
     navigation.navigate('TransactionForm', { accountId });
@@ -61,7 +59,7 @@ export function LedgerScreen(): ReactElement {
   if (!hasAccounts) {
     return (
       <TabScreen title={t('common:tabs.ledger')} actions={actions}>
-        <ToolChips accountId={undefined} />
+        <ToolChips />
         <NoAccountState />
       </TabScreen>
     );
@@ -71,8 +69,7 @@ export function LedgerScreen(): ReactElement {
     <VStack>
       {!isSearching && (
         <>
-          <AccountStrip selectedId={accountId} onSelect={(id) => setParams({ accountId: id })} />
-          {accountId !== undefined && <AccountActions accountId={accountId} />}
+          <AccountStrip selectedId={accountId} onSelect={selectAccount} />
           <ToolChips accountId={accountId} />
           <MonthCard
             month={month}
@@ -105,25 +102,13 @@ export function LedgerScreen(): ReactElement {
   return (
     <TabScreen title={t('common:tabs.ledger')} actions={actions} isScrollable={false}>
       {isSearching && (
-        <VStack style={styles.search}>
-          <SearchField
-            placeholder={t('search.placeholder')}
-            value={searchText}
-            onChange={setSearchText}
-            autoFocus
-          />
-        </VStack>
+        <TransactionSearch
+          text={searchText}
+          onChange={setSearchText}
+          onClose={() => setSearchText(null)}
+        />
       )}
-      <TransactionList
-        key={String(isSearching)}
-        filter={filter}
-        header={header}
-        emptyState={emptyState}
-      />
+      <TransactionList filter={filter} header={header} emptyState={emptyState} />
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
-});

@@ -4,17 +4,19 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Tags from 'lucide-react-native/icons/tags';
 import Target from 'lucide-react-native/icons/target';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipBar } from '@/components/ui/Chip';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { AccountChips } from './AccountChips';
 
-/** `accountId` preselects the account of an import. */
-export function ToolChips({ accountId }: { accountId: string | undefined }): ReactElement {
+/** A selected `accountId` adds its own actions, and preselects the account of an import. */
+export const ToolChips = memo(function ToolChips({ accountId }: { accountId?: string }) {
   const { t } = useTranslation(['ledger', 'budgets']);
   const { navigate } = useAppNavigation();
   return (
     <ChipBar>
+      {accountId !== undefined && <AccountChips accountId={accountId} />}
       <Chip label={t('tools.insights')} icon={ChartPie} onPress={() => navigate('Insights')} />
       <Chip label={t('budgets:title')} icon={Gauge} onPress={() => navigate('Budgets')} />
       <Chip label={t('goals.title')} icon={Target} onPress={() => navigate('Goals')} />
@@ -27,4 +29,4 @@ export function ToolChips({ accountId }: { accountId: string | undefined }): Rea
       <Chip label={t('categories.title')} icon={Tags} onPress={() => navigate('Categories')} />
     </ChipBar>
   );
-}
+});

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { useContentPadding } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/Section';
@@ -12,6 +12,9 @@ import { useRelativeDay } from '@/hooks/useRelativeDay';
 import { useFormat, useToday } from '@/hooks/useStores';
 import { createTransactionsQuery, PAGE_ROW_COUNT } from '@/stores/ledger/ledgerQueries';
 import { TransactionRow } from './TransactionRow';
+
+/** The default mounts about seven rows below the screen before the list is complete. */
+const DRAW_DISTANCE = 100;
 
 interface ListEntry {
   transaction: Transaction;
@@ -78,13 +81,20 @@ export function TransactionList({
   );
   const entries = useMemo(() => createListEntries(pages?.transactions ?? []), [pages]);
 
+  // The month's arrows stay under the finger. Any other filter starts its results from the top.
+  const listRef = useRef<FlashListRef<ListEntry>>(null);
+  const scrollKey = JSON.stringify({ ...filter, range: undefined });
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollKey]);
+
   function loadNextPage(): void {
     if (pages?.hasMore) setPaging({ filterKey, pageCount: entries.length / PAGE_ROW_COUNT + 1 });
   }
 
   return (
     <FlashList
+      ref={listRef}
       data={entries}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={({ transaction }) => transaction.id}
       getItemType={({ isFirstOfDay }) => (isFirstOfDay ? 'dayStart' : 'row')}
       renderItem={({ item }) => <ListItem {...item} viewedAccountId={filter.accountId} />}

@@ -5,12 +5,13 @@ import { getEntryAppearance } from '@/components/ledger/entryAppearance';
 import { Row } from '@/components/ui/Row';
 import type { Transaction } from '@/domain/ledger/transactions';
 import { useCategoryName, useLedger } from '@/hooks/useLedger';
+import { joinLabels } from '@/i18n/joinLabels';
 
 interface TransactionRowProps {
   transaction: Transaction;
   /** The account that the list is filtered by. A transfer then shows that account's side. */
-  viewedAccountId?: string;
-  onPress?: () => void;
+  viewedAccountId: string | undefined;
+  onPress: () => void;
 }
 
 export function TransactionRow({
@@ -44,7 +45,7 @@ export function TransactionRow({
     <Row
       {...getEntryAppearance(transaction, categories)}
       title={title || label}
-      subtitle={title ? `${label} · ${account.name}` : account.name}
+      subtitle={joinLabels([title && label, account.name])}
       trailing={
         <EntryAmount
           {...money}
