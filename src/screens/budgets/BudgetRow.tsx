@@ -1,10 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getCategoryAppearance } from '@/components/ledger/categoryAppearance';
 import { Badge } from '@/components/ui/Badge';
 import { IconTile } from '@/components/ui/Icon';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -12,6 +11,7 @@ import { SPACING, type ColorName } from '@/constants/theme';
 import { getDailyAllowance, type BudgetLevel, type BudgetProgress } from '@/domain/budgets/budgets';
 import { useCategoryName, useLedger } from '@/hooks/useLedger';
 import { useFormat, useToday } from '@/hooks/useStores';
+import { BudgetBar } from './BudgetBar';
 
 const LEVEL_COLORS: Record<BudgetLevel, ColorName> = {
   under: 'positive',
@@ -21,10 +21,10 @@ const LEVEL_COLORS: Record<BudgetLevel, ColorName> = {
 
 interface BudgetRowProps {
   progress: BudgetProgress;
-  onPress: () => void;
+  onSelect: (categoryId: string) => void;
 }
 
-export function BudgetRow({ progress, onPress }: BudgetRowProps): ReactElement {
+export const BudgetRow = memo(function BudgetRow({ progress, onSelect }: BudgetRowProps) {
   const { t } = useTranslation('budgets');
   const format = useFormat();
   const today = useToday();
@@ -38,7 +38,7 @@ export function BudgetRow({ progress, onPress }: BudgetRowProps): ReactElement {
   const amount = format.amount(Math.abs(remaining), currency);
 
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={() => onSelect(categoryId)} style={styles.row}>
       <HStack gap="md">
         <IconTile icon={icon} color={iconColor} />
         <VStack gap="none" isFlexible>
@@ -54,7 +54,7 @@ export function BudgetRow({ progress, onPress }: BudgetRowProps): ReactElement {
         </VStack>
         <Badge label={format.percent(ratio)} color={level === 'under' ? 'gray' : color} />
       </HStack>
-      <ProgressBar ratio={ratio} label={name} color={color} />
+      <BudgetBar ratio={ratio} label={name} color={color} />
       <HStack justify="space-between" wraps>
         <Text variant="subtitle" color={level === 'under' ? 'text' : color}>
           {t(remaining < 0 ? 'row.over' : 'row.left', { amount })}
@@ -69,7 +69,7 @@ export function BudgetRow({ progress, onPress }: BudgetRowProps): ReactElement {
       </HStack>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { gap: 10, paddingHorizontal: 14, paddingVertical: SPACING.md },

@@ -1,4 +1,5 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Trash from 'lucide-react-native/icons/trash';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,27 +19,23 @@ import { useFormat, useSetting, useStores } from '@/hooks/useStores';
 import { useZodForm } from '@/hooks/useZodForm';
 import { deleteBudget } from '@/stores/budgets/budgetActions';
 import { showToast } from '@/stores/toasts/toastStore';
+import { useBudgetSuggestions } from './useBudgetSuggestions';
 import { useSaveBudgets } from './useSaveBudgets';
 
 interface BudgetSheetProps {
   categoryId: string;
   budget: Budget | undefined;
-  suggestion: BudgetSuggestion | undefined;
   onClose: () => void;
 }
 
-export function BudgetSheet({
-  categoryId,
-  budget,
-  suggestion,
-  onClose,
-}: BudgetSheetProps): ReactElement {
+export function BudgetSheet({ categoryId, budget, onClose }: BudgetSheetProps): ReactElement {
   const { t } = useTranslation('budgets');
   const stores = useStores();
   const format = useFormat();
   const navigation = useAppNavigation();
   const getCategoryName = useCategoryName();
   const saveBudgets = useSaveBudgets();
+  const suggestion = useBudgetSuggestions()?.find((item) => item.categoryId === categoryId);
   const { run } = useAction();
   const homeCurrency = useSetting('homeCurrency');
   const [currency, setCurrency] = useState(budget?.currency ?? homeCurrency);
@@ -108,6 +105,7 @@ export function BudgetSheet({
       {budget && (
         <Button
           label={t('form.remove')}
+          icon={Trash}
           variant="destructive"
           onPress={() => void run(() => removeBudget(budget))}
         />

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
 import { Amount } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Stat, StatRow } from '@/components/ui/Stat';
 import { getDailyAllowance, sumBudgets, type BudgetProgress } from '@/domain/budgets/budgets';
 import { getYearMonth } from '@/domain/dates';
 import { useFormat, useRates, useToday } from '@/hooks/useStores';
+import { BudgetBar } from './BudgetBar';
 
 export function BudgetSummary({ budgeted }: { budgeted: readonly BudgetProgress[] }): ReactElement {
   const { t } = useTranslation('budgets');
@@ -22,7 +22,7 @@ export function BudgetSummary({ budgeted }: { budgeted: readonly BudgetProgress[
 
   return (
     <>
-      <Card>
+      <Card tint={isOver ? 'negative' : 'accent'}>
         <Stat label={t(isOver ? 'summary.over' : 'summary.left', { month })}>
           <Amount
             amount={Math.abs(remaining)}
@@ -31,7 +31,7 @@ export function BudgetSummary({ budgeted }: { budgeted: readonly BudgetProgress[
             color={isOver ? 'negative' : 'text'}
           />
         </Stat>
-        <ProgressBar
+        <BudgetBar
           ratio={limit > 0 ? spent / limit : 0}
           label={t('summary.spent')}
           color={isOver ? 'negative' : 'accent'}

@@ -20,15 +20,15 @@ import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCategoryName, useLedger } from '@/hooks/useLedger';
 import { useFormat } from '@/hooks/useStores';
+import { useBudgetSuggestions } from './useBudgetSuggestions';
 import { useSaveBudgets } from './useSaveBudgets';
 
 interface SuggestSheetProps {
-  suggestions: readonly BudgetSuggestion[];
   budgets: readonly Budget[];
   onClose: () => void;
 }
 
-export function SuggestSheet({ suggestions, budgets, onClose }: SuggestSheetProps): ReactElement {
+export function SuggestSheet({ budgets, onClose }: SuggestSheetProps): ReactElement | null {
   const { t } = useTranslation('budgets');
   const format = useFormat();
   const navigation = useAppNavigation();
@@ -37,6 +37,9 @@ export function SuggestSheet({ suggestions, budgets, onClose }: SuggestSheetProp
   const saveBudgets = useSaveBudgets();
   const { run, isRunning } = useAction();
   const [skippedIds, setSkippedIds] = useState<readonly string[]>([]);
+  const suggestions = useBudgetSuggestions();
+  if (!suggestions) return null;
+
   const chosen = suggestions.filter(({ categoryId }) => !skippedIds.includes(categoryId));
 
   async function applySuggestions(): Promise<void> {

@@ -5,11 +5,6 @@ import {
   getCategorySpending,
   type BudgetProgress,
 } from '@/domain/budgets/budgets';
-import {
-  listHistoryMonths,
-  suggestBudgets,
-  type BudgetSuggestion,
-} from '@/domain/budgets/suggestions';
 import { getYearMonth } from '@/domain/dates';
 import type { Category } from '@/domain/ledger/categories';
 import type { MinorUnits } from '@/domain/money';
@@ -23,7 +18,6 @@ export interface BudgetOverview {
   budgeted: BudgetProgress[];
   /** The largest spending first, in the home currency. */
   unbudgeted: { category: Category; spent: MinorUnits }[];
-  suggestions: BudgetSuggestion[];
 }
 
 /** Returns `undefined` until the spending has loaded. */
@@ -32,17 +26,14 @@ export function useBudgetOverview(): BudgetOverview | undefined {
   const { categories } = useLedger();
   const rates = useRates();
   const month = getYearMonth(useToday());
-  const sums = useLiveQuery(
-    useMemo(() => createCategorySumsQuery([...listHistoryMonths(month), month]), [month]),
-  );
+  const sums = useLiveQuery(useMemo(() => createCategorySumsQuery([month]), [month]));
 
   return useMemo(() => {
     if (!sums) return undefined;
-    const monthSums = sums.filter((sum) => sum.month === month);
     const currency = rates.homeCurrency;
     return {
       budgeted: budgets
-        .map((budget) => getBudgetProgress(budget, monthSums, rates))
+        .map((budget) => getBudgetProgress(budget, sums, rates))
         .sort((left, right) => right.ratio - left.ratio),
       unbudgeted: categories
         .filter(
@@ -51,10 +42,9 @@ export function useBudgetOverview(): BudgetOverview | undefined {
         )
         .map((category) => ({
           category,
-          ...getCategorySpending({ categoryId: category.id, currency }, monthSums, rates),
+          ...getCategorySpending({ categoryId: category.id, currency }, sums, rates),
         }))
         .sort((left, right) => right.spent - left.spent),
-      suggestions: suggestBudgets(sums, month, rates),
     };
-  }, [sums, month, budgets, categories, rates]);
+  }, [sums, budgets, categories, rates]);
 }

@@ -53,4 +53,5 @@ export const ar: Translation<typeof en> = {
     limit: '‏{{category}}: نفدت الميزانية',
     text: 'أنفقت {{spent}} من {{limit}} هذا الشهر.',
   },
+  paceHint: 'العلامة تشير إلى اليوم. إن تجاوزها الشريط فأنت تنفق أسرع من اللازم.',
 };

@@ -49,4 +49,5 @@ export const de: Translation<typeof en> = {
     limit: '{{category}}: Budget aufgebraucht',
     text: 'Du hast diesen Monat {{spent}} von {{limit}} ausgegeben.',
   },
+  paceHint: 'Der Strich steht für heute. Reicht ein Balken weiter, gibst du zu schnell aus.',
 };

@@ -46,4 +46,5 @@ export const en = {
     limit: '{{category}}: budget used up',
     text: 'You have spent {{spent}} of {{limit}} this month.',
   },
+  paceHint: 'The mark is today. A bar past it means you are spending too fast.',
 };

@@ -50,4 +50,5 @@ export const es: Translation<typeof en> = {
     text: 'Has gastado {{spent}} de {{limit}} este mes.',
   },
   daysLeft_many: 'Quedan {{count}} días',
+  paceHint: 'La marca es hoy. Si la barra la supera, gastas demasiado rápido.',
 };

@@ -50,4 +50,5 @@ export const fr: Translation<typeof en> = {
     text: 'Vous avez dépensé {{spent}} sur {{limit}} ce mois-ci.',
   },
   daysLeft_many: '{{count}} jours restants',
+  paceHint: 'Le repère marque aujourd’hui. Si la barre le dépasse, vous dépensez trop vite.',
 };

@@ -49,4 +49,5 @@ export const tr: Translation<typeof en> = {
     limit: '{{category}}: bütçe doldu',
     text: 'Bu ay {{limit}} bütçeden {{spent}} harcadınız.',
   },
+  paceHint: 'Çizgi bugünü gösterir. Çubuk onu geçtiyse fazla hızlı harcıyorsunuz.',
 };
