@@ -27,7 +27,7 @@ async function seedOneMonth(stores: TestStores) {
 defineScene('insights', { seed: startDemo }, async ({ page, t, capture }) => {
   await openInsights(page, t);
   await page
-    .getByRole('button', { name: t('insights:advice.showAll', { total: '' }) })
+    .getByRole('button', { name: t('actions.showAll', { number: 4 }) })
     .first()
     .click();
   await capture('demo', { isFullHeight: true });

@@ -1,3 +1,4 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { G, Rect } from 'react-native-svg';
 import type { Currency, MinorUnits } from '@/domain/money';
@@ -5,8 +6,9 @@ import { useFormat } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { createAmountScale, listAmountTicks } from './amountScale';
 import { BandAxis } from './ChartAxes';
-import { ChartFrame, DEFAULT_CHART_HEIGHT, EmptyChart } from './ChartFrame';
+import { ChartFrame, DEFAULT_CHART_HEIGHT } from './ChartFrame';
 import type { SeriesStyle } from './ChartLegend';
+import { EmptyChart } from './EmptyChart';
 
 const MAX_BAR_WIDTH = 15;
 const MIN_BAR_HEIGHT = 3;
@@ -41,7 +43,8 @@ export function BarChart({
   const format = useFormat();
   const { colors } = useTheme();
   const amounts = groups.flatMap((group) => group.amounts);
-  if (amounts.every((amount) => amount === 0)) return <EmptyChart message={emptyMessage} />;
+  if (amounts.every((amount) => amount === 0))
+    return <EmptyChart icon={ChartColumn} message={emptyMessage} />;
 
   const yScale = createAmountScale([0, ...amounts], height);
   const getCenterRatio = (groupIndex: number): number => (groupIndex + 0.5) / groups.length;

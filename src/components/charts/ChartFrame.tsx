@@ -2,8 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line } from 'react-native-svg';
-import { Text } from '@/components/ui/Text';
-import { RADII, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
 import type { AmountTick } from './amountScale';
 import { AmountAxis } from './ChartAxes';
@@ -75,29 +74,9 @@ export function ChartFrame({
   );
 }
 
-export function EmptyChart({ message }: { message: string }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.empty}>
-      <Text variant="subtitle" color="textSecondary" isCentered>
-        {message}
-      </Text>
-    </View>
-  );
-}
-
-const useStyles = createStyleHook(({ colors, isRightToLeft }) => ({
+const useStyles = createStyleHook(({ isRightToLeft }) => ({
   chart: { gap: SPACING.sm, paddingTop: SPACING.xs },
   row: { flexDirection: 'row' },
   plotColumn: { flex: 1 },
   marks: { pointerEvents: 'none', transform: [{ scaleX: isRightToLeft ? -1 : 1 }] },
-  empty: {
-    minHeight: 112,
-    justifyContent: 'center',
-    padding: SPACING.lg,
-    borderRadius: RADII.tile,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.border,
-  },
 }));

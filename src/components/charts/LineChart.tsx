@@ -1,4 +1,5 @@
 import { scaleLinear } from 'd3-scale';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { G, Line } from 'react-native-svg';
@@ -9,7 +10,8 @@ import { useFormat } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { createAmountScale, listAmountTicks, PLOT_INSET } from './amountScale';
 import { PointAxis } from './ChartAxes';
-import { ChartFrame, DEFAULT_CHART_HEIGHT, EmptyChart } from './ChartFrame';
+import { ChartFrame, DEFAULT_CHART_HEIGHT } from './ChartFrame';
+import { EmptyChart } from './EmptyChart';
 import { DASH_PATTERN, Dot, getPlotOffset, SeriesLine, type LineSeries } from './LineMarks';
 import { findNearestValue, findPointAt, listXTicks } from './linePoints';
 
@@ -36,7 +38,11 @@ interface LineChartProps {
 
 export function LineChart(props: LineChartProps): ReactElement {
   const hasPoints = props.series.some(({ points }) => points.length > 0);
-  return hasPoints ? <LinePlot {...props} /> : <EmptyChart message={props.emptyMessage} />;
+  return hasPoints ? (
+    <LinePlot {...props} />
+  ) : (
+    <EmptyChart icon={ChartLine} message={props.emptyMessage} />
+  );
 }
 
 function LinePlot({

@@ -22,13 +22,15 @@ const APPEARANCES = {
 
 /** What would raise the health score. Each row opens the screen on which to do it. */
 export function AdviceRows({ advice }: Pick<HealthReport, 'advice'>): ReactElement {
-  const { t } = useTranslation('insights');
+  const { t } = useTranslation(['insights', 'common']);
   const navigation = useAppNavigation();
   const format = useFormat();
   const currency = useSetting('homeCurrency');
   const [isExpanded, setIsExpanded] = useState(false);
   const toggle = {
-    label: isExpanded ? t('advice.showLess') : t('advice.showAll', { total: advice.length }),
+    label: isExpanded
+      ? t('advice.showLess')
+      : t('common:actions.showAll', { number: advice.length }),
     onPress: () => setIsExpanded(!isExpanded),
   };
 

@@ -1,20 +1,19 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarChart } from '@/components/charts/BarChart';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import type { YearMonth } from '@/domain/dates';
 import { useFormat, useSetting } from '@/hooks/useStores';
-import { useCashFlows } from './useCashFlows';
+import type { MonthlyCashFlow } from './useCashFlows';
 
-const MONTH_COUNT = 6;
+interface CashFlowSectionProps {
+  cashFlows: readonly MonthlyCashFlow[];
+}
 
-export function CashFlowSection({ month }: { month: YearMonth }): ReactElement | null {
+export const CashFlowSection = memo(function CashFlowSection({ cashFlows }: CashFlowSectionProps) {
   const { t } = useTranslation('insights');
   const format = useFormat();
   const currency = useSetting('homeCurrency');
-  const cashFlows = useCashFlows(month, MONTH_COUNT);
-  if (!cashFlows) return null;
 
   const monthSummaries = cashFlows.map((cashFlow) =>
     t('cashFlow.monthSummary', {
@@ -45,4 +44,4 @@ export function CashFlowSection({ month }: { month: YearMonth }): ReactElement |
       </Card>
     </Section>
   );
-}
+});

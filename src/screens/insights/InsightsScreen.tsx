@@ -1,19 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
 import { PrivacyModeButton } from '@/components/notices/PrivacyModeButton';
 import { StackScreen } from '@/components/ui/HeaderScreens';
 import type { RootScreenProps } from '@/constants/routes';
-import { getYearMonth, isValidDate } from '@/domain/dates';
 import { getHomeRate } from '@/domain/exchangeRates';
 import { useLedger } from '@/hooks/useLedger';
 import { useLoanSummaries } from '@/hooks/useLoanSummaries';
-import { useRates, useToday } from '@/hooks/useStores';
-import { CashFlowSection } from './CashFlowSection';
+import { useRates } from '@/hooks/useStores';
+import { GoalsSection } from './GoalsSection';
 import { HealthSection } from './HealthSection';
+import { MonthSections } from './MonthSections';
 import { NetWorthSection } from './NetWorthSection';
-import { SavingsSection } from './SavingsSection';
-import { SpendingSection } from './SpendingSection';
 import { useHealthReport } from './useHealthReport';
 
 export function InsightsScreen({ route }: RootScreenProps<'Insights'>): ReactElement {
@@ -22,11 +20,8 @@ export function InsightsScreen({ route }: RootScreenProps<'Insights'>): ReactEle
   const rates = useRates();
   const { accounts } = useLedger();
   const loans = useLoanSummaries();
-  const currentMonth = getYearMonth(useToday());
-  const linkedMonth = route.params?.month ?? currentMonth;
-  const [month, setMonth] = useState(
-    isValidDate(`${linkedMonth}-01`) && linkedMonth < currentMonth ? linkedMonth : currentMonth,
-  );
+  // The sections below wait for the top card, which would otherwise push them down.
+  const hasShownReport = useDeferredValue(report !== undefined);
   const missingCurrencies = [...accounts, ...loans.map(({ loan }) => loan)]
     .map(({ currency }) => currency)
     .filter((currency) => getHomeRate(currency, rates) === null);
@@ -34,14 +29,12 @@ export function InsightsScreen({ route }: RootScreenProps<'Insights'>): ReactEle
   return (
     <StackScreen title={t('title')} actions={<PrivacyModeButton />}>
       <MissingRateBanner currencies={missingCurrencies} />
-      {/* The rest waits for the top card, which would otherwise push it down. */}
-      {report && (
+      {report && <HealthSection report={report} />}
+      {hasShownReport && (
         <>
-          <HealthSection report={report} />
-          <SpendingSection month={month} maxMonth={currentMonth} onMonthChange={setMonth} />
-          <CashFlowSection month={month} />
+          <MonthSections linkedMonth={route.params?.month} />
           <NetWorthSection />
-          <SavingsSection month={month} />
+          <GoalsSection />
         </>
       )}
     </StackScreen>

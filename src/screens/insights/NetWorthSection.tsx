@@ -77,15 +77,17 @@ export const NetWorthSection = memo(function NetWorthSection() {
             {change && <Badge {...change} />}
           </HStack>
         )}
-        <LineChart
-          series={series}
-          currency={currency}
-          height={points.length > 1 ? 130 : 80}
-          summary={change ? `${summary} ${change.label}` : summary}
-          emptyMessage={t('netWorth.empty')}
-          formatX={(x) => format.shortMonth(addMonths(month, x))}
-          formatTooltipX={(x) => format.shortMonthYear(addMonths(month, x))}
-        />
+        {points.length !== 1 && (
+          <LineChart
+            series={series}
+            currency={currency}
+            height={130}
+            summary={change ? `${summary} ${change.label}` : summary}
+            emptyMessage={t('netWorth.empty')}
+            formatX={(x) => format.shortMonth(addMonths(month, x))}
+            formatTooltipX={(x) => format.shortMonthYear(addMonths(month, x))}
+          />
+        )}
         {holdings.length > 0 && (
           <StatRow>
             <Stat label={t('netWorth.assets')}>

@@ -1,7 +1,8 @@
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmptyChart } from '@/components/charts/ChartFrame';
+import { EmptyChart } from '@/components/charts/EmptyChart';
 import { getCategoryAppearance } from '@/components/ledger/categoryAppearance';
 import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
@@ -81,7 +82,7 @@ export function SpendingSection({
         {slices.length > 0 && <SpendingDonut slices={makeColorsDistinct(slices)} />}
         {sums && slices.length === 0 && (
           <>
-            <EmptyChart message={t('spending.empty')} />
+            <EmptyChart icon={ChartPie} message={t('spending.empty')} />
             <Button
               label={t('spending.import')}
               variant="secondary"

@@ -40,7 +40,6 @@ export const ar: Translation<typeof en> = {
       title: 'واظب على السداد في الموعد',
       detail: 'مرات التأخر في 6 أشهر: {{total}}',
     },
-    showAll: 'عرض الكل: {{total}}',
     showLess: 'عرض أقل',
   },
   spending: {
@@ -63,7 +62,7 @@ export const ar: Translation<typeof en> = {
     assets: 'ما تملكه',
     debts: 'ما عليك',
     empty: 'أضف حسابًا أو بطاقة أو قرضًا لتتابع صافي ثروتك.',
-    firstMonth: 'هذا شهرك الأول. تُضاف نقطة إلى الخط كل شهر.',
+    firstMonth: 'هذا شهرك الأول. يظهر الرسم البياني الشهر القادم.',
     otherCurrency: 'تظهر الأشهر المسجّلة بعملة {{currency}} عندما تكون هي عملتك الرئيسية.',
     change_zero: '{{amount}} هذا الشهر',
     change_one: '{{amount}} خلال شهر',

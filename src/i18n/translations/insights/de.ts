@@ -41,7 +41,6 @@ export const de: Translation<typeof en> = {
       title: 'Pünktlich zahlen',
       detail: 'Verspätet in 6 Monaten: {{total}}',
     },
-    showAll: 'Alle {{total}}',
     showLess: 'Weniger',
   },
   spending: {
@@ -65,7 +64,7 @@ export const de: Translation<typeof en> = {
     debts: 'Schulden',
     empty:
       'Füge ein Konto, eine Karte oder einen Kredit hinzu, um dein Nettovermögen zu verfolgen.',
-    firstMonth: 'Das ist dein erster Monat. Jeden Monat kommt ein Punkt dazu.',
+    firstMonth: 'Das ist dein erster Monat. Ab dem nächsten siehst du hier den Verlauf.',
     otherCurrency: 'In {{currency}} erfasste Monate erscheinen, wenn das deine Hauptwährung ist.',
     change_one: '{{amount}} in {{count}} Monat',
     change_other: '{{amount}} in {{count}} Monaten',

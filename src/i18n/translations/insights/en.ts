@@ -37,7 +37,6 @@ export const en = {
       title: 'Keep paying on time',
       detail: 'Late in the last 6 months: {{total}}',
     },
-    showAll: 'Show all {{total}}',
     showLess: 'Show less',
   },
   spending: {
@@ -60,7 +59,7 @@ export const en = {
     assets: 'You have',
     debts: 'You owe',
     empty: 'Add an account, a card or a loan to follow your net worth.',
-    firstMonth: 'This is your first month. The line gains a point every month.',
+    firstMonth: 'This is your first month. A chart appears next month.',
     otherCurrency: 'Months recorded in {{currency}} appear when that is your home currency.',
     change_one: '{{amount}} in {{count}} month',
     change_other: '{{amount}} in {{count}} months',

@@ -40,7 +40,6 @@ export const es: Translation<typeof en> = {
       title: 'Paga a tiempo',
       detail: 'Retrasos en 6 meses: {{total}}',
     },
-    showAll: 'Ver los {{total}}',
     showLess: 'Ver menos',
   },
   spending: {
@@ -63,7 +62,7 @@ export const es: Translation<typeof en> = {
     assets: 'Tienes',
     debts: 'Debes',
     empty: 'Añade una cuenta, una tarjeta o un préstamo para seguir tu patrimonio.',
-    firstMonth: 'Es tu primer mes. La línea gana un punto cada mes.',
+    firstMonth: 'Es tu primer mes. La gráfica aparecerá el mes que viene.',
     otherCurrency: 'Los meses registrados en {{currency}} aparecen cuando es tu moneda principal.',
     change_one: '{{amount}} en {{count}} mes',
     change_other: '{{amount}} en {{count}} meses',

@@ -40,7 +40,6 @@ export const fr: Translation<typeof en> = {
       title: 'Payer à temps',
       detail: 'Retards sur 6 mois : {{total}}',
     },
-    showAll: 'Voir les {{total}}',
     showLess: 'Réduire',
   },
   spending: {
@@ -63,7 +62,7 @@ export const fr: Translation<typeof en> = {
     assets: 'Avoirs',
     debts: 'Dettes',
     empty: 'Ajoutez un compte, une carte ou un prêt pour suivre votre patrimoine net.',
-    firstMonth: 'C’est votre premier mois. La courbe gagne un point chaque mois.',
+    firstMonth: 'C’est votre premier mois. La courbe apparaîtra le mois prochain.',
     otherCurrency:
       'Les mois enregistrés en {{currency}} s’affichent quand c’est votre devise principale.',
     change_one: '{{amount}} en {{count}} mois',

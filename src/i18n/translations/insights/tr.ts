@@ -40,7 +40,6 @@ export const tr: Translation<typeof en> = {
       title: 'Zamanında ödeyin',
       detail: 'Son 6 ayda geciken: {{total}}',
     },
-    showAll: 'Tümü: {{total}}',
     showLess: 'Daha az',
   },
   spending: {
@@ -63,7 +62,7 @@ export const tr: Translation<typeof en> = {
     assets: 'Varlıklar',
     debts: 'Borçlar',
     empty: 'Net varlığınızı izlemek için hesap, kart veya kredi ekleyin.',
-    firstMonth: 'Bu ilk ayınız. Çizgiye her ay bir nokta eklenir.',
+    firstMonth: 'Bu ilk ayınız. Grafik gelecek ay görünür.',
     otherCurrency: '{{currency}} ile kaydedilen aylar, ana para biriminiz o olduğunda görünür.',
     change_one: '{{count}} ayda {{amount}}',
     change_other: '{{count}} ayda {{amount}}',
