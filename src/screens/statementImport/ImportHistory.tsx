@@ -2,20 +2,19 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CollapsibleRows } from '@/components/ui/CollapsibleRows';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import type { ImportRecord } from '@/database/repositories/imports';
 import { useAction } from '@/hooks/useAction';
 import { useLedger } from '@/hooks/useLedger';
 import { useFormat, useStores } from '@/hooks/useStores';
+import { joinLabels } from '@/i18n/joinLabels';
 import { undoImport } from '@/stores/statementImport/importActions';
 import { dismissToast, showToast } from '@/stores/toasts/toastStore';
 import { formatDateRange } from './formatDateRange';
-
-const MAX_LISTED_COUNT = 20;
 
 export function ImportHistory({ records }: { records: readonly ImportRecord[] }): ReactElement {
   const { t } = useTranslation('statementImport');
@@ -40,15 +39,15 @@ export function ImportHistory({ records }: { records: readonly ImportRecord[] })
   function describeRecord(record: ImportRecord): string {
     const accountName = accounts.find(({ id }) => id === record.accountId)?.name;
     const rowCount = t('rowCount', { count: record.rowCount });
-    return `${rowCount} · ${accountName}\n${formatDateRange(format, record)}`;
+    return `${joinLabels([rowCount, accountName])}\n${formatDateRange(format, record)}`;
   }
 
   return (
     <>
       {records.length > 0 && (
         <Section title={t('history.title')}>
-          <RowGroup>
-            {records.slice(0, MAX_LISTED_COUNT).map((record) => (
+          <CollapsibleRows
+            rows={records.map((record) => (
               <Row
                 key={record.id}
                 icon={FileText}
@@ -66,7 +65,7 @@ export function ImportHistory({ records }: { records: readonly ImportRecord[] })
                 }
               />
             ))}
-          </RowGroup>
+          />
         </Section>
       )}
       {recordToUndo && (

@@ -98,7 +98,12 @@ export function ImportScreen({ route }: RootScreenProps<'Import'>): ReactElement
             ))}
           </HStack>
         </VStack>
-        <Button label={t('start.pick')} isBusy={isRunning} onPress={() => void run(pickFile)} />
+        <Button
+          label={t('start.pick')}
+          variant={lastRecord ? 'secondary' : 'primary'}
+          isBusy={isRunning}
+          onPress={() => void run(pickFile)}
+        />
         <Text variant="caption" color="textSecondary" isCentered>
           {t('start.limits')}
         </Text>

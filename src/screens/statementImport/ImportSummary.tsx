@@ -18,11 +18,10 @@ import { splitByBalanceDate, type PlannedRow } from '@/domain/statements/planImp
 import { useCardSummaries } from '@/hooks/useCardSummaries';
 import { useLedger } from '@/hooks/useLedger';
 import { useFormat } from '@/hooks/useStores';
+import { joinNames } from '@/i18n/joinLabels';
 import { getDateRange } from '@/stores/statementImport/ledgerContext';
 import type { ImportPreview } from '@/stores/statementImport/previewImport';
 import { formatDateRange } from './formatDateRange';
-
-const MAX_NAMED_LABEL_COUNT = 4;
 
 export interface SummaryChoices {
   keepsBalance: boolean;
@@ -64,7 +63,6 @@ export function ImportSummary({
   const balanceNote = t('summary.keepBalanceHint', { date: format.date(balanceDate) });
   const offersBalanceChoice = !card && pastAmount !== 0;
   const offersCategories = !account.isDemo && unknownLabels.length > 0;
-  const namedLabels = unknownLabels.slice(0, MAX_NAMED_LABEL_COUNT).join(', ');
 
   return (
     <>
@@ -104,7 +102,7 @@ export function ImportSummary({
                 currency={currency}
               />
             </Stat>
-            <Stat label={t('summary.balanceAfter')}>
+            <Stat label={t('summary.balanceAfter')} align="flex-end">
               <Amount amount={balance} currency={currency} />
             </Stat>
           </StatRow>
@@ -141,7 +139,7 @@ export function ImportSummary({
           {offersCategories && (
             <SwitchRow
               title={t('summary.addCategories', { total: unknownLabels.length })}
-              subtitle={namedLabels + (unknownLabels.length > MAX_NAMED_LABEL_COUNT ? '…' : '')}
+              subtitle={joinNames(unknownLabels)}
               isOn={choices.addsCategories}
               onChange={(addsCategories) => onChange({ ...choices, addsCategories })}
             />

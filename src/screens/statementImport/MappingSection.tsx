@@ -48,6 +48,7 @@ export function MappingSection({
   const { t } = useTranslation(['statementImport', 'common']);
   const privacyMode = useSetting('privacyMode');
   const [showsAllRoles, setShowsAllRoles] = useState(false);
+  const [chosenNotation, setChosenNotation] = useState<Partial<StatementMapping>>({});
   const { columns } = mapping;
   const isCsv = statement.format === 'csv';
   const guess = useMemo(
@@ -84,6 +85,11 @@ export function MappingSection({
     onPress: () => setShowsAllRoles(!showsAllRoles),
   };
 
+  function chooseNotation(changes: Partial<StatementMapping>): void {
+    setChosenNotation({ ...chosenNotation, ...changes });
+    onChange({ ...mapping, ...changes });
+  }
+
   return (
     <Section title={t('mapping.title')} action={isCsv ? toggleRoles : undefined}>
       {isCsv && (
@@ -103,22 +109,26 @@ export function MappingSection({
         {statement.format !== 'ofx' && (
           <SelectRow
             title={t('mapping.dateOrder')}
-            {...(guess.isDateOrderAssumed && assumedProps)}
+            {...(guess.isDateOrderAssumed &&
+              chosenNotation.dateOrder !== mapping.dateOrder &&
+              assumedProps)}
             options={DATE_ORDERS.map((value) => ({ value, label: t(`dateOrders.${value}`) }))}
             value={mapping.dateOrder}
-            onChange={(dateOrder) => onChange({ ...mapping, dateOrder })}
+            onChange={(dateOrder) => chooseNotation({ dateOrder })}
           />
         )}
         <SelectRow
           title={t('mapping.decimalSeparator')}
-          {...(guess.isDecimalSeparatorAssumed && assumedProps)}
+          {...(guess.isDecimalSeparatorAssumed &&
+            chosenNotation.decimalSeparator !== mapping.decimalSeparator &&
+            assumedProps)}
           options={DECIMAL_SEPARATORS.map((value) => ({
             value,
             label: t(value === '.' ? 'mapping.point' : 'mapping.comma'),
             subtitle: NUMBER_EXAMPLES[value],
           }))}
           value={mapping.decimalSeparator}
-          onChange={(decimalSeparator) => onChange({ ...mapping, decimalSeparator })}
+          onChange={(decimalSeparator) => chooseNotation({ decimalSeparator })}
         />
         <SwitchRow
           title={t(isCard ? 'mapping.positivePurchases' : 'mapping.positiveSpending')}

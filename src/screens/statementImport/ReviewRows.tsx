@@ -13,6 +13,7 @@ import type { PlannedRow } from '@/domain/statements/planImport';
 import type { RejectedRow, RejectionReason } from '@/domain/statements/statement';
 import { useCategoryName, useLedger } from '@/hooks/useLedger';
 import { useFormat, useSetting } from '@/hooks/useStores';
+import { joinLabels } from '@/i18n/joinLabels';
 
 /** These rows are left out by design; the others are errors in the file or in the mapping. */
 const EXPECTED_REASONS: readonly RejectionReason[] = ['pending', 'canceled', 'balance'];
@@ -30,7 +31,7 @@ export function PlannedRowItem({
   isForced,
   onToggle,
 }: PlannedRowItemProps): ReactElement {
-  const { t } = useTranslation('statementImport');
+  const { t } = useTranslation(['statementImport', 'ledger']);
   const format = useFormat();
   const getCategoryName = useCategoryName();
   const { categories } = useLedger();
@@ -58,7 +59,7 @@ export function PlannedRowItem({
         aria-checked={isForced}
         icon={isForced ? SquareCheck : Square}
         iconColor={isForced ? 'accent' : 'gray'}
-        subtitle={`${format.date(row.date)} · ${status}`}
+        subtitle={joinLabels([format.date(row.date), status])}
         subtitleColor={isForced ? 'textSecondary' : 'warning'}
         onPress={onToggle}
       />
@@ -66,9 +67,10 @@ export function PlannedRowItem({
   }
 
   function describeRow(): string | null {
-    if (type === 'transfer') return t(account.type === 'card' ? 'rows.payment' : 'rows.transfer');
+    if (type === 'transfer')
+      return t(account.type === 'card' ? 'ledger:kinds.payment' : 'ledger:kinds.transfer');
     if (categoryId !== null) return getCategoryName(categoryId);
-    return type === 'expense' && amount > 0 ? t('rows.refund') : null;
+    return type === 'expense' && amount > 0 ? t('ledger:kinds.refund') : null;
   }
 
   const appearance = getCategoryAppearance(categories.find(({ id }) => id === categoryId));
@@ -77,7 +79,7 @@ export function PlannedRowItem({
       {...rowProps}
       {...appearance}
       icon={type === 'transfer' ? ArrowLeftRight : appearance.icon}
-      subtitle={[format.date(row.date), describeRow()].filter(Boolean).join(' · ')}
+      subtitle={joinLabels([format.date(row.date), describeRow()])}
     />
   );
 }
@@ -93,7 +95,7 @@ export function RejectedRowItem({ row }: { row: RejectedRow }): ReactElement {
       icon={isExpected ? CircleMinus : CircleAlert}
       iconColor={isExpected ? 'gray' : 'negative'}
       title={t(`rejections.${row.reason}`)}
-      subtitle={hidesValue || row.value === '' ? line : `${line} · ${row.value}`}
+      subtitle={joinLabels([line, !hidesValue && row.value])}
     />
   );
 }

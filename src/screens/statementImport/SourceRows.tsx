@@ -9,6 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { SelectRow } from '@/components/ui/SelectRow';
 import type { StatementMapping } from '@/domain/statements/statement';
 import { useLedger } from '@/hooks/useLedger';
+import { joinLabels } from '@/i18n/joinLabels';
 import type { StatementFile } from '@/stores/statementImport/pickStatement';
 
 const MAX_FILE_ACCOUNT_COUNT = 30;
@@ -63,7 +64,7 @@ export function SourceRows({
         <Row
           icon={FileText}
           title={file.name}
-          subtitle={`${t('rowCount', { count: rows.length })} · ${format.toUpperCase()}`}
+          subtitle={joinLabels([t('rowCount', { count: rows.length }), format.toUpperCase()])}
         />
         {hasFileAccount && fileAccounts.length > 1 && (
           <SelectRow<string | null> title={t('source.fileAccount')} {...fileAccountChoice} />
