@@ -7,9 +7,9 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import type { ProgressListener } from '@/database/repositories/backup';
 import { countBackupRows, type BackupContent } from '@/domain/backup';
 import { toLocalDate } from '@/domain/dates';
+import type { ProgressListener } from '@/domain/progress';
 import { describeError } from '@/i18n/describeError';
 import { getFormatter } from '@/i18n/formatter';
 
@@ -46,7 +46,8 @@ export function RestoreSheet({ backup, onRestore, onClose }: RestoreSheetProps):
       title={t('restore.sheetTitle', {
         date: format.date(toLocalDate(new Date(backup.createdAt))),
       })}
-      onClose={onClose}
+      // Closing during a restore would hide its progress and its error.
+      onClose={() => progress === null && onClose()}
     >
       <RowGroup>
         {SUMMARY_TABLES.map((name) => (

@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -84,6 +85,7 @@ function AccountForm({ account }: { account: AccountWithBalance | undefined }): 
       {account && (
         <Button
           label={t('accounts.delete')}
+          icon={Trash}
           variant="destructive"
           onPress={() => setIsDeleting(true)}
         />

@@ -36,7 +36,7 @@ export function DeleteAccountSheet({
 
   return (
     <ConfirmSheet
-      title={t('deleteTitle', { name: account.name })}
+      title={t('common:delete.title', { name: account.name })}
       message={t('accounts.deleteMessage', { rowCount: format.number(rowCount) })}
       confirmLabel={t('common:actions.delete')}
       isDestructive

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCategoryAppearance } from '@/components/ledger/categoryAppearance';
 import { StackScreen } from '@/components/ui/HeaderScreens';
@@ -12,6 +12,8 @@ import { useCategoryName, useLedger } from '@/hooks/useLedger';
 import { CategorySheet } from './CategorySheet';
 import { DeleteCategorySheet } from './DeleteCategorySheet';
 
+const FIRST_FRAME_ROW_COUNT = 3;
+
 type OpenSheet = { task: 'edit'; category?: Category } | { task: 'delete'; category: Category };
 
 export function CategoriesScreen(): ReactElement {
@@ -20,6 +22,7 @@ export function CategoriesScreen(): ReactElement {
   const [kind, setKind] = useState<CategoryKind>('expense');
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const categories = useLedger().categories.filter((category) => category.kind === kind);
+  const rowCount = useDeferredValue(categories.length, FIRST_FRAME_ROW_COUNT);
 
   return (
     <StackScreen
@@ -39,7 +42,7 @@ export function CategoriesScreen(): ReactElement {
         onChange={setKind}
       />
       <RowGroup>
-        {categories.map((category) => (
+        {categories.slice(0, rowCount).map((category) => (
           <Row
             key={category.id}
             {...getCategoryAppearance(category)}

@@ -1,4 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -44,6 +45,7 @@ export function CategorySheet({
   });
   const { control, setValue } = form;
   const [icon, colorIndex] = useWatch({ control, name: ['icon', 'colorIndex'] });
+  const color = getItemColor(colorIndex);
 
   return (
     <FormSheet
@@ -62,28 +64,26 @@ export function CategorySheet({
       </RowGroup>
       <TileGrid
         label={t('categories.color')}
-        values={ITEM_COLORS.map((_, index) => index)}
-        value={colorIndex}
-        onChange={(value) => setValue('colorIndex', value)}
-        renderTile={(index) => (
-          <Icon icon={Circle} color={getItemColor(index)} size={26} isFilled />
-        )}
+        values={ITEM_COLORS}
+        value={color}
+        onChange={(name) => setValue('colorIndex', ITEM_COLORS.indexOf(name))}
+        getTileLabel={(name) => t(`categories.colors.${name}`)}
+        renderTile={(name) => <Icon icon={Circle} color={name} size={26} isFilled />}
       />
       <TileGrid
         label={t('categories.icon')}
         values={CATEGORY_ICON_NAMES}
         value={icon}
         onChange={(value) => setValue('icon', value)}
+        getTileLabel={(name) => t(`categories.icons.${name}`)}
         renderTile={(name) => (
-          <Icon
-            icon={CATEGORY_ICONS[name]}
-            color={name === icon ? getItemColor(colorIndex) : 'textSecondary'}
-          />
+          <Icon icon={CATEGORY_ICONS[name]} color={name === icon ? color : 'textSecondary'} />
         )}
       />
       {category && siblings.length > 0 && (
         <Button
           label={t('categories.delete')}
+          icon={Trash}
           variant="destructive"
           onPress={() => onDelete(category)}
         />

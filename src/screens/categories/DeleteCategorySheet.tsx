@@ -35,7 +35,10 @@ export function DeleteCategorySheet({ category, onClose }: DeleteCategorySheetPr
   }
 
   return (
-    <Sheet title={t('deleteTitle', { name: getCategoryName(category.id) })} onClose={onClose}>
+    <Sheet
+      title={t('common:delete.title', { name: getCategoryName(category.id) })}
+      onClose={onClose}
+    >
       <Footnote>{t('categories.deleteMessage')}</Footnote>
       <RowGroup>
         <SelectRow

@@ -7,27 +7,29 @@ import { createStyleHook } from '@/hooks/useTheme';
 interface TileGridProps<Value> {
   label: string;
   values: readonly Value[];
-  value: Value;
+  value: string;
   onChange: (value: Value) => void;
+  /** Names a tile for screen readers. */
+  getTileLabel: (value: Value) => string;
   renderTile: (value: Value) => ReactElement;
 }
 
-/** Chooses one of several decorative values, which screen readers announce by position. */
-export function TileGrid<Value extends string | number>({
+export function TileGrid<Value extends string>({
   label,
   values,
   value,
   onChange,
+  getTileLabel,
   renderTile,
 }: TileGridProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
-      {values.map((tileValue, index) => (
+      {values.map((tileValue) => (
         <Touchable
           key={tileValue}
           role="radio"
-          aria-label={`${label} ${index + 1}`}
+          aria-label={getTileLabel(tileValue)}
           aria-checked={tileValue === value}
           onPress={() => onChange(tileValue)}
           style={[styles.tile, tileValue === value && styles.selected]}

@@ -5,11 +5,11 @@ import { UndoableDeleteButton } from '@/components/ledger/UndoableDeleteButton';
 import { DemoItemBanner } from '@/components/notices/ItemNotices';
 import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
+import { CollapsibleRows } from '@/components/ui/CollapsibleRows';
 import { DeleteButton } from '@/components/ui/DeleteButton';
 import { EditButton } from '@/components/ui/EditButton';
 import { NotFoundScreen, StackScreen } from '@/components/ui/HeaderScreens';
 import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Footnote, Section } from '@/components/ui/Section';
 import { HStack } from '@/components/ui/Stack';
 import type { RootScreenProps } from '@/constants/routes';
@@ -71,36 +71,33 @@ function ContributionList({ goal }: { goal: SavingsGoal }): ReactElement {
   const stores = useStores();
   const format = useFormat();
   if (goal.contributions.length === 0) return <Footnote>{t('goals.noContributions')}</Footnote>;
-  return (
-    <RowGroup>
-      {goal.contributions.map((contribution) => {
-        const { id, amount } = contribution;
-        const date = format.date(contribution.date);
-        return (
-          <Row
-            key={id}
-            title={date}
-            trailing={
-              <Amount
-                amount={amount}
-                currency={goal.currency}
-                showsPlus
-                color={amount > 0 ? 'positive' : 'text'}
-              />
-            }
-            control={
-              <UndoableDeleteButton
-                variant="plain"
-                label={t('goals.deleteContribution', { date })}
-                message={t('goals.contributionDeleted')}
-                onDelete={() => deleteContribution(stores, contribution)}
-              />
-            }
+  const rows = goal.contributions.map((contribution) => {
+    const { id, amount } = contribution;
+    const date = format.date(contribution.date);
+    return (
+      <Row
+        key={id}
+        title={date}
+        trailing={
+          <Amount
+            amount={amount}
+            currency={goal.currency}
+            showsPlus
+            color={amount > 0 ? 'positive' : 'text'}
           />
-        );
-      })}
-    </RowGroup>
-  );
+        }
+        control={
+          <UndoableDeleteButton
+            variant="plain"
+            label={t('goals.deleteContribution', { date })}
+            message={t('goals.contributionDeleted')}
+            onDelete={() => deleteContribution(stores, contribution)}
+          />
+        }
+      />
+    );
+  });
+  return <CollapsibleRows rows={rows} />;
 }
 
 const styles = StyleSheet.create({ button: { flex: 1 } });

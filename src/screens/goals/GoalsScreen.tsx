@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Footnote } from '@/components/ui/Section';
 import type { RootScreenProps } from '@/constants/routes';
 import { useLedger } from '@/hooks/useLedger';
+import { GoalsTotal } from './GoalsTotal';
 
 export function GoalsScreen({ navigation }: RootScreenProps<'Goals'>): ReactElement {
   const { t } = useTranslation('ledger');
@@ -29,6 +30,7 @@ export function GoalsScreen({ navigation }: RootScreenProps<'Goals'>): ReactElem
   }
   return (
     <StackScreen title={t('goals.title')} actions={<IconButton icon={Plus} {...addAction} />}>
+      {goals.length > 1 && <GoalsTotal goals={goals} />}
       {goals.map((goal) => (
         <GoalCard key={goal.id} goal={goal} />
       ))}

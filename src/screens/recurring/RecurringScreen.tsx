@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
 import { Amount } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
+import { CollapsibleRows } from '@/components/ui/CollapsibleRows';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/HeaderScreens';
 import { IconButton } from '@/components/ui/IconButton';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Stat, StatRow } from '@/components/ui/Stat';
 import type { RootScreenProps } from '@/constants/routes';
@@ -19,7 +19,7 @@ import { RuleRow } from './RuleRow';
 
 const SECTIONS = ['income', 'expense', 'transfer', 'ended'] as const;
 
-function getSection(rule: RecurringRule): string {
+function getSection(rule: RecurringRule): RecurringRule['type'] | 'ended' {
   return hasRuleEnded(rule) ? 'ended' : rule.type;
 }
 
@@ -36,11 +36,11 @@ export function RecurringScreen({ navigation }: RootScreenProps<'Recurring'>): R
     if (rules.length === 0) return null;
     return (
       <Section key={section} title={t(`recurring.sections.${section}`)}>
-        <RowGroup>
-          {rules.map((rule) => (
+        <CollapsibleRows
+          rows={rules.map((rule) => (
             <RuleRow key={rule.id} rule={rule} />
           ))}
-        </RowGroup>
+        />
       </Section>
     );
   }
@@ -77,13 +77,13 @@ function MonthlySummary(): ReactElement {
   const currency = rates.homeCurrency;
   return (
     <>
-      <Card>
+      <Card tint="accent">
         <Stat label={t('recurring.leftOver')}>
           <Amount amount={income - expense} currency={currency} variant="hero" />
         </Stat>
         <StatRow>
           <Stat label={t('recurring.sections.income')}>
-            <Amount amount={income} currency={currency} color="positive" />
+            <Amount amount={income} currency={currency} color={income > 0 ? 'positive' : 'text'} />
           </Stat>
           <Stat label={t('recurring.sections.expense')} align="flex-end">
             <Amount amount={expense} currency={currency} />

@@ -8,6 +8,7 @@ import { getFrequency } from '@/domain/ledger/recurringForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLedger } from '@/hooks/useLedger';
 import { useFormat } from '@/hooks/useStores';
+import { joinLabels } from '@/i18n/joinLabels';
 
 export function RuleRow({ rule }: { rule: RecurringRule }): ReactElement {
   const { t } = useTranslation('ledger');
@@ -25,7 +26,7 @@ export function RuleRow({ rule }: { rule: RecurringRule }): ReactElement {
     <Row
       {...getEntryAppearance(rule, categories)}
       title={rule.note}
-      subtitle={hasRuleEnded(rule) ? interval : `${format.monthDay(rule.nextDate)} · ${interval}`}
+      subtitle={joinLabels([!hasRuleEnded(rule) && format.monthDay(rule.nextDate), interval])}
       trailing={
         account && <EntryAmount type={rule.type} amount={rule.amount} currency={account.currency} />
       }

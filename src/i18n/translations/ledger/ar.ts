@@ -49,8 +49,8 @@ export const ar: Translation<typeof en> = {
     noContributions: 'لم يُضف شيء بعد.',
     deleteContribution: 'حذف قيد {{date}}',
     contributionDeleted: 'تم حذف القيد',
+    perMonth: 'المطلوب شهريًا',
   },
-  deleteTitle: 'حذف {{name}}؟',
   tools: {
     insights: 'التحليلات',
     import: 'استيراد',

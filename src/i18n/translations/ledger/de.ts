@@ -49,8 +49,8 @@ export const de: Translation<typeof en> = {
     noContributions: 'Noch nichts eingezahlt.',
     deleteContribution: 'Eintrag vom {{date}} löschen',
     contributionDeleted: 'Eintrag gelöscht',
+    perMonth: 'Sparrate pro Monat',
   },
-  deleteTitle: '{{name}} löschen?',
   tools: {
     insights: 'Analysen',
     import: 'Import',

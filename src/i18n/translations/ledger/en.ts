@@ -46,8 +46,8 @@ export const en = {
     noContributions: 'Nothing added yet.',
     deleteContribution: 'Delete the entry of {{date}}',
     contributionDeleted: 'Entry deleted',
+    perMonth: 'To put aside a month',
   },
-  deleteTitle: 'Delete {{name}}?',
   tools: {
     insights: 'Insights',
     import: 'Import',

@@ -49,8 +49,8 @@ export const es: Translation<typeof en> = {
     noContributions: 'Aún no has aportado nada.',
     deleteContribution: 'Eliminar el apunte del {{date}}',
     contributionDeleted: 'Apunte eliminado',
+    perMonth: 'A apartar al mes',
   },
-  deleteTitle: '¿Eliminar {{name}}?',
   tools: {
     insights: 'Análisis',
     import: 'Importar',

@@ -49,8 +49,8 @@ export const fr: Translation<typeof en> = {
     noContributions: 'Aucun versement pour l’instant.',
     deleteContribution: 'Supprimer le mouvement du {{date}}',
     contributionDeleted: 'Mouvement supprimé',
+    perMonth: 'À épargner par mois',
   },
-  deleteTitle: 'Supprimer {{name}} ?',
   tools: {
     insights: 'Analyses',
     import: 'Importer',

@@ -49,8 +49,8 @@ export const tr: Translation<typeof en> = {
     noContributions: 'Henüz bir şey eklenmedi.',
     deleteContribution: '{{date}} kaydını sil',
     contributionDeleted: 'Kayıt silindi',
+    perMonth: 'Ayda ayrılacak',
   },
-  deleteTitle: '{{name}} silinsin mi?',
   tools: {
     insights: 'Analizler',
     import: 'İçe aktar',
