@@ -1,5 +1,5 @@
 import type { IsoDate } from './dates';
-import type { Currency, MinorUnits } from './money';
+import type { MinorUnits } from './money';
 
 export const PAYMENT_KINDS = ['full', 'minimum', 'other', 'extra'] as const;
 export type PaymentKind = (typeof PAYMENT_KINDS)[number];
@@ -20,19 +20,6 @@ export interface Payment {
   isAutomatic: boolean;
   createdAt: number;
   isDemo: boolean;
-}
-
-/** The card or loan that a payment is for. */
-export interface PaymentTarget {
-  name: string;
-  currency: Currency;
-  paymentAccountId: string | null;
-}
-
-/** The ledger account that a payment debits, and the debit in that account's currency. */
-export interface PaymentSource {
-  accountId: string;
-  amount: MinorUnits;
 }
 
 /** The history that the health score's on-time factor reads. */

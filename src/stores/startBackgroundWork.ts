@@ -7,6 +7,7 @@ import { startPendingDeletion } from './deletion/accountDeletion';
 import { startFeedSync } from './deals/startFeedSync';
 import { startNetWorthRecording } from './insights/recordNetWorth';
 import { startAppLock } from './lock/startAppLock';
+import { startPendingDebits } from './payments/startPendingDebits';
 import { processElapsedDays } from './processElapsedDays';
 import { startReminderSync } from './reminders/startReminderSync';
 import { showErrorToast } from './toasts/toastStore';
@@ -48,6 +49,7 @@ export function startBackgroundWork(stores: Stores): () => void {
     startPendingDeletion(stores),
     startReminderSync(stores),
     startBudgetAlerts(stores),
+    startPendingDebits(stores),
     startNetWorthRecording(stores),
     startFeedSync(stores),
     startAccountSync(stores),

@@ -10,6 +10,11 @@ export function listAccounts(db: Sql): Promise<Account[]> {
     .orderBy(accounts.isDemo, accounts.createdAt, sql`rowid`);
 }
 
+export async function findAccount(db: Sql, accountId: string): Promise<Account | null> {
+  const [account] = await db.select().from(accounts).where(eq(accounts.id, accountId));
+  return account ?? null;
+}
+
 /** Adds the balance to each of `allAccounts` that is not a card. Cards derive their own. */
 export async function listAssetAccounts(
   db: Sql,

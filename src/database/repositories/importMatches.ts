@@ -1,10 +1,12 @@
-import { and, eq, max, sql } from 'drizzle-orm';
+import { and, between, eq, isNotNull, isNull, lt, max, sql } from 'drizzle-orm';
 import type { Sql } from '@/database/database';
 import { transactions } from '@/database/schema';
 import type { DateRange, IsoDate } from '@/domain/dates';
 import type { Account } from '@/domain/ledger/accounts';
+import type { MinorUnits } from '@/domain/money';
 import type { CategorizedNote } from '@/domain/statements/categorize';
 import type { RecordedEntry } from '@/domain/statements/duplicates';
+import type { TransactionRecord } from './transactions';
 
 /** Bounds the work of learning categories in a very large ledger. */
 const MAX_LEARNED_NOTE_COUNT = 10_000;
@@ -33,7 +35,7 @@ export async function countImportedHashes(
   return counts;
 }
 
-/** Lists the account's own entries, the transfers into it and, for a card, its payments. */
+/** Lists the account's own entries and the transfers into it, but no card or loan payment. */
 export async function listRecordedEntries(
   db: Sql,
   accountId: string,
@@ -41,15 +43,12 @@ export async function listRecordedEntries(
 ): Promise<RecordedEntry[]> {
   const isInRange = sql`date between ${startDate} and ${endDate}`;
   const rows = await db.values<EntryRow>(sql`
-    select date, amount,
-      case when payment_id is not null then 'payment' when type = 'transfer' then type else 'other' end
-    from transactions
-    where account_id = ${accountId} and ${isInRange} and import_hash is null and type <> 'adjustment'
+    select date, amount, iif(type = 'transfer', type, 'other') from transactions
+    where account_id = ${accountId} and ${isInRange} and type <> 'adjustment'
+      and import_hash is null and payment_id is null
     union all
     select date, to_amount, 'transfer' from transactions
-    where to_account_id = ${accountId} and ${isInRange} and payment_id is null
-    union all
-    select date, amount, 'payment' from payments where target_id = ${accountId} and ${isInRange}`);
+    where to_account_id = ${accountId} and ${isInRange} and payment_id is null`);
   return toEntries(rows);
 }
 
@@ -66,6 +65,45 @@ export async function listUnsourcedPayments(
     select date, -amount, 'payment' from cards cross join transactions on account_id = cards.id
     where ${isInRange} and type = 'transfer' and amount > 0 and import_id is not null`);
   return toEntries(rows);
+}
+
+/** Lists the account's imported debits in `range` that belong to no payment and no other account. */
+export function listUnlinkedDebits(
+  db: Sql,
+  accountId: string,
+  { startDate, endDate }: DateRange,
+): Promise<TransactionRecord[]> {
+  return db
+    .select()
+    .from(transactions)
+    .where(
+      and(
+        eq(transactions.accountId, accountId),
+        between(transactions.date, startDate, endDate),
+        lt(transactions.amount, 0),
+        isNotNull(transactions.importHash),
+        isNull(transactions.paymentId),
+        isNull(transactions.toAccountId),
+      ),
+    );
+}
+
+/**
+ * Maps the id of each payment that the account's statement should list to its signed amount: the
+ * debits that were not imported and, for a card, its own payments.
+ */
+export async function loadPaymentAmounts(
+  db: Sql,
+  accountId: string,
+  startDate: IsoDate,
+): Promise<Map<string, MinorUnits>> {
+  const rows = await db.values<[string, MinorUnits]>(sql`
+    select payments.id, transactions.amount
+    from payments cross join transactions on transactions.id = payments.id
+    where account_id = ${accountId} and import_hash is null and payments.date >= ${startDate}
+    union all
+    select id, amount from payments where target_id = ${accountId} and date >= ${startDate}`);
+  return new Map(rows);
 }
 
 /** Returns each note with the category of its latest categorized transaction. */

@@ -1,4 +1,4 @@
-import { and, desc, eq, like, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, like, sql } from 'drizzle-orm';
 import type { Sql } from '@/database/database';
 import { accounts, importMappings, imports, payments, transactions } from '@/database/schema';
 import type { MinorUnits } from '@/domain/money';
@@ -38,14 +38,22 @@ export async function insertImport(db: Sql, record: ImportRecord): Promise<void>
   await offsetOpeningBalance(db, record.accountId, record.balanceOffset);
 }
 
-/** Deletes an import with its transactions and payments, and reverts its balance offset. */
+/**
+ * Deletes an import with its transactions and payments, and reverts its balance offset. A row that
+ * became the debit of a payment logged later stays with that payment.
+ */
 export async function deleteImport(db: Sql, record: ImportRecord): Promise<void> {
   const importedPayments = await db
     .select({ id: payments.id })
     .from(payments)
     .where(like(payments.id, getImportedRowId(record.id, '%')));
   for (const { id } of importedPayments) await deletePayment(db, id);
-  await db.delete(transactions).where(eq(transactions.importId, record.id));
+  const isImported = eq(transactions.importId, record.id);
+  await db
+    .update(transactions)
+    .set({ importId: null, importHash: null })
+    .where(and(isImported, isNotNull(transactions.paymentId)));
+  await db.delete(transactions).where(isImported);
   await offsetOpeningBalance(db, record.accountId, -record.balanceOffset);
   await db.delete(imports).where(eq(imports.id, record.id));
 }

@@ -1,16 +1,31 @@
-import { asc, eq, sql } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
+import type { Revert } from '@/database/captureRows';
 import type { Sql } from '@/database/database';
 import { accounts, payments, transactions } from '@/database/schema';
-import type { Payment, PaymentSource, PaymentTargetType } from '@/domain/payments';
-import { normalizeSearchText } from '@/domain/searchText';
+import type { Account } from '@/domain/ledger/accounts';
+import type { Payment, PaymentTargetType } from '@/domain/payments';
+import {
+  deleteTransactionRow,
+  findTransaction,
+  upsertTransaction,
+  type TransactionRecord,
+} from './transactions';
 
-/** A payment with everything that is needed to store it, or to restore it after a delete. */
-export interface PaymentRecord {
-  payment: Payment;
-  source: PaymentSource | null;
-  /** The note of the mirroring transfer: the name of the card or loan. */
-  note: string;
+/** The two rows of a payment. They share one id. */
+export interface PaymentRows {
+  payment: Payment | null;
+  /** The ledger row that debits the account that the payment was made from. */
+  source: TransactionRecord | null;
 }
+
+export interface PaymentRecord extends PaymentRows {
+  payment: Payment;
+}
+
+export const NO_PAYMENT_ROWS: PaymentRows = { payment: null, source: null };
+
+/** The amount of a debit that waits for an exchange rate. */
+export const PENDING_DEBIT_AMOUNT = 0;
 
 /** Returns the payments in the order in which they were made. */
 export function listPayments(db: Sql, targetType: PaymentTargetType): Promise<Payment[]> {
@@ -23,51 +38,61 @@ export function listPayments(db: Sql, targetType: PaymentTargetType): Promise<Pa
 
 export async function findPaymentRecord(db: Sql, paymentId: string): Promise<PaymentRecord | null> {
   const [payment] = await db.select().from(payments).where(eq(payments.id, paymentId));
-  if (!payment) return null;
-  const [transfer] = await db
-    .select()
-    .from(transactions)
-    .where(eq(transactions.paymentId, paymentId));
-  return {
-    payment,
-    source: transfer ? { accountId: transfer.accountId, amount: -transfer.amount } : null,
-    note: transfer?.note ?? '',
+  return payment ? { payment, source: await findTransaction(db, paymentId) } : null;
+}
+
+/** Lists the payments whose debit waits for an exchange rate, each with the account to debit. */
+export function listPendingDebits(db: Sql): Promise<{ payment: Payment; account: Account }[]> {
+  // A cross join fixes the join order, so that only the payments' transactions are visited.
+  return db
+    .select({ payment: payments, account: accounts })
+    .from(payments)
+    .crossJoin(transactions)
+    .innerJoin(accounts, eq(accounts.id, transactions.accountId))
+    .where(and(eq(transactions.id, payments.id), eq(transactions.amount, PENDING_DEBIT_AMOUNT)));
+}
+
+/** Writes `next` in place of `previous`, where `null` is no row. */
+export async function replacePaymentRows(
+  db: Sql,
+  previous: PaymentRows,
+  next: PaymentRows,
+): Promise<Revert> {
+  if (previous.source && previous.source.id !== next.source?.id) {
+    await deleteTransactionRow(db, previous.source.id);
+  }
+  if (next.payment) {
+    await db
+      .insert(payments)
+      .values(next.payment)
+      .onConflictDoUpdate({ target: payments.id, set: next.payment });
+  } else if (previous.payment) {
+    await db.delete(payments).where(eq(payments.id, previous.payment.id));
+  }
+  if (next.source) await upsertTransaction(db, next.source);
+  return async (laterDb) => {
+    await replacePaymentRows(laterDb, next, previous);
   };
 }
 
-/** Inserts or replaces a payment, and the one ledger transfer that debits its source account. */
-export async function savePayment(
-  db: Sql,
-  { payment, source, note }: PaymentRecord,
-): Promise<void> {
-  await db.delete(transactions).where(eq(transactions.paymentId, payment.id));
-  await db
-    .insert(payments)
-    .values(payment)
-    .onConflictDoUpdate({ target: payments.id, set: payment });
-  if (!source) return;
-
-  const [account] = await db.select().from(accounts).where(eq(accounts.id, source.accountId));
-  await db.insert(transactions).values({
-    id: payment.id,
-    accountId: source.accountId,
-    date: payment.date,
-    amount: -source.amount,
-    type: 'transfer',
-    toAccountId: payment.targetType === 'card' ? payment.targetId : null,
-    toAmount: payment.amount,
-    note,
-    searchText: normalizeSearchText(note),
-    paymentId: payment.id,
-    createdAt: payment.createdAt,
-    isDemo: payment.isDemo || account?.isDemo === true,
-  });
+/** Returns what stays of a debit without its payment: an imported row, since the bank did post it. */
+export function unlinkDebit({ payment, source }: PaymentRecord): TransactionRecord | null {
+  if (!source?.importHash) return null;
+  return {
+    ...source,
+    id: `${source.id}:${source.importHash}`,
+    type: payment.targetType === 'card' ? 'transfer' : 'expense',
+    paymentId: null,
+    toAccountId: null,
+    toAmount: null,
+  };
 }
 
-/** Deletes a payment and its ledger transfer. */
-export async function deletePayment(db: Sql, paymentId: string): Promise<void> {
-  await db.delete(transactions).where(eq(transactions.paymentId, paymentId));
-  await db.delete(payments).where(eq(payments.id, paymentId));
+/** Deletes a payment, and its debit unless that was imported. */
+export async function deletePayment(db: Sql, paymentId: string): Promise<Revert> {
+  const record = await findPaymentRecord(db, paymentId);
+  const next = { payment: null, source: record && unlinkDebit(record) };
+  return replacePaymentRows(db, record ?? NO_PAYMENT_ROWS, next);
 }
 
 /** Deletes the payments of a deleted card or loan. Their transfers stay, since the money did move. */

@@ -34,7 +34,7 @@ interface Overlap {
 const NO_OVERLAP: Overlap = { paidAmount: 0, remainingAmount: 0 };
 
 /** A payment that is backdated to before the closing is missing from an unconfirmed balance. */
-function countsToward(payment: Payment, statement: Statement): boolean {
+export function countsToward(payment: Payment, statement: Statement): boolean {
   if (payment.date > statement.closingDate) return true;
   const isLoggedAfterClosing = payment.cycleKey !== null && payment.cycleKey >= statement.cycleKey;
   return isLoggedAfterClosing && !statement.isConfirmed;

@@ -7,6 +7,7 @@ import { getCardBalance, sumPayments } from './cardBalance';
 import { listCardCycles } from './cardCycles';
 import { addPayment, createCardPayment } from './cardPayments';
 import { getCycleDates, type CycleDates } from './cycleDates';
+import { restateOpenStatements } from './openStatements';
 
 export function createStatement(card: Card, cycle: CycleDates, balance: MinorUnits): Statement {
   return {
@@ -78,7 +79,7 @@ function runAutopay(record: CardRecord, pending: PendingAutopay, context: DateCo
  * end of its closing day. Returns `record` itself when nothing has elapsed.
  */
 export function processElapsedCycles(record: CardRecord, context: DateContext): CardRecord {
-  let result = record;
+  let result = restateOpenStatements(record, context);
   for (;;) {
     const openCycle = getCycleDates(result.card, result.card.openCycleKey, context.region);
     const autopay = findPendingAutopay(result, context);

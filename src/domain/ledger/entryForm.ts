@@ -2,6 +2,7 @@ import type { Region } from '@duemap/contracts';
 import { z } from 'zod';
 import type { IsoDate } from '@/domain/dates';
 import { createPositiveAmountField } from '@/domain/fieldSchemas';
+import { UserError } from '@/domain/userError';
 import type { Account } from './accounts';
 import { ENTRY_KINDS, type EntryInput, type EntryKind } from './transactions';
 
@@ -29,6 +30,11 @@ export interface EntryFormValues {
 /** Demo and real records stay apart, so that Clear demo changes no real balance. */
 export function canTransfer(source: TransferParty, destination: TransferParty): boolean {
   return source.id !== destination.id && source.isDemo === destination.isDemo;
+}
+
+/** Throws unless `item` can transfer to `account`, or be paid from it or billed to it. */
+export function assertLinkable(item: TransferParty, account: TransferParty): void {
+  if (!canTransfer(item, account)) throw new UserError('ledger:entry.destinationRequired');
 }
 
 export function createEntrySchema(

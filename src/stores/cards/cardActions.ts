@@ -12,6 +12,7 @@ import type { YearMonth } from '@/domain/dates';
 import type { MinorUnits } from '@/domain/money';
 import type { ReminderSettings, ReminderTarget } from '@/domain/reminders/reminder';
 import type { Stores } from '@/stores/createStores';
+import { assertLinkedAccount } from '@/stores/ledger/ledgerSelectors';
 import { saveReminder } from '@/stores/reminders/reminderActions';
 import { assertItemWritable } from '@/stores/tiers/tierGuards';
 import { writeWithUndo, type Undo } from '@/stores/undo';
@@ -42,6 +43,7 @@ export function saveCard(
     const record = previous
       ? editCard(previous, terms, balance, context)
       : createCardRecord({ ...terms, id, createdAt, isDemo: false }, balance, context);
+    assertLinkedAccount(stores, record.card, terms.paymentAccountId);
     const next = { ...record, cashBackRates };
     await writeCardRecord(db, { previous, next, rates: stores.rates.getState() });
     if (reminder) await saveReminder(db, stores, getCardReminderTarget(next.card), reminder);

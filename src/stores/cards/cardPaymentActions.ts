@@ -13,7 +13,7 @@ import type { IsoDate } from '@/domain/dates';
 import type { MinorUnits } from '@/domain/money';
 import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
-import { getEditedTransfer, type TransferOptions } from '@/stores/payments/paymentRecord';
+import { getEditedTransfer, type TransferOptions } from '@/stores/payments/writePayment';
 import type { Undo } from '@/stores/undo';
 import { updateCardRecord } from './writeCardRecord';
 

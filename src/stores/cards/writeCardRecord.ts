@@ -1,11 +1,13 @@
+import { combineReverts, type Revert } from '@/database/captureRows';
 import type { Sql } from '@/database/database';
 import { replaceCashBackRates, replaceStatements, upsertCard } from '@/database/repositories/cards';
-import { deletePayment, findPaymentRecord, savePayment } from '@/database/repositories/payments';
+import { deletePayment } from '@/database/repositories/payments';
 import type { CardRecord, DateContext } from '@/domain/cards/card';
+import { restateOpenStatements } from '@/domain/cards/openStatements';
 import type { ExchangeRates } from '@/domain/exchangeRates';
 import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
-import { createPaymentRecord, type TransferOptions } from '@/stores/payments/paymentRecord';
+import { writePayment, type TransferOptions } from '@/stores/payments/writePayment';
 import type { Undo } from '@/stores/undo';
 import { getCardRecord, getDateContext } from './cardsStore';
 
@@ -27,32 +29,21 @@ async function writeCardRows(
 }
 
 /** Stores the parts of `change.next` that differ by identity. Returns the writes that revert them. */
-export async function writeCardRecord(
-  db: Sql,
-  change: RecordChange,
-): Promise<(db: Sql) => Promise<void>> {
+export async function writeCardRecord(db: Sql, change: RecordChange): Promise<Revert> {
   const { previous, next, rates, transfer } = change;
   const previousPayments = previous?.payments ?? [];
-  const addedPayments = next.payments.filter((payment) => !previousPayments.includes(payment));
-  const removedPayments = previousPayments.filter((payment) => !next.payments.includes(payment));
-  const removedRecords = await Promise.all(
-    removedPayments.map(({ id }) => findPaymentRecord(db, id)),
-  );
+  const nextIds = new Set(next.payments.map(({ id }) => id));
+  const reverts: Revert[] = [];
 
   await writeCardRows(db, previous, next);
-  for (const { id } of removedPayments) await deletePayment(db, id);
-  for (const payment of addedPayments) {
-    await savePayment(
-      db,
-      await createPaymentRecord(db, payment, { target: next.card, rates, transfer }),
-    );
+  if (previous) reverts.push((laterDb) => writeCardRows(laterDb, next, previous));
+  for (const { id } of previousPayments) {
+    if (!nextIds.has(id)) reverts.push(await deletePayment(db, id));
   }
-
-  return async (undoDb) => {
-    if (previous) await writeCardRows(undoDb, next, previous);
-    for (const { id } of addedPayments) await deletePayment(undoDb, id);
-    for (const record of removedRecords) if (record) await savePayment(undoDb, record);
-  };
+  for (const payment of next.payments.filter((item) => !previousPayments.includes(item))) {
+    reverts.push(await writePayment(db, payment, { debt: next, rates, transfer }));
+  }
+  return combineReverts(reverts.reverse());
 }
 
 function serializeFigures({ card, statements }: CardRecord): string {
@@ -68,7 +59,8 @@ export async function updateCardRecord(
 ): Promise<Undo> {
   const revert = await stores.database.write((db) => {
     const previous = getCardRecord(stores, cardId);
-    const next = update(previous, getDateContext(stores));
+    const context = getDateContext(stores);
+    const next = restateOpenStatements(update(previous, context), context);
     return writeCardRecord(db, { previous, next, rates: stores.rates.getState(), transfer });
   });
   const savedFigures = serializeFigures(getCardRecord(stores, cardId));

@@ -1,5 +1,6 @@
 import { sumInHomeCurrency, type HomeTotal } from '@/domain/exchangeRates';
 import { isCashAccount, type Account } from '@/domain/ledger/accounts';
+import { assertLinkable, type TransferParty } from '@/domain/ledger/entryForm';
 import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
 
@@ -17,4 +18,13 @@ export function requireAccount({ ledger }: Stores, accountId: string): Account {
   const account = ledger.getState().accounts.find(({ id }) => id === accountId);
   if (!account) throw new UserError('common:notFound.title');
   return account;
+}
+
+/** Throws when `item` names an account that is missing, or on the other side of the demo. */
+export function assertLinkedAccount(
+  stores: Stores,
+  item: TransferParty,
+  accountId: string | null,
+): void {
+  if (accountId !== null) assertLinkable(item, requireAccount(stores, accountId));
 }

@@ -6,7 +6,8 @@ import { getMonthlyDay, type RecurringInput, type RecurringRule } from '@/domain
 import { createTemplate } from '@/domain/ledger/transactions';
 import type { Stores } from '@/stores/createStores';
 import { writeWithUndo, type Undo } from '@/stores/undo';
-import { requireAccount } from './ledgerSelectors';
+import { assertLinkedAccount, requireAccount } from './ledgerSelectors';
+import { writeLedger } from './writeLedger';
 
 function findRule({ ledger }: Stores, ruleId: string): RecurringRule | undefined {
   return ledger.getState().recurringRules.find(({ id }) => id === ruleId);
@@ -15,9 +16,10 @@ function findRule({ ledger }: Stores, ruleId: string): RecurringRule | undefined
 /** Saves a rule and posts its occurrences up to today. Posted transactions do not change. */
 export function saveRecurringRule(stores: Stores, input: RecurringInput): Promise<void> {
   const { id, intervalUnit, intervalCount, nextDate, endDate } = input;
-  return stores.database.write(async (db) => {
+  return writeLedger(stores, async (db) => {
     const nowMs = stores.services.clock.now().getTime();
     const existing = findRule(stores, id);
+    const account = requireAccount(stores, input.accountId);
     const rule: RecurringRule = {
       ...createTemplate(input),
       id,
@@ -27,8 +29,9 @@ export function saveRecurringRule(stores: Stores, input: RecurringInput): Promis
       nextDate,
       endDate,
       createdAt: existing?.createdAt ?? nowMs,
-      isDemo: requireAccount(stores, input.accountId).isDemo,
+      isDemo: account.isDemo,
     };
+    assertLinkedAccount(stores, account, rule.toAccountId);
     await db
       .insert(recurringRules)
       .values(rule)

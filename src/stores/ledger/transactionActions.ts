@@ -1,27 +1,25 @@
-import { findPaymentRecord } from '@/database/repositories/payments';
+import {
+  findPaymentRecord,
+  NO_PAYMENT_ROWS,
+  replacePaymentRows,
+} from '@/database/repositories/payments';
 import {
   createTransactionRecord,
   deleteTransactionRow,
   findTransaction,
   upsertTransaction,
-  type TransactionRecord,
 } from '@/database/repositories/transactions';
 import type { IsoDate } from '@/domain/dates';
-import { canTransfer } from '@/domain/ledger/entryForm';
 import { createTemplate, type EntryInput } from '@/domain/ledger/transactions';
 import type { Payment } from '@/domain/payments';
-import { UserError } from '@/domain/userError';
-import {
-  deleteCardPayment,
-  logCardPayment,
-  updateCardPayment,
-} from '@/stores/cards/cardPaymentActions';
+import { logCardPayment, updateCardPayment } from '@/stores/cards/cardPaymentActions';
 import { findCardRecord } from '@/stores/cards/cardsStore';
 import type { Stores } from '@/stores/createStores';
-import { deleteLoanPayment, logLoanPayment } from '@/stores/loans/loanPaymentActions';
+import { logLoanPayment } from '@/stores/loans/loanPaymentActions';
 import { findLoanSummary } from '@/stores/loans/loansStore';
 import type { Undo } from '@/stores/undo';
-import { requireAccount } from './ledgerSelectors';
+import { assertLinkedAccount, requireAccount } from './ledgerSelectors';
+import { writeLedgerWithUndo } from './writeLedger';
 
 export interface TransactionInput extends EntryInput {
   id: string;
@@ -34,44 +32,26 @@ async function findPayment(stores: Stores, transactionId: string): Promise<Payme
   return record?.payment;
 }
 
-/** Replaces row `id` with what `change` makes of it, where `null` is no row. */
-async function changeRow(
-  { database }: Stores,
-  id: string,
-  change: (previous: TransactionRecord | null) => TransactionRecord | null,
-): Promise<Undo> {
-  const previous = await database.write(async (db) => {
-    const stored = await findTransaction(db, id);
-    const next = change(stored);
-    await (next ? upsertTransaction(db, next) : deleteTransactionRow(db, id));
-    return stored;
-  });
-  return () =>
-    database.write((db) =>
-      previous ? upsertTransaction(db, previous) : deleteTransactionRow(db, id),
-    );
-}
-
 function saveRow(stores: Stores, input: TransactionInput): Promise<Undo> {
   const { id, date } = input;
   const template = createTemplate(input);
-  return changeRow(stores, id, (previous) => {
+  return writeLedgerWithUndo(stores, async (db) => {
     const account = requireAccount(stores, template.accountId);
-    if (
-      template.toAccountId &&
-      !canTransfer(account, requireAccount(stores, template.toAccountId))
-    ) {
-      throw new UserError('ledger:entry.destinationRequired');
-    }
+    assertLinkedAccount(stores, account, template.toAccountId);
+    const previous = await findTransaction(db, id);
     const createdAt = stores.services.clock.now().getTime();
-    return createTransactionRecord({
+    const { isDemo } = account;
+    const record = createTransactionRecord({
       createdAt,
       ...previous,
       ...template,
       id,
       date,
-      isDemo: account.isDemo,
+      isDemo,
     });
+    await upsertTransaction(db, record);
+    return (laterDb) =>
+      previous ? upsertTransaction(laterDb, previous) : deleteTransactionRow(laterDb, id);
   });
 }
 
@@ -101,10 +81,10 @@ export async function saveTransaction(stores: Stores, input: TransactionInput): 
 }
 
 /** Deleting the transfer of a card or loan payment deletes the payment too. */
-export async function deleteTransaction(stores: Stores, id: string): Promise<Undo> {
-  const payment = await findPayment(stores, id);
-  if (!payment) return changeRow(stores, id, () => null);
-  return payment.targetType === 'card'
-    ? deleteCardPayment(stores, { cardId: payment.targetId, paymentId: id })
-    : deleteLoanPayment(stores, id);
+export function deleteTransaction(stores: Stores, id: string): Promise<Undo> {
+  return writeLedgerWithUndo(stores, async (db) => {
+    const record = await findPaymentRecord(db, id);
+    const rows = record ?? { payment: null, source: await findTransaction(db, id) };
+    return replacePaymentRows(db, rows, NO_PAYMENT_ROWS);
+  });
 }

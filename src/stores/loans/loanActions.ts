@@ -13,6 +13,7 @@ import type { TrackedLoan } from '@/domain/loans/trackLoan';
 import type { MinorUnits } from '@/domain/money';
 import type { ReminderSettings, ReminderTarget } from '@/domain/reminders/reminder';
 import type { Stores } from '@/stores/createStores';
+import { assertLinkedAccount } from '@/stores/ledger/ledgerSelectors';
 import { saveReminder } from '@/stores/reminders/reminderActions';
 import { assertItemWritable } from '@/stores/tiers/tierGuards';
 import { writeWithUndo, type Undo } from '@/stores/undo';
@@ -44,6 +45,7 @@ export async function saveLoan(
       ? editLoanRecords(saved, input, { today, correctionId: crypto.createId() })
       : createLoanRecords(input, { today, createdAt: clock.now().getTime(), isDemo: false });
     const { loan } = records;
+    assertLinkedAccount(stores, loan, loan.paymentAccountId);
     const staysFinished = saved?.balance === 0 && input.balance === 0;
     if (loan.kind === 'plan' && !loan.isDemo && !staysFinished) {
       assertItemWritable(stores, 'plans', listLimitedPlans(stores.loans.getState().loans), loan.id);

@@ -1,65 +1,62 @@
+import { combineReverts, type Revert } from '@/database/captureRows';
 import type { Sql } from '@/database/database';
 import {
   deletePayment,
   findPaymentRecord,
-  savePayment,
   type PaymentRecord,
 } from '@/database/repositories/payments';
 import type { IsoDate } from '@/domain/dates';
 import { findInstallment } from '@/domain/loans/installments';
-import type { Loan } from '@/domain/loans/loan';
+import type { LoanRecords } from '@/domain/loans/loan';
 import { allocatePayment, getPayoffAmount, omitPayment } from '@/domain/loans/loanPayments';
 import type { MinorUnits } from '@/domain/money';
 import type { Payment } from '@/domain/payments';
 import { UserError } from '@/domain/userError';
 import type { Stores } from '@/stores/createStores';
 import {
-  createPaymentRecord,
   getEditedTransfer,
+  writePayment,
   type TransferOptions,
-} from '@/stores/payments/paymentRecord';
-import type { Undo } from '@/stores/undo';
+} from '@/stores/payments/writePayment';
+import { writeWithUndo, type Undo } from '@/stores/undo';
 import { findLoanSummary, getLoanSummary } from './loansStore';
 
 type PaymentDetails = Omit<Payment, 'targetType' | 'targetId' | 'createdAt' | 'isDemo'>;
 
 /** Stores a payment and its ledger transfer inside the caller's transaction. */
-export async function writeLoanPayment(
+export function writeLoanPayment(
   db: Sql,
   stores: Stores,
-  loan: Loan,
+  debt: LoanRecords,
   details: PaymentDetails,
   transfer?: TransferOptions,
-): Promise<void> {
+): Promise<Revert> {
   const payment: Payment = {
     ...details,
     targetType: 'loan',
-    targetId: loan.id,
+    targetId: debt.loan.id,
     createdAt: stores.services.clock.now().getTime(),
-    isDemo: loan.isDemo,
+    isDemo: debt.loan.isDemo,
   };
-  const context = { target: loan, rates: stores.rates.getState(), transfer };
-  await savePayment(db, await createPaymentRecord(db, payment, context));
+  return writePayment(db, payment, { debt, rates: stores.rates.getState(), transfer });
 }
 
-/** Runs `work` in a transaction, and returns the undo that restores the payment as it was. */
-async function changePayment(
+/** The undo is refused once the payment's loan is deleted, since it would store an orphan. */
+function changePayment(
   stores: Stores,
   paymentId: string,
-  work: (db: Sql, record: PaymentRecord | null) => Promise<void>,
+  work: (db: Sql, record: PaymentRecord | null) => Promise<Revert>,
 ): Promise<Undo> {
-  const previous = await stores.database.write(async (db) => {
+  return writeWithUndo(stores, async (db) => {
     const record = await findPaymentRecord(db, paymentId);
-    await work(db, record);
-    return record;
-  });
-  return () =>
-    stores.database.write((db) => {
-      if (!previous) return deletePayment(db, paymentId);
-      if (!findLoanSummary(stores, previous.payment.targetId))
+    const revert = await work(db, record);
+    return (laterDb) => {
+      if (record && !findLoanSummary(stores, record.payment.targetId)) {
         throw new UserError('common:notFound.title');
-      return savePayment(db, previous);
-    });
+      }
+      return revert(laterDb);
+    };
+  });
 }
 
 export interface LoanPaymentInput extends TransferOptions {
@@ -90,7 +87,7 @@ export function logLoanPayment(stores: Stores, input: LoanPaymentInput): Promise
     const isAutomatic = saved?.isAutomatic ?? false;
     const details = { ...allocatePayment(tracked, draft), id, amount, date, isAutomatic };
     const transfer = record ? getEditedTransfer(record, input) : input;
-    await writeLoanPayment(db, stores, tracked.loan, details, transfer);
+    return writeLoanPayment(db, stores, tracked, details, transfer);
   });
 }
 
@@ -103,10 +100,10 @@ export function payLoanInstallment(
   return changePayment(stores, id, async (db) => {
     const summary = getLoanSummary(stores, loanId);
     const amount = findInstallment(summary, Number(cycleKey))?.remainingAmount ?? 0;
-    if (amount === 0) return;
+    if (amount === 0) return combineReverts([]);
     const { today: date } = stores.today.getState();
     const payment = { id, amount, date, kind: 'full', cycleKey, isAutomatic: false } as const;
-    await writeLoanPayment(db, stores, summary.loan, payment);
+    return writeLoanPayment(db, stores, summary, payment);
   });
 }
 

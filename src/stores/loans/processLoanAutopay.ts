@@ -12,7 +12,7 @@ export function processLoanAutopay(stores: Stores, today: IsoDate): Promise<void
       const installments = listAutopayInstallments(tracked, { today, region });
       if (installments.length === 0) continue;
       for (const { index, date, remainingAmount } of installments) {
-        await writeLoanPayment(db, stores, tracked.loan, {
+        await writeLoanPayment(db, stores, tracked, {
           id: stores.services.crypto.createId(),
           date,
           amount: remainingAmount,

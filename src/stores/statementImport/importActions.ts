@@ -15,16 +15,13 @@ import type { Category } from '@/domain/ledger/categories';
 import type { Payment } from '@/domain/payments';
 import type { ProgressListener } from '@/domain/progress';
 import { getLayoutKey } from '@/domain/statements/accountMapping';
-import {
-  planImport,
-  selectRows,
-  splitByBalanceDate,
-  type PlannedRow,
-} from '@/domain/statements/planImport';
+import { selectRows, splitByBalanceDate, type PlannedRow } from '@/domain/statements/planImport';
 import type { Stores } from '@/stores/createStores';
 import { requireAccount } from '@/stores/ledger/ledgerSelectors';
+import { writeLedger } from '@/stores/ledger/writeLedger';
 import { createCardPayments } from './importedPayments';
-import { getDateRange, loadLedgerContext } from './ledgerContext';
+import { getDateRange } from './ledgerContext';
+import { planRows } from './planRows';
 import type { ImportPreview } from './previewImport';
 
 export interface ImportOptions {
@@ -95,7 +92,7 @@ export function commitImport(
   }: ImportOptions = {},
 ): Promise<ImportRecord | null> {
   const { file, accountId, mapping, balanceDate } = preview;
-  return stores.database.write(async (db) => {
+  return writeLedger(stores, async (db) => {
     if (await findImport(db, file.importId)) return null;
     const account = requireAccount(stores, accountId);
     const { isDemo } = account;
@@ -105,8 +102,8 @@ export function commitImport(
     if (selectRows(preview.rows, forcedIndexes).length === 0) return null;
 
     // The ledger may have changed since the preview.
-    const context = await loadLedgerContext(db, stores, account, preview.rows);
-    const rows = selectRows(planImport(preview.rows, context), forcedIndexes);
+    const plan = await planRows(db, stores, account, preview.rows);
+    const rows = selectRows(plan.rows, forcedIndexes);
     if (rows.length === 0) return null;
 
     const { pastAmount } = splitByBalanceDate(rows, balanceDate);
@@ -133,7 +130,7 @@ export function commitImport(
 
 /** Removes what an import added, including rows that were edited since. Categories stay. */
 export function undoImport(stores: Stores, importId: string): Promise<void> {
-  return stores.database.write(async (db) => {
+  return writeLedger(stores, async (db) => {
     const record = await findImport(db, importId);
     if (record) await deleteImport(db, record);
   });

@@ -5,7 +5,7 @@ import { chooseMapping, getLayoutKey } from '@/domain/statements/accountMapping'
 import { listUnknownLabels } from '@/domain/statements/categorize';
 import { getHashText, type HashedTransaction } from '@/domain/statements/duplicates';
 import { parseRows } from '@/domain/statements/parseRows';
-import { planImport, type PlannedRow } from '@/domain/statements/planImport';
+import type { PlannedRow } from '@/domain/statements/planImport';
 import type {
   RejectedRow,
   StatementMapping,
@@ -13,8 +13,9 @@ import type {
 } from '@/domain/statements/statement';
 import type { Stores } from '@/stores/createStores';
 import { requireAccount } from '@/stores/ledger/ledgerSelectors';
-import { loadBalanceDate, loadLedgerContext } from './ledgerContext';
+import { loadBalanceDate } from './ledgerContext';
 import type { StatementFile } from './pickStatement';
+import { planRows } from './planRows';
 
 /** On a phone each hash is a call into native code, so a batch runs concurrently. */
 const HASH_BATCH_SIZE = 250;
@@ -88,8 +89,7 @@ export async function previewImport(
     const preview = { ...request, mapping, rejectedRows: parsed.rejectedRows, balanceDate };
     if (transactions.length === 0) return { ...preview, rows: [], unknownLabels: [] };
 
-    const context = await loadLedgerContext(db, stores, account, transactions);
-    const rows = planImport(transactions, context);
+    const { rows, context } = await planRows(db, stores, account, transactions);
     const uncategorizedRows = rows.filter(
       (row) => row.categoryId === null && row.type !== 'transfer' && row.duplicateKind === null,
     );

@@ -5,6 +5,7 @@ import type { ReminderSettings } from '@/domain/reminders/reminder';
 import type { Subscription, SubscriptionInput } from '@/domain/subscriptions/subscription';
 import { getNextCharge, listElapsedCharges } from '@/domain/subscriptions/subscriptionSchedule';
 import type { Stores } from '@/stores/createStores';
+import { assertLinkedAccount } from '@/stores/ledger/ledgerSelectors';
 import { saveReminder } from '@/stores/reminders/reminderActions';
 import { assertItemWritable } from '@/stores/tiers/tierGuards';
 import { writeWithUndo, type Undo } from '@/stores/undo';
@@ -38,6 +39,7 @@ export function saveSubscription(
     const keepsDates =
       saved?.cycle === input.cycle && getNextNominalDate(stores, saved) === nextChargeDate;
     const isDemo = saved?.isDemo ?? false;
+    assertLinkedAccount(stores, { ...input, isDemo }, input.billedToCardId);
     await replaceTerms(db, stores, {
       ...input,
       startDate: nextChargeDate,

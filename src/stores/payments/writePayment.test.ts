@@ -1,12 +1,13 @@
 import { advanceToDate, createTestStores, type TestStores } from '@test/createTestStores';
 import { addCard } from '@test/fixtures/cards';
-import { addAccount, CHECKING_ID, getBalance } from '@test/fixtures/ledger';
+import { addAccount, CHECKING_ID, getBalance, readTransactions } from '@test/fixtures/ledger';
 import { buildLoanInput } from '@test/fixtures/loans';
 import { logCardPayment } from '@/stores/cards/cardPaymentActions';
 import { getCardSummaries } from '@/stores/cards/cardsStore';
 import { saveLoan } from '@/stores/loans/loanActions';
 import { logLoanPayment } from '@/stores/loans/loanPaymentActions';
 import { setManualRate } from '@/stores/rates/ratesStore';
+import { startPendingDebits } from './startPendingDebits';
 
 const EURO_TERMS = { currency: 'EUR', paymentAccountId: CHECKING_ID } as const;
 
@@ -31,6 +32,18 @@ describe('a payment from an account with no exchange rate', () => {
     await advanceToDate(stores, '2027-01-16');
 
     expect(getCardSummaries(stores)[0]?.status).toBe('paid');
+  });
+
+  it('is debited once a rate arrives, when autopay logged it', async () => {
+    const stop = startPendingDebits(stores);
+    await advanceToDate(stores, '2027-01-16');
+
+    await setManualRate(stores, 'EUR', 1.1);
+
+    expect(await readTransactions(stores)).toMatchObject([
+      { date: '2027-01-15', amount: -1375_00 },
+    ]);
+    stop();
   });
 });
 
