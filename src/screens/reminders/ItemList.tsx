@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { useReminderUsage } from '@/components/reminders/useReminderUsage';
@@ -7,11 +7,12 @@ import { RowGroupItem } from '@/components/ui/RowGroup';
 import { useContentPadding } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/Section';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { DeliveryStatus } from './DeliveryStatus';
 import { NoRemindersState } from './NoRemindersState';
 import { useReminderTargets } from './useReminderTargets';
 
 /** Every item with its reminder, under the usage of the tier's limit. */
-export function ItemList({ header }: { header: ReactElement }): ReactElement {
+export const ItemList = memo(function ItemList(): ReactElement {
   const { t } = useTranslation(['reminders', 'common']);
   const navigation = useAppNavigation();
   const contentPadding = useContentPadding();
@@ -31,7 +32,7 @@ export function ItemList({ header }: { header: ReactElement }): ReactElement {
       showsVerticalScrollIndicator={false}
       ListHeaderComponent={
         <>
-          {header}
+          <DeliveryStatus />
           {targets.length > 0 && (
             <SectionHeader
               title={t(isLimited ? 'usage.limited' : 'usage.unlimited', { used, limit })}
@@ -48,4 +49,4 @@ export function ItemList({ header }: { header: ReactElement }): ReactElement {
       )}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReminderUsage } from '@/components/reminders/useReminderUsage';
@@ -12,6 +12,7 @@ import { countDaysBetween, toLocalInstant, type IsoDate } from '@/domain/dates';
 import { REMINDER_HOUR } from '@/domain/reminders/reminder';
 import { useRelativeDay } from '@/hooks/useRelativeDay';
 import { useFormat, useToday } from '@/hooks/useStores';
+import { DeliveryStatus } from './DeliveryStatus';
 import { NoRemindersState } from './NoRemindersState';
 import { UpcomingRow } from './UpcomingRow';
 import { useUpcomingEntries } from './useUpcomingEntries';
@@ -33,7 +34,7 @@ function DayHeader({ date }: { date: IsoDate }): ReactElement {
 }
 
 /** What will fire and when. */
-export function UpcomingList({ header }: { header: ReactElement }): ReactElement {
+export const UpcomingList = memo(function UpcomingList(): ReactElement {
   const { t } = useTranslation('reminders');
   const contentPadding = useContentPadding();
   const entries = useUpcomingEntries();
@@ -45,7 +46,7 @@ export function UpcomingList({ header }: { header: ReactElement }): ReactElement
       getItemType={(entry) => entry.type}
       contentContainerStyle={contentPadding}
       showsVerticalScrollIndicator={false}
-      ListHeaderComponent={header}
+      ListHeaderComponent={DeliveryStatus}
       ListEmptyComponent={NoRemindersState}
       ListFooterComponent={entries.length > 0 ? <Footnote>{t('upcomingNote')}</Footnote> : null}
       ListFooterComponentStyle={styles.footer}
@@ -64,6 +65,6 @@ export function UpcomingList({ header }: { header: ReactElement }): ReactElement
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ footer: { marginTop: SPACING.lg } });
