@@ -12,6 +12,9 @@ import type { NamedDebt } from '@/domain/payoff/payoffDebts';
 import type { PayoffPlan, PlannedDebt } from '@/domain/payoff/payoffPlan';
 import { useFormat, useSetting, useToday } from '@/hooks/useStores';
 
+/** Enough for a usual household to see every payment of the month at once. */
+const COLLAPSED_ROW_COUNT = 10;
+
 interface MonthSheetProps {
   plan: PayoffPlan<NamedDebt>;
   monthNumber: number;
@@ -51,7 +54,7 @@ export function MonthSheet({ plan, monthNumber, onClose }: MonthSheetProps): Rea
 
   return (
     <Sheet title={format.monthYear(getPlanMonth(today, monthNumber))} onClose={onClose}>
-      <CollapsibleRows rows={rows} />
+      <CollapsibleRows rows={rows} collapsedRowCount={COLLAPSED_ROW_COUNT} />
       <Footnote>
         {t('monthly.summary', {
           interest: format.amount(month.interest, currency),

@@ -63,7 +63,7 @@ export function PlanOffer({
       {failure && <Banner color={FAILURE_COLORS[failure]} message={t(`failures.${failure}`)} />}
       <Button
         label={t('choose', { name: t(`names.${tier}`) })}
-        variant={isRecommended ? 'primary' : 'tinted'}
+        variant={isRecommended ? 'primary' : 'secondary'}
         isBusy={isRunning}
         onPress={() => void run(handlePurchase)}
       />

@@ -48,7 +48,11 @@ function Scenario({ allSummaries }: { allSummaries: readonly CardSummary[] }): R
   return (
     <StackScreen title={t('simulator.title')} actions={<PrivacyModeButton />}>
       {allSummaries.length > 1 && (
-        <CardChips summaries={allSummaries} selectedIds={selectedIds} onChange={setSelectedIds} />
+        <CardChips
+          summaries={allSummaries}
+          selectedIds={selectedIds}
+          setSelectedIds={setSelectedIds}
+        />
       )}
       <ResultCard plan={plan} baseline={baseline} />
       <MissingRateBanner currencies={simulation.missingCurrencies} />
