@@ -112,6 +112,7 @@ defineScene('deals-saved', { seed: seedSavedDeals }, async (scene) => {
   await page.getByRole('img', { name: t('deals:chart.summary').slice(0, 8) }).click();
   await capture('product', { isFullHeight: true });
   await page.getByRole('button', { name: t('deals:target.title') }).click();
+  await page.getByRole('dialog').getByRole('radio').first().click();
   await capture('target');
   await openLink(page, 'product/p2');
   await capture('large-amount', { isFullHeight: true });
@@ -164,5 +165,16 @@ defineScene(
       .first()
       .click();
     await capture('loading');
+  },
+);
+
+defineScene(
+  'deals-empty-feed',
+  { seed: async (stores) => stores.services.server.setFeed({ products: [], offers: [] }) },
+  async (scene) => {
+    await openLink(scene.page, 'deals');
+    await scene.capture('products');
+    await openSegment(scene, 'offers');
+    await scene.capture('offers');
   },
 );

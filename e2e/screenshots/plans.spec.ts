@@ -20,6 +20,7 @@ defineScene(
     await page.evaluate(() => (window.duemap.billing.failure = null));
     await chooseButton.click();
     await chooseButton.waitFor({ state: 'detached' });
+    await capture('resumed-form');
     await openLink(page, 'Plans');
     await capture('pro');
 
@@ -30,3 +31,11 @@ defineScene(
     await capture('no-store', { isFullHeight: true });
   },
 );
+
+defineScene('plans-loading', {}, async ({ page, capture }) => {
+  await page.evaluate(() => {
+    window.duemap.billing.getPlans = () => new Promise(() => {});
+  });
+  await openLink(page, 'Plans');
+  await capture('prices');
+});
