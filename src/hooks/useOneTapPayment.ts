@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { playSuccessHaptic } from '@/services/haptics';
 import type { Stores } from '@/stores/createStores';
 import { showErrorToast, showToast } from '@/stores/toasts/toastStore';
+import type { Undo } from '@/stores/undo';
 import { useStores } from './useStores';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
@@ -8,14 +10,18 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
 // Shared by all pay buttons: after a payment, the next debt or installment moves under the finger.
 const lastTapTimes = new WeakMap<Stores, number>();
 
-/** Logs a payment, and returns the function that undoes it. */
-type LogPayment = () => Promise<() => Promise<unknown>>;
+interface OneTapPayment {
+  /** Runs `logPayment`, then plays a haptic and shows `message` with Undo. Ignores a double tap. */
+  pay(logPayment: () => Promise<Undo>, message: string): void;
+  /** True from the tap until the write has settled. */
+  isPaying: boolean;
+}
 
-/** Returns a function that logs a payment with a haptic and an undo toast. It ignores a double tap. */
-export function useOneTapPayment(): (logPayment: LogPayment, message: string) => void {
+export function useOneTapPayment(): OneTapPayment {
   const stores = useStores();
+  const [isPaying, setIsPaying] = useState(false);
 
-  async function payAndNotify(logPayment: LogPayment, message: string): Promise<void> {
+  async function payAndNotify(logPayment: () => Promise<Undo>, message: string): Promise<void> {
     const undoPayment = await logPayment();
     playSuccessHaptic();
     showToast(stores, {
@@ -27,13 +33,18 @@ export function useOneTapPayment(): (logPayment: LogPayment, message: string) =>
     });
   }
 
-  return (logPayment, message) => {
+  function pay(logPayment: () => Promise<Undo>, message: string): void {
     const tapTime = performance.now();
     if (tapTime - (lastTapTimes.get(stores) ?? -Infinity) < DOUBLE_TAP_INTERVAL_MS) return;
     lastTapTimes.set(stores, tapTime);
-    payAndNotify(logPayment, message).catch((error: unknown) => {
-      lastTapTimes.delete(stores);
-      showErrorToast(stores, error);
-    });
-  };
+    setIsPaying(true);
+    payAndNotify(logPayment, message)
+      .catch((error: unknown) => {
+        lastTapTimes.delete(stores);
+        showErrorToast(stores, error);
+      })
+      .finally(() => setIsPaying(false));
+  }
+
+  return { pay, isPaying };
 }

@@ -5,13 +5,21 @@ import { payDueItem } from '@/stores/schedule/payDueItem';
 import { useOneTapPayment } from './useOneTapPayment';
 import { useStores } from './useStores';
 
-export function usePayDueItem(): (item: DueItem, mode: AmountMode) => void {
+interface DueItemPayment {
+  payItem(item: DueItem, mode: AmountMode): void;
+  isPaying: boolean;
+}
+
+export function usePayDueItem(): DueItemPayment {
   const stores = useStores();
   const { t } = useTranslation('calendar');
-  const payOnce = useOneTapPayment();
-  return (item, mode) => {
+  const { pay, isPaying } = useOneTapPayment();
+
+  function payItem(item: DueItem, mode: AmountMode): void {
     const isMinimum = item.missedMinimum || (mode === 'minimum' && hasSmallerMinimum(item));
     const message = t(isMinimum ? 'pay.minimumPaid' : 'pay.paid', { name: item.name });
-    payOnce(() => payDueItem(stores, item, mode), message);
-  };
+    pay(() => payDueItem(stores, item, mode), message);
+  }
+
+  return { payItem, isPaying };
 }

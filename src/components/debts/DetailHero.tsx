@@ -10,7 +10,7 @@ interface DetailHeroProps {
   tint: ColorName;
   /** Names `figure`. */
   label: string;
-  badge: ReactNode;
+  badge?: ReactNode;
   figure: ReactNode;
   children?: ReactNode;
   /** Buttons that share the last line. A `false` entry is skipped. */

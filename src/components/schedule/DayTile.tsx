@@ -15,6 +15,8 @@ import { createStyleHook, useTheme } from '@/hooks/useTheme';
 
 /** Seven columns leave no room for larger text. The spoken label and the day list carry it. */
 const MAX_TILE_FONT_SCALE = 1.15;
+const TILE_PADDING = 3;
+const TOTAL_HEIGHT = 16;
 
 export interface DayMarks {
   dayOfMonth: number;
@@ -77,13 +79,14 @@ export function DayTile({ marks, weekday }: { marks: DayMarks; weekday?: string 
   const { status, heatLevel, totalText } = marks;
   const heat = HEAT_COLORS[heatLevel];
   const color = getNumberColor(marks);
-  const symbol = getMainSymbol(marks);
+  const symbol = totalText === undefined ? getMainSymbol(marks) : null;
   const textProps = { color, numberOfLines: 1, maxFontSizeMultiplier: MAX_TILE_FONT_SCALE };
 
   return (
     <View
       style={[
         styles.tile,
+        totalText === undefined && !symbol && styles.blank,
         status !== 'free' && { backgroundColor: colors[heat.fill] },
         status === 'estimated' && [styles.estimated, { borderColor: colors[heat.text] }],
         status === 'overdue' && styles.overdue,
@@ -101,11 +104,12 @@ export function DayTile({ marks, weekday }: { marks: DayMarks; weekday?: string 
       >
         {marks.dayOfMonth}
       </Text>
-      {totalText === undefined ? (
+      {symbol && (
         <View style={styles.symbol}>
-          {symbol && <Icon {...symbol} size={13} isDirectional={symbol.icon === CornerDownRight} />}
+          <Icon {...symbol} size={13} isDirectional={symbol.icon === CornerDownRight} />
         </View>
-      ) : (
+      )}
+      {totalText !== undefined && (
         <Text
           {...textProps}
           variant="micro"
@@ -125,21 +129,22 @@ export function DayTile({ marks, weekday }: { marks: DayMarks; weekday?: string 
 const useStyles = createStyleHook(({ colors }) => ({
   tile: {
     alignItems: 'center',
-    paddingVertical: 3,
+    paddingVertical: TILE_PADDING,
     borderRadius: RADII.tile,
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
+  blank: { paddingBottom: TILE_PADDING + TOTAL_HEIGHT },
   estimated: { borderStyle: 'dashed' },
   overdue: { borderColor: colors.negative },
   number: { borderBottomWidth: 2, borderColor: 'transparent' },
-  symbol: { height: 16, justifyContent: 'center' },
+  symbol: { height: TOTAL_HEIGHT, justifyContent: 'center' },
   total: {
     alignSelf: 'stretch',
     marginHorizontal: -2,
     maxWidth: '120%',
     letterSpacing: -0.4,
-    lineHeight: 16,
+    lineHeight: TOTAL_HEIGHT,
     textAlign: 'center',
   },
   badge: {

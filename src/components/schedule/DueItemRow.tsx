@@ -1,11 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
+import { dequal } from 'dequal';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { TOUCH_TARGET } from '@/constants/theme';
 import {
@@ -18,6 +17,7 @@ import {
 import type { DueItem } from '@/domain/schedule';
 import { useOpenScheduleEntry } from '@/hooks/useOpenScheduleEntry';
 import { usePayDueItem } from '@/hooks/usePayDueItem';
+import { PayButton } from './PayButton';
 import { ShiftNote } from './ShiftNote';
 import { useDueItemAppearance } from './useDueItemAppearance';
 import { useDueItemSubtitle } from './useDueItemSubtitle';
@@ -25,7 +25,7 @@ import { useHasRoomForIcon } from './useHasRoomForIcon';
 
 function PayControl({ item, amountMode }: { item: DueItem; amountMode: AmountMode }): ReactElement {
   const { t } = useTranslation('calendar');
-  const payItem = usePayDueItem();
+  const { payItem, isPaying } = usePayDueItem();
   const isSettled = !isOutstanding(item, amountMode) && !isOverdue(item);
 
   if (isSettled || !item.isPayable) {
@@ -36,11 +36,9 @@ function PayControl({ item, amountMode }: { item: DueItem; amountMode: AmountMod
   }
   const isMinimum = amountMode === 'minimum' && hasSmallerMinimum(item);
   return (
-    <IconButton
-      icon={Check}
+    <PayButton
       label={t(isMinimum ? 'pay.markMinimumPaid' : 'pay.markPaid', { name: item.name })}
-      variant="outline"
-      color="accent"
+      isPaying={isPaying}
       onPress={() => payItem(item, amountMode)}
     />
   );
@@ -56,7 +54,10 @@ interface DueItemRowProps {
   onPress?: (item: DueItem) => void;
 }
 
-/** A payment with its one-tap pay button, for use in a `RowGroup`. */
+/**
+ * A payment with its one-tap pay button, for use in a `RowGroup`. Every write rebuilds all items, so
+ * the props are compared by value.
+ */
 export const DueItemRow = memo(function DueItemRow({
   item,
   amountMode: requestedMode = 'full',
@@ -91,6 +92,6 @@ export const DueItemRow = memo(function DueItemRow({
       {isUnderDate && <ShiftNote dueDate={item} />}
     </View>
   );
-});
+}, dequal);
 
 const styles = StyleSheet.create({ slot: { width: TOUCH_TARGET, alignItems: 'center' } });

@@ -23,7 +23,7 @@ interface DueItemSheetProps {
 export function DueItemSheet({ item, onClose }: DueItemSheetProps): ReactElement {
   const { t } = useTranslation('calendar');
   const format = useFormat();
-  const payItem = usePayDueItem();
+  const { payItem } = usePayDueItem();
   const openEntry = useOpenScheduleEntry();
   const [isEnteringAmount, setIsEnteringAmount] = useState(false);
 

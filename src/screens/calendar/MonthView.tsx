@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, type ReactElement } from 'react';
+import { startTransition, useCallback, useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { WeekColumnsCard } from '@/components/schedule/WeekColumnsCard';
 import { useContentPadding } from '@/components/ui/Screen';
@@ -36,8 +36,9 @@ export function MonthView(props: MonthViewProps): ReactElement {
   const { scrollViewProps, targetRef, scrollIntoView } =
     useScrollIntoView(DAY_PANEL_VISIBLE_HEIGHT);
   // A new month paints its grid first and its details next. A day tap paints both at once.
-  const deferredPosition = useDeferredValue<MonthPosition | null>(position, null);
-  const detailsPosition = deferredPosition?.month === month ? position : deferredPosition;
+  const [settledPosition, setSettledPosition] = useState<MonthPosition | null>(null);
+  useEffect(() => startTransition(() => setSettledPosition(position)), [position]);
+  const detailsPosition = settledPosition?.month === month ? position : settledPosition;
 
   const selectDate = useCallback(
     (date: IsoDate) => {

@@ -20,7 +20,10 @@ export function CardStatusControl({ summary }: { summary: CardSummary }): ReactE
   const format = useFormat();
   const context = useDateContext();
   const { run, isRunning } = useAction();
-  const [pendingStatus, setPendingStatus] = useState<CardStatus | null>(null);
+  const [unconfirmedStatus, setUnconfirmedStatus] = useState<CardStatus | null>(null);
+  const [chosenStatus, setChosenStatus] = useState<CardStatus | null>(null);
+  // The tapped option is selected at once, while its write runs.
+  const shownStatus = isRunning ? chosenStatus : summary.status;
   const reachableStatuses = useMemo(
     () => listReachableStatuses(summary, context),
     [summary, context],
@@ -28,8 +31,9 @@ export function CardStatusControl({ summary }: { summary: CardSummary }): ReactE
   const { card } = summary;
 
   async function saveStatus(status: CardStatus): Promise<void> {
+    setChosenStatus(status);
     const undo = await setCardStatus(stores, { cardId: card.id, status });
-    setPendingStatus(null);
+    setUnconfirmedStatus(null);
     if (status === 'paid' || status === 'min_paid') playSuccessHaptic();
     else playSelectionHaptic();
     const message = t('status.changed', { name: card.name, status: t(`common:status.${status}`) });
@@ -38,7 +42,7 @@ export function CardStatusControl({ summary }: { summary: CardSummary }): ReactE
 
   function selectStatus(status: CardStatus): void {
     if (status === summary.status) return;
-    if (listConflictingPayments(summary, status).length > 0) setPendingStatus(status);
+    if (listConflictingPayments(summary, status).length > 0) setUnconfirmedStatus(status);
     else void run(() => saveStatus(status));
   }
 
@@ -48,23 +52,23 @@ export function CardStatusControl({ summary }: { summary: CardSummary }): ReactE
         <StatusOption
           key={status}
           status={status}
-          isSelected={status === summary.status}
+          isSelected={status === shownStatus}
           isDisabled={!reachableStatuses.includes(status)}
           onPress={() => selectStatus(status)}
         />
       ))}
-      {pendingStatus && (
+      {unconfirmedStatus && (
         <ConfirmSheet
           title={t('status.removeTitle')}
           message={t('status.removeMessage', {
-            status: t(`common:status.${pendingStatus}`),
+            status: t(`common:status.${unconfirmedStatus}`),
             amount: format.amount(sumPayments(summary.currentCycle.payments), card.currency),
           })}
           confirmLabel={t('status.removeConfirm')}
           isDestructive
           isBusy={isRunning}
-          onConfirm={() => void run(() => saveStatus(pendingStatus))}
-          onClose={() => setPendingStatus(null)}
+          onConfirm={() => void run(() => saveStatus(unconfirmedStatus))}
+          onClose={() => setUnconfirmedStatus(null)}
         />
       )}
     </HStack>

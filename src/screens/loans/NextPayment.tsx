@@ -1,13 +1,12 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OVERDUE_APPEARANCE } from '@/components/schedule/kindAppearance';
+import { PayButton } from '@/components/schedule/PayButton';
 import { ShiftNote } from '@/components/schedule/ShiftNote';
 import { useHasRoomForIcon } from '@/components/schedule/useHasRoomForIcon';
 import { Amount } from '@/components/ui/Amount';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { LoanSummary } from '@/domain/loans/loanSummary';
@@ -26,7 +25,7 @@ export function NextPayment({ summary }: { summary: LoanSummary }): ReactElement
   const format = useFormat();
   const describeDay = useRelativeDay();
   const hasRoomForIcon = useHasRoomForIcon();
-  const payOnce = useOneTapPayment();
+  const { pay, isPaying } = useOneTapPayment();
   const { loan, status, nextInstallment, overdueInstallments, overdueAmount } = summary;
   if (!nextInstallment) return null;
 
@@ -40,7 +39,7 @@ export function NextPayment({ summary }: { summary: LoanSummary }): ReactElement
   ];
 
   function payInstallment(): void {
-    payOnce(
+    pay(
       () => payLoanInstallment(stores, { loanId: loan.id, cycleKey: String(index) }),
       t('cards:payments.saved', { amount }),
     );
@@ -56,11 +55,9 @@ export function NextPayment({ summary }: { summary: LoanSummary }): ReactElement
           subtitleColor={isOverdue ? 'negative' : undefined}
           trailing={<Amount amount={remainingAmount} currency={loan.currency} />}
           control={
-            <IconButton
-              icon={Check}
+            <PayButton
               label={t('markPaid', { amount })}
-              variant="outline"
-              color="accent"
+              isPaying={isPaying}
               onPress={payInstallment}
             />
           }

@@ -14,10 +14,13 @@ import { useReminderDefaults } from '@/components/reminders/useReminderDefaults'
 import { NotFoundScreen } from '@/components/ui/HeaderScreens';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { RootScreenProps } from '@/constants/routes';
+import type { IsoDate } from '@/domain/dates';
+import { shiftDueDate } from '@/domain/dueDates/dueDate';
 import { SUBSCRIPTION_CYCLES, type Subscription } from '@/domain/subscriptions/subscription';
 import { createSubscriptionSchema } from '@/domain/subscriptions/subscriptionForm';
 import { getNextCharge } from '@/domain/subscriptions/subscriptionSchedule';
 import { useFormId } from '@/hooks/useFormId';
+import { useRelativeDay } from '@/hooks/useRelativeDay';
 import { useFormat, useSetting, useStores, useToday } from '@/hooks/useStores';
 import { useZodForm } from '@/hooks/useZodForm';
 import { saveSubscription } from '@/stores/subscriptions/subscriptionActions';
@@ -34,9 +37,10 @@ export function SubscriptionFormScreen({
 }
 
 function SubscriptionForm({ saved }: { saved: Subscription | undefined }): ReactElement {
-  const { t } = useTranslation(['subscriptions', 'common', 'debts']);
+  const { t } = useTranslation(['subscriptions', 'calendar', 'common', 'debts']);
   const stores = useStores();
   const format = useFormat();
+  const describeDay = useRelativeDay();
   const today = useToday();
   const region = useSetting('region');
   const homeCurrency = useSetting('homeCurrency');
@@ -60,10 +64,16 @@ function SubscriptionForm({ saved }: { saved: Subscription | undefined }): React
     reminder: useReminderDefaults(target),
   });
   const { control } = form;
-  const [currency, hasTrial, billedToCardId] = useWatch({
+  const [currency, hasTrial, billedToCardId, chargeDate, shiftsToBusinessDay] = useWatch({
     control,
-    name: ['currency', 'hasTrial', 'billedToCardId'],
+    name: ['currency', 'hasTrial', 'billedToCardId', 'nextChargeDate', 'shiftsToBusinessDay'],
   });
+
+  function describeChargeDate(nominalDate: IsoDate): string {
+    const { date } = shiftDueDate(nominalDate, region, shiftsToBusinessDay);
+    if (date === nominalDate) return describeDay(date);
+    return t('calendar:day.movedTo', { date: format.shortWeekdayDate(date) });
+  }
 
   return (
     <FormScreen
@@ -72,6 +82,7 @@ function SubscriptionForm({ saved }: { saved: Subscription | undefined }): React
       onSubmit={({ reminder, ...input }) => saveSubscription(stores, { ...input, id }, reminder)}
     >
       {isDemo && <DemoItemBanner />}
+      <SubscriptionPreview control={control} />
       <RowGroup>
         <TextField
           control={control}
@@ -86,6 +97,8 @@ function SubscriptionForm({ saved }: { saved: Subscription | undefined }): React
           currency={currency}
         />
         <CurrencyField control={control} name="currency" />
+      </RowGroup>
+      <RowGroup>
         <SelectField
           control={control}
           name="cycle"
@@ -96,6 +109,7 @@ function SubscriptionForm({ saved }: { saved: Subscription | undefined }): React
           control={control}
           name="nextChargeDate"
           label={t(hasTrial ? 'trialEnds' : 'nextCharge')}
+          hint={chargeDate ? describeChargeDate(chargeDate) : undefined}
           minDate={today}
         />
         <SwitchField
@@ -105,7 +119,6 @@ function SubscriptionForm({ saved }: { saved: Subscription | undefined }): React
           hint={hasTrial ? t('form.trialHint') : undefined}
         />
       </RowGroup>
-      <SubscriptionPreview control={control} />
       <RowGroup>
         {cardOptions.length > 0 && (
           <SelectField

@@ -6,21 +6,15 @@ import { DetailHero } from '@/components/debts/DetailHero';
 import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
 import { SubscriptionStatusBadge } from '@/components/subscriptions/SubscriptionStatusBadge';
 import { Amount } from '@/components/ui/Amount';
-import { Stat, StatRow } from '@/components/ui/Stat';
-import { roundAmount } from '@/domain/money';
-import {
-  getMonthlyCost,
-  getSubscriptionStatus,
-  getYearlyCost,
-  type Subscription,
-} from '@/domain/subscriptions/subscription';
+import { getSubscriptionStatus, type Subscription } from '@/domain/subscriptions/subscription';
 import { useAction } from '@/hooks/useAction';
 import { useStores, useToday } from '@/hooks/useStores';
 import { setSubscriptionPaused } from '@/stores/subscriptions/subscriptionActions';
 import { showToast } from '@/stores/toasts/toastStore';
+import { SubscriptionCosts } from './SubscriptionCosts';
 
 export function SubscriptionHero({ subscription }: { subscription: Subscription }): ReactElement {
-  const { t } = useTranslation(['subscriptions', 'debts']);
+  const { t } = useTranslation('subscriptions');
   const stores = useStores();
   const status = getSubscriptionStatus(subscription, useToday());
   const { run } = useAction();
@@ -49,14 +43,7 @@ export function SubscriptionHero({ subscription }: { subscription: Subscription 
         },
       ]}
     >
-      <StatRow>
-        <Stat label={t('debts:totals.monthly')}>
-          <Amount amount={roundAmount(getMonthlyCost(subscription).amount)} currency={currency} />
-        </Stat>
-        <Stat label={t('debts:totals.yearly')} align="flex-end">
-          <Amount {...getYearlyCost(subscription)} />
-        </Stat>
-      </StatRow>
+      <SubscriptionCosts price={subscription} />
     </DetailHero>
   );
 }

@@ -1,44 +1,36 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/ui/Banner';
+import { DetailHero } from '@/components/debts/DetailHero';
+import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
+import { Amount } from '@/components/ui/Amount';
 import { parseAmountInput } from '@/domain/amountInput';
-import { shiftDueDate } from '@/domain/dueDates/dueDate';
-import { roundAmount } from '@/domain/money';
-import { getMonthlyCost, getYearlyCost } from '@/domain/subscriptions/subscription';
 import type {
   SubscriptionFormOutput,
   SubscriptionFormValues,
 } from '@/domain/subscriptions/subscriptionForm';
-import { useFormat, useSetting } from '@/hooks/useStores';
+import { useSetting } from '@/hooks/useStores';
+import { SubscriptionCosts } from './SubscriptionCosts';
 
 interface SubscriptionPreviewProps {
   control: Control<SubscriptionFormValues, unknown, SubscriptionFormOutput>;
 }
 
-export function SubscriptionPreview({ control }: SubscriptionPreviewProps): ReactElement | null {
+/** The price as it is typed, with what it comes to in a month and in a year. */
+export function SubscriptionPreview({ control }: SubscriptionPreviewProps): ReactElement {
   const { t } = useTranslation('subscriptions');
-  const format = useFormat();
-  const region = useSetting('region');
-  const [amountText, currency, cycle, nominalDate, shiftsToBusinessDay] = useWatch({
+  const [amountText, currency, cycle] = useWatch({
     control,
-    name: ['amount', 'currency', 'cycle', 'nextChargeDate', 'shiftsToBusinessDay'],
+    name: ['amount', 'currency', 'cycle'],
   });
-  const amount = parseAmountInput(amountText, region);
-  if (!amount) return null;
-
-  const price = { amount, currency, cycle };
-  const date = nominalDate && shiftDueDate(nominalDate, region, shiftsToBusinessDay).date;
+  const amount = parseAmountInput(amountText, useSetting('region')) ?? 0;
   return (
-    <Banner
-      icon={CalendarCheck}
-      color="accent"
-      title={date ? t('form.previewDate', { date: format.shortWeekdayDate(date) }) : undefined}
-      message={t('form.preview', {
-        monthly: format.amount(roundAmount(getMonthlyCost(price).amount), currency),
-        yearly: format.amount(getYearlyCost(price).amount, currency),
-      })}
-    />
+    <DetailHero
+      tint={KIND_APPEARANCES.subscription.iconColor}
+      label={t(`cycles.${cycle}`)}
+      figure={<Amount amount={amount} currency={currency} variant="hero" />}
+    >
+      <SubscriptionCosts price={{ amount, currency, cycle }} />
+    </DetailHero>
   );
 }

@@ -79,7 +79,7 @@ export const de: Translation<typeof en> = {
     purchases: 'Umsätze ansehen',
     delete: 'Karte löschen',
     deleteMessage:
-      'Abrechnungen, Zahlungen, Umsätze und Erinnerungen werden endgültig gelöscht. Deine anderen Konten behalten ihren Stand.',
+      'Abrechnungen, Zahlungen, Umsätze und Erinnerungen werden mitgelöscht. Deine anderen Konten behalten ihren Stand.',
   },
   status: {
     label: 'Zahlungsstatus',

@@ -76,7 +76,7 @@ export const en = {
     purchases: 'Purchases in the Ledger',
     delete: 'Delete card',
     deleteMessage:
-      'Its statements, payments, purchases and reminders are deleted for good. Your other accounts keep their balances.',
+      'Its statements, payments, purchases and reminders are deleted too. Your other accounts keep their balances.',
   },
   status: {
     label: 'Payment status',

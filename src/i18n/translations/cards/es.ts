@@ -78,7 +78,7 @@ export const es: Translation<typeof en> = {
     purchases: 'Ver las compras',
     delete: 'Eliminar tarjeta',
     deleteMessage:
-      'Sus extractos, pagos, compras y recordatorios se eliminan para siempre. Tus otras cuentas conservan su saldo.',
+      'Sus extractos, pagos, compras y recordatorios también se eliminan. Tus otras cuentas conservan su saldo.',
   },
   status: {
     label: 'Estado del pago',

@@ -79,7 +79,7 @@ export const fr: Translation<typeof en> = {
     purchases: 'Voir les achats',
     delete: 'Supprimer la carte',
     deleteMessage:
-      'Ses relevés, paiements, achats et rappels seront supprimés définitivement. Vos autres comptes gardent leur solde.',
+      'Ses relevés, paiements, achats et rappels seront aussi supprimés. Vos autres comptes gardent leur solde.',
   },
   status: {
     label: 'État du paiement',

@@ -79,7 +79,7 @@ export const tr: Translation<typeof en> = {
     purchases: 'Defterdeki harcamalar',
     delete: 'Kartı sil',
     deleteMessage:
-      'Ekstreleri, ödemeleri, harcamaları ve hatırlatıcıları kalıcı olarak silinir. Diğer hesaplarınızın bakiyesi değişmez.',
+      'Ekstreleri, ödemeleri, harcamaları ve hatırlatıcıları da silinir. Diğer hesaplarınızın bakiyesi değişmez.',
   },
   status: {
     label: 'Ödeme durumu',

@@ -18,8 +18,6 @@ export const ar: Translation<typeof en> = {
     placeholder: 'موسيقى، نادٍ رياضي…',
     trial: 'تجربة مجانية',
     trialHint: 'يُخصم أول مبلغ يوم انتهاء التجربة.',
-    preview: '{{monthly}} شهريًا، {{yearly}} سنويًا',
-    previewDate: 'الخصم التالي {{date}}',
   },
   cycle: 'الدورة',
   nextCharge: 'الخصم التالي',

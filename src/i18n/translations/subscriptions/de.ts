@@ -18,8 +18,6 @@ export const de: Translation<typeof en> = {
     placeholder: 'Musik, Fitness …',
     trial: 'Kostenlose Testphase',
     trialHint: 'Am Ende der Testphase wird erstmals abgebucht.',
-    preview: '{{monthly}} im Monat, {{yearly}} im Jahr',
-    previewDate: 'Nächste Abbuchung {{date}}',
   },
   cycle: 'Rhythmus',
   nextCharge: 'Abbuchung',

@@ -15,8 +15,6 @@ export const en = {
     placeholder: 'Music, gym…',
     trial: 'Free trial',
     trialHint: 'The first charge is on the day the trial ends.',
-    preview: '{{monthly}} a month, {{yearly}} a year',
-    previewDate: 'Next charge {{date}}',
   },
   cycle: 'Cycle',
   nextCharge: 'Next charge',

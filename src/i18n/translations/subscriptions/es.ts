@@ -18,8 +18,6 @@ export const es: Translation<typeof en> = {
     placeholder: 'Música, gimnasio…',
     trial: 'Prueba gratis',
     trialHint: 'El primer cobro llega el día en que acaba la prueba.',
-    preview: '{{monthly}} al mes, {{yearly}} al año',
-    previewDate: 'Próximo cobro {{date}}',
   },
   cycle: 'Frecuencia',
   nextCharge: 'Próximo cobro',

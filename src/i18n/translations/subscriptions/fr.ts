@@ -18,8 +18,6 @@ export const fr: Translation<typeof en> = {
     placeholder: 'Musique, sport…',
     trial: 'Essai gratuit',
     trialHint: 'Le premier prélèvement a lieu à la fin de l’essai.',
-    preview: '{{monthly}} par mois, {{yearly}} par an',
-    previewDate: 'Prochain prélèvement {{date}}',
   },
   cycle: 'Fréquence',
   nextCharge: 'Prochain débit',

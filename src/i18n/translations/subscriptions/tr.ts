@@ -18,8 +18,6 @@ export const tr: Translation<typeof en> = {
     placeholder: 'Müzik, spor salonu…',
     trial: 'Ücretsiz deneme',
     trialHint: 'İlk ödeme, denemenin bittiği gün alınır.',
-    preview: 'Ayda {{monthly}}, yılda {{yearly}}',
-    previewDate: 'Sonraki ödeme {{date}}',
   },
   cycle: 'Dönem',
   nextCharge: 'Sonraki ödeme',
