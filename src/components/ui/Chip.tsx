@@ -1,12 +1,23 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING, TOUCH_TARGET, type ColorName } from '@/constants/theme';
-import { createStyleHook } from '@/hooks/useTheme';
+import { createStyleHook, useTheme } from '@/hooks/useTheme';
 import { playSelectionHaptic } from '@/services/haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Scrolls the enclosing `ChipBar`, if there is one, to a chip. */
+const RevealChipContext = createContext<((chip: View) => void) | null>(null);
 
 interface ChipProps {
   label: string;
@@ -30,6 +41,12 @@ export function Chip({
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'textSecondary';
+  const chipRef = useRef<View>(null);
+  const revealChip = useContext(RevealChipContext);
+
+  useEffect(() => {
+    if (isSelected && selectionRole === 'radio' && chipRef.current) revealChip?.(chipRef.current);
+  }, [isSelected, selectionRole, revealChip]);
 
   function handlePress(): void {
     playSelectionHaptic();
@@ -43,7 +60,7 @@ export function Chip({
       onPress={handlePress}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View ref={chipRef} style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} color={isSelected ? color : iconColor} size={15} />}
         <Text
           variant="subtitle"
@@ -59,18 +76,36 @@ export function Chip({
   );
 }
 
-/** Scrolls its children sideways, from screen edge to screen edge. */
+/** Scrolls its children sideways, from screen edge to screen edge, and centers the selected chip. */
 export function ChipBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const { isRightToLeft } = useTheme();
+  const { width: barWidth } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  const revealChip = useCallback(
+    (chip: View) => {
+      // The platforms disagree on the origin of a right-to-left scroll offset.
+      if (isRightToLeft || !contentRef.current) return;
+      chip.measureLayout(contentRef.current, (x, _y, width) =>
+        scrollRef.current?.scrollTo({ x: Math.max(0, x + (width - barWidth) / 2) }),
+      );
+    },
+    [isRightToLeft, barWidth],
+  );
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
-      contentContainerStyle={styles.barContent}
     >
-      {children}
+      <View ref={contentRef} collapsable={false} style={styles.barContent}>
+        <RevealChipContext value={revealChip}>{children}</RevealChipContext>
+      </View>
     </ScrollView>
   );
 }
@@ -93,5 +128,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },
-  barContent: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  barContent: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
 }));

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RADII, TOUCH_TARGET, type ColorName } from '@/constants/theme';
+import { RADII, TOUCH_TARGET, withOpacity, type ColorName } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -54,7 +54,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     height: 36,
     borderRadius: RADII.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: withOpacity(colors.text, 0.14),
   },
   disabled: { opacity: 0.35 },
 }));

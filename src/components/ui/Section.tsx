@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   action: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
