@@ -102,6 +102,7 @@ defineScene('ledger-empty', {}, async (scene) => {
   await capture('account-form');
   await page.getByLabel(t('fields.name')).fill('Main');
   await click(scene, t('actions.save'));
+  await page.getByRole('checkbox', { name: 'Main' }).waitFor();
   await capture('month');
   await openLink(page, 'Recurring');
   await capture('recurring');

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import type { TestStores } from '@test/createTestStores';
 import { addCard } from '@test/fixtures/cards';
 import { addAccount, addGoal, addTransaction, CHECKING_ID } from '@test/fixtures/ledger';
@@ -125,6 +126,31 @@ it('searches across all months', async () => {
 
   expect(screen.getByText('İSTANBUL')).toBeOnTheScreen();
   expect(screen.queryByText('Lunch')).toBeNull();
+});
+
+if (Platform.OS === 'android') {
+  it("closes the search on Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openLedger();
+    await press('Search transactions');
+
+    const [, handleBack] = addListener.mock.lastCall;
+    await act(async () => handleBack());
+
+    expect(screen.getByRole('button', { name: 'Search transactions' })).toBeOnTheScreen();
+  });
+}
+
+it('reaches the accounts that the strip leaves out', async () => {
+  await openLedger(async (stores) => {
+    for (let number = 2; number <= 10; number += 1) {
+      await addAccount(stores, { id: `z${number}`, name: `Wallet ${number}` });
+    }
+  });
+
+  await press('Show all 10');
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(10);
 });
 
 it('adjusts the balance of the selected account', async () => {

@@ -3,6 +3,7 @@ import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'r
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { useContentPadding } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/Section';
+import type { LiveQuery } from '@/database/database';
 import type { TransactionFilter } from '@/database/repositories/transactions';
 import { countDaysBetween, getYear, type IsoDate } from '@/domain/dates';
 import type { Transaction } from '@/domain/ledger/transactions';
@@ -18,16 +19,30 @@ const DRAW_DISTANCE = 100;
 
 interface ListEntry {
   transaction: Transaction;
+  viewedAccountId: string | undefined;
   isFirstOfDay: boolean;
   isLastOfDay: boolean;
 }
 
-function createListEntries(transactions: readonly Transaction[]): ListEntry[] {
-  return transactions.map((transaction, index) => ({
-    transaction,
-    isFirstOfDay: transaction.date !== transactions[index - 1]?.date,
-    isLastOfDay: transaction.date !== transactions[index + 1]?.date,
-  }));
+/** The entries name their viewed account, so that rows keep their signs while the next filter loads. */
+function createEntriesQuery(
+  filter: TransactionFilter,
+  pageCount: number,
+): LiveQuery<{ entries: ListEntry[]; hasMore: boolean }> {
+  const { tables, load } = createTransactionsQuery(filter, pageCount);
+  return {
+    tables,
+    async load(db) {
+      const { transactions, hasMore } = await load(db);
+      const entries = transactions.map((transaction, index) => ({
+        transaction,
+        viewedAccountId: filter.accountId,
+        isFirstOfDay: transaction.date !== transactions[index - 1]?.date,
+        isLastOfDay: transaction.date !== transactions[index + 1]?.date,
+      }));
+      return { entries, hasMore };
+    },
+  };
 }
 
 function DayHeader({ date }: { date: IsoDate }): ReactElement {
@@ -44,7 +59,7 @@ const ListItem = memo(function ListItem({
   isFirstOfDay,
   isLastOfDay,
   viewedAccountId,
-}: ListEntry & { viewedAccountId: string | undefined }): ReactElement {
+}: ListEntry): ReactElement {
   const navigation = useAppNavigation();
   return (
     <>
@@ -77,9 +92,8 @@ export function TransactionList({
   const [paging, setPaging] = useState({ filterKey, pageCount: 1 });
   const pageCount = paging.filterKey === filterKey ? paging.pageCount : 1;
   const pages = useLiveQuery(
-    useMemo(() => createTransactionsQuery(filter, pageCount), [filter, pageCount]),
+    useMemo(() => createEntriesQuery(filter, pageCount), [filter, pageCount]),
   );
-  const entries = useMemo(() => createListEntries(pages?.transactions ?? []), [pages]);
 
   // The month's arrows stay under the finger. Any other filter starts its results from the top.
   const listRef = useRef<FlashListRef<ListEntry>>(null);
@@ -87,17 +101,18 @@ export function TransactionList({
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollKey]);
 
   function loadNextPage(): void {
-    if (pages?.hasMore) setPaging({ filterKey, pageCount: entries.length / PAGE_ROW_COUNT + 1 });
+    if (pages?.hasMore)
+      setPaging({ filterKey, pageCount: pages.entries.length / PAGE_ROW_COUNT + 1 });
   }
 
   return (
     <FlashList
       ref={listRef}
-      data={entries}
+      data={pages?.entries}
       drawDistance={DRAW_DISTANCE}
       keyExtractor={({ transaction }) => transaction.id}
       getItemType={({ isFirstOfDay }) => (isFirstOfDay ? 'dayStart' : 'row')}
-      renderItem={({ item }) => <ListItem {...item} viewedAccountId={filter.accountId} />}
+      renderItem={({ item }) => <ListItem {...item} />}
       ListHeaderComponent={header}
       ListEmptyComponent={pages && emptyState}
       onEndReached={loadNextPage}

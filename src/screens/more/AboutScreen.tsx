@@ -1,21 +1,23 @@
 import Constants from 'expo-constants';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { StackScreen } from '@/components/ui/HeaderScreens';
 import { Logo } from '@/components/ui/Logo';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Footnote, Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
 import { VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { groupBy } from '@/domain/collections';
 import libraries from './licenses.generated.json';
 
-const LIBRARIES_BY_LICENSE = [...groupBy(libraries, (library) => library.license)];
+const LIBRARIES_BY_LICENSE = groupBy(libraries, (library) => library.license);
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
+  const [openLicense, setOpenLicense] = useState<string | null>(null);
   return (
     <StackScreen title={t('about.title')}>
       <Card tint="accent">
@@ -27,18 +29,28 @@ export function AboutScreen(): ReactElement {
           </Text>
         </VStack>
       </Card>
-      <Section title={t('about.licenses')}>
+      <Section title={t('about.licenses')} footnote={t('about.holidayCredit')}>
         <RowGroup>
-          <Row title="CC BY-SA 4.0" subtitle={t('about.holidayCredit')} />
-          {LIBRARIES_BY_LICENSE.map(([license, members]) => (
+          {[...LIBRARIES_BY_LICENSE].map(([license, { length }]) => (
             <Row
               key={license}
               title={license}
-              subtitle={members.map(({ name }) => name).join(', ')}
+              value={String(length)}
+              showsChevron
+              onPress={() => setOpenLicense(license)}
             />
           ))}
         </RowGroup>
       </Section>
+      {openLicense !== null && (
+        <Sheet title={openLicense} onClose={() => setOpenLicense(null)}>
+          <Footnote>
+            {LIBRARIES_BY_LICENSE.get(openLicense)
+              ?.map(({ name }) => name)
+              .join('\n')}
+          </Footnote>
+        </Sheet>
+      )}
     </StackScreen>
   );
 }

@@ -1,13 +1,26 @@
 import { CURRENCIES, type Currency } from '@duemap/contracts';
+import Banknote from 'lucide-react-native/icons/banknote';
+import DollarSign from 'lucide-react-native/icons/dollar-sign';
+import Euro from 'lucide-react-native/icons/euro';
+import PoundSterling from 'lucide-react-native/icons/pound-sterling';
+import TurkishLira from 'lucide-react-native/icons/turkish-lira';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/ui/HeaderScreens';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Footnote } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import type { RateQuote } from '@/domain/exchangeRates';
 import { useFormat, useRates } from '@/hooks/useStores';
 import { RateSheet, RATE_FRACTION_DIGITS } from './RateSheet';
+
+const CURRENCY_APPEARANCES = {
+  USD: { icon: DollarSign, iconColor: 'lime' },
+  EUR: { icon: Euro, iconColor: 'info' },
+  GBP: { icon: PoundSterling, iconColor: 'purple' },
+  TRY: { icon: TurkishLira, iconColor: 'pink' },
+  AED: { icon: Banknote, iconColor: 'yellow' },
+} as const;
 
 export function RatesScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -15,25 +28,24 @@ export function RatesScreen(): ReactElement {
   const { homeCurrency, quotes } = useRates();
   const [editedCurrency, setEditedCurrency] = useState<Currency | null>(null);
 
+  function describeQuote(currency: Currency, { rate, source, date }: RateQuote): string {
+    const equation = t('rates.equation', {
+      currency,
+      rate: format.number(rate, RATE_FRACTION_DIGITS),
+      homeCurrency,
+    });
+    return `${equation}\n${t(`rates.${source}`, { date: format.monthDay(date) })}`;
+  }
+
   function renderRate(currency: Currency): ReactElement {
     const quote = quotes[currency];
     return (
       <Row
         key={currency}
+        {...CURRENCY_APPEARANCES[currency]}
         title={t(`common:currencies.${currency}`)}
-        subtitle={
-          quote
-            ? t(`rates.${quote.source}`, { date: format.monthDay(quote.date) })
-            : t('rates.missing')
-        }
+        subtitle={quote ? describeQuote(currency, quote) : t('rates.missing')}
         subtitleColor={quote ? 'textSecondary' : 'warning'}
-        trailing={
-          quote && (
-            <Text weight="medium">
-              {format.number(quote.rate, RATE_FRACTION_DIGITS)} {homeCurrency}
-            </Text>
-          )
-        }
         showsChevron
         onPress={() => setEditedCurrency(currency)}
       />

@@ -39,11 +39,12 @@ export const ar: Translation<typeof en> = {
     field: '1 {{currency}} يساوي',
     invalid: 'أدخل سعرًا أكبر من صفر، مثل 1.08',
     remove: 'حذف السعر الذي أدخلته',
+    equation: '\u20661 {{currency}} = {{rate}} {{homeCurrency}}\u2069',
   },
   about: {
     title: 'حول Duemap',
     version: 'الإصدار {{version}}',
-    licenses: 'التراخيص',
-    holidayCredit: 'تواريخ العطلات مقتبسة بتصرف من مشروع date-holidays.',
+    licenses: 'تراخيص المصادر المفتوحة',
+    holidayCredit: 'تواريخ العطلات مقتبسة بتصرف من مشروع date-holidays بترخيص CC BY-SA 4.0.',
   },
 };

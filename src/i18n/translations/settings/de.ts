@@ -39,11 +39,12 @@ export const de: Translation<typeof en> = {
     field: '1 {{currency}} entspricht',
     invalid: 'Kurs über null eingeben, z. B. 1,08',
     remove: 'Meinen Kurs entfernen',
+    equation: '1 {{currency}} = {{rate}} {{homeCurrency}}',
   },
   about: {
     title: 'Über Duemap',
     version: 'Version {{version}}',
-    licenses: 'Lizenzen',
-    holidayCredit: 'Die Feiertage stammen angepasst aus dem Projekt date-holidays.',
+    licenses: 'Open-Source-Lizenzen',
+    holidayCredit: 'Die Feiertage stammen angepasst aus dem Projekt date-holidays (CC BY-SA 4.0).',
   },
 };

@@ -36,11 +36,12 @@ export const en = {
     field: '1 {{currency}} equals',
     invalid: 'Enter a rate above zero, such as 1.08',
     remove: 'Remove my rate',
+    equation: '1 {{currency}} = {{rate}} {{homeCurrency}}',
   },
   about: {
     title: 'About Duemap',
     version: 'Version {{version}}',
-    licenses: 'Licenses',
-    holidayCredit: 'Holiday dates are adapted from the date-holidays project.',
+    licenses: 'Open-source licenses',
+    holidayCredit: 'Holiday dates are adapted from the date-holidays project, under CC BY-SA 4.0.',
   },
 };

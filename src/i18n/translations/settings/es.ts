@@ -39,11 +39,12 @@ export const es: Translation<typeof en> = {
     field: '1 {{currency}} equivale a',
     invalid: 'Escribe un tipo mayor que cero, por ejemplo 1,08',
     remove: 'Quitar mi tipo',
+    equation: '1 {{currency}} = {{rate}} {{homeCurrency}}',
   },
   about: {
     title: 'Acerca de Duemap',
     version: 'Versión {{version}}',
-    licenses: 'Licencias',
-    holidayCredit: 'Los festivos se han adaptado del proyecto date-holidays.',
+    licenses: 'Licencias de código abierto',
+    holidayCredit: 'Los festivos se han adaptado del proyecto date-holidays, bajo CC BY-SA 4.0.',
   },
 };

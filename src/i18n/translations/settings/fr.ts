@@ -39,11 +39,12 @@ export const fr: Translation<typeof en> = {
     field: '1 {{currency}} vaut',
     invalid: 'Saisissez un taux supérieur à zéro, par exemple 1,08',
     remove: 'Supprimer mon taux',
+    equation: '1 {{currency}} = {{rate}} {{homeCurrency}}',
   },
   about: {
     title: 'À propos de Duemap',
     version: 'Version {{version}}',
-    licenses: 'Licences',
-    holidayCredit: 'Les jours fériés sont adaptés du projet date-holidays.',
+    licenses: 'Licences libres',
+    holidayCredit: 'Les jours fériés sont adaptés du projet date-holidays, sous CC BY-SA 4.0.',
   },
 };

@@ -39,11 +39,12 @@ export const tr: Translation<typeof en> = {
     field: '1 {{currency}} karşılığı',
     invalid: 'Sıfırdan büyük bir kur girin, örneğin 1,08',
     remove: 'Girdiğim kuru sil',
+    equation: '1 {{currency}} = {{rate}} {{homeCurrency}}',
   },
   about: {
     title: 'Duemap hakkında',
     version: 'Sürüm {{version}}',
-    licenses: 'Lisanslar',
-    holidayCredit: 'Tatil tarihleri date-holidays projesinden uyarlanmıştır.',
+    licenses: 'Açık kaynak lisansları',
+    holidayCredit: 'Tatil tarihleri date-holidays projesinden uyarlanmıştır (CC BY-SA 4.0).',
   },
 };
