@@ -22,6 +22,7 @@ type SourceHoliday = HolidaysTypes.Holiday;
 type TableEntry = [IsoDate, HolidayId];
 
 const OUTPUT_PATH = 'src/domain/dueDates/holidays.generated.json';
+const SUNDAY = 0;
 const FRIDAY = 5;
 const LONG_RAMADAN_DAY_COUNT = 30;
 const RAMADAN_START_NAME = 'First day of Ramadan';
@@ -70,6 +71,16 @@ const HOLIDAY_IDS: Record<string, HolidayId | null> = {
   'Washington’s Birthday': 'washingtonsBirthday',
   'Whit Monday': 'whitMonday',
 };
+
+/** The days that UAE decrees gave to the private sector in place of a statutory day, or beside one. */
+const UAE_DECREES: { date: IsoDate; holidayId: HolidayId; replacedDate?: IsoDate }[] = [
+  { date: '2024-04-08', holidayId: 'eidAlFitr' },
+  { date: '2025-06-27', holidayId: 'islamicNewYear', replacedDate: '2025-06-26' },
+  { date: '2025-09-05', holidayId: 'prophetsBirthday', replacedDate: '2025-09-04' },
+  { date: '2025-12-01', holidayId: 'nationalDay', replacedDate: '2025-12-03' },
+  { date: '2026-06-15', holidayId: 'islamicNewYear', replacedDate: '2026-06-16' },
+  { date: '2026-08-28', holidayId: 'prophetsBirthday', replacedDate: '2026-08-25' },
+];
 
 function getHolidayId(holiday: SourceHoliday, region: Region): HolidayId | null {
   const name = holiday.name.replace(' (substitute day)', '');
@@ -123,6 +134,20 @@ function listAdditionalUaeEntries(holidays: SourceHoliday[]): TableEntry[] {
   });
 }
 
+function applyUaeDecrees(entries: TableEntry[]): TableEntry[] {
+  return [
+    ...entries.filter(([date]) => UAE_DECREES.every(({ replacedDate }) => replacedDate !== date)),
+    ...UAE_DECREES.map(({ date, holidayId }): TableEntry => [date, holidayId]),
+  ];
+}
+
+/** The Federal Reserve closes on the Monday after every Sunday holiday. The source omits some. */
+function listObservedMondays(entries: TableEntry[]): TableEntry[] {
+  return entries
+    .filter(([date]) => getWeekday(date) === SUNDAY)
+    .map(([date, holidayId]) => [addDays(date, 1), holidayId]);
+}
+
 function listSourceHolidays(region: Region): SourceHoliday[] {
   const source = region === 'GB' ? new Holidays('GB', 'ENG') : new Holidays(region);
   // UTC has no daylight saving time, so every full day lasts 24 hours.
@@ -135,11 +160,13 @@ function listSourceHolidays(region: Region): SourceHoliday[] {
 
 function buildRegionTable(region: Region): Record<IsoDate, HolidayId> {
   const holidays = listSourceHolidays(region);
-  const entries = holidays.flatMap((holiday) => {
+  let entries = holidays.flatMap((holiday) => {
     const holidayId = getHolidayId(holiday, region);
     return holidayId ? listFullDays(holiday).map((date): TableEntry => [date, holidayId]) : [];
   });
-  if (region === 'AE') entries.push(...listAdditionalUaeEntries(holidays));
+  if (region === 'US') entries = [...entries, ...listObservedMondays(entries)];
+  if (region === 'AE')
+    entries = applyUaeDecrees([...entries, ...listAdditionalUaeEntries(holidays)]);
   return Object.fromEntries(entries.sort(([left], [right]) => compareDates(left, right)));
 }
 

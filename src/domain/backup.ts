@@ -10,6 +10,7 @@ export const backupSettingsSchema = settingsSchema.pick({
   language: true,
   homeCurrency: true,
   region: true,
+  formerRegions: true,
   appearance: true,
   calendarHiddenKinds: true,
   calendarAmountMode: true,

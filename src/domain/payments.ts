@@ -24,6 +24,8 @@ export interface Payment {
 
 /** The history that the health score's on-time factor reads. */
 export interface PaymentOutcome {
+  /** Identifies the statement or installment: `<card or loan id>:<cycle>`. */
+  id: string;
   dueDate: IsoDate;
   isOnTime: boolean;
 }

@@ -1,5 +1,6 @@
 import { CURRENCIES, LANGUAGES, REGIONS, TIERS } from '@duemap/contracts';
 import { z } from 'zod';
+import type { IsoDate } from './dates';
 import { REGION_PROFILES } from './regions';
 import { DUE_ITEM_KINDS } from './schedule';
 
@@ -10,6 +11,8 @@ export const settingsSchema = z.object({
   language: z.enum(LANGUAGES),
   homeCurrency: z.enum(CURRENCIES),
   region: z.enum(REGIONS),
+  /** The last date on which each former region was the user's. */
+  formerRegions: z.partialRecord(z.enum(REGIONS), z.iso.date()).default({}),
   appearance: z.enum(APPEARANCES).default('dark'),
   privacyMode: z.boolean().default(false),
   appLock: z.boolean().default(false),
@@ -25,6 +28,20 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+
+/** Records the region that a change of region leaves, unless `changes` restores that record too. */
+export function applySettingsChanges(
+  settings: Settings,
+  changes: Partial<Settings>,
+  today: IsoDate,
+): Settings {
+  const { region, isFirstRunComplete } = settings;
+  const isRegionChanged = isFirstRunComplete && (changes.region ?? region) !== region;
+  const formerRegions = isRegionChanged
+    ? { ...settings.formerRegions, [region]: today }
+    : settings.formerRegions;
+  return { ...settings, formerRegions, ...changes };
+}
 
 export interface DeviceLocale {
   languageCode: string | null;

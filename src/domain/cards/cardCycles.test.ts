@@ -164,7 +164,7 @@ describe('listCardPaymentOutcomes', () => {
       .addPayment(35_00, paymentDate);
 
     expect(listCardPaymentOutcomes({ records: [record] }, context)).toEqual([
-      { dueDate: '2027-01-15', isOnTime },
+      { id: 'card-1:2026-12', dueDate: '2027-01-15', isOnTime },
     ]);
   });
 

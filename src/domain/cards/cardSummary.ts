@@ -76,11 +76,17 @@ export function summarizeCards(state: CardsState, { today, region }: DateContext
 
 /** Returns an outcome for each statement that asked for money and is past due or already met. */
 export function listCardPaymentOutcomes(state: CardsState, context: DateContext): PaymentOutcome[] {
-  return summarizeCards(state, context)
-    .flatMap((summary) => summary.cycles)
-    .filter(({ statement }) => statement !== null && statement.balance > statement.creditedAmount)
-    .filter((cycle) =>
-      cycle.dueDate.date < context.today ? true : cycle.paidAmount > 0 && cycle.isMinimumOnTime,
-    )
-    .map((cycle) => ({ dueDate: cycle.dueDate.date, isOnTime: cycle.isMinimumOnTime }));
+  return state.records.flatMap((record) =>
+    listCardCycles(record, context)
+      .filter(({ statement }) => statement !== null && statement.balance > statement.creditedAmount)
+      .filter(
+        ({ dueDate, paidAmount, isMinimumOnTime }) =>
+          dueDate.date < context.today || (paidAmount > 0 && isMinimumOnTime),
+      )
+      .map(({ cycleKey, dueDate, isMinimumOnTime }) => ({
+        id: `${record.card.id}:${cycleKey}`,
+        dueDate: dueDate.date,
+        isOnTime: isMinimumOnTime,
+      })),
+  );
 }

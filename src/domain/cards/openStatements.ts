@@ -13,10 +13,6 @@ function isStatementOpen(
   return today < shiftDueDate(nominalDueDate, region, card.shiftsToBusinessDay).date;
 }
 
-export function hasOpenStatement(record: CardRecord, context: DateContext): boolean {
-  return record.statements.some((statement) => isStatementOpen(record, statement, context));
-}
-
 function restateStatement(record: CardRecord, statement: Statement): Statement {
   const { card, payments } = record;
   // The card's balance already lacks the payments that count toward the statement.

@@ -18,6 +18,7 @@ describe('getDueDate', () => {
     ['moves a Saturday to Monday', 'US', '2026-02', 31, '2026-02-28', '2026-03-02'],
     ['skips a weekend and the holiday after it', 'US', '2027-01', 16, '2027-01-16', '2027-01-19'],
     ['keeps the Friday before a Saturday holiday', 'US', '2026-07', 3, '2026-07-03', '2026-07-03'],
+    ['skips the Monday after a Sunday holiday', 'US', '2029-11', 11, '2029-11-11', '2029-11-13'],
     ['skips both substitute days of Christmas', 'GB', '2027-12', 25, '2027-12-25', '2027-12-29'],
     ['keeps a half day', 'DE', '2026-12', 24, '2026-12-24', '2026-12-24'],
     ['keeps the eve of Eid', 'TR', '2026-05', 26, '2026-05-26', '2026-05-26'],
@@ -51,7 +52,7 @@ describe('bank holidays', () => {
     ['FR', 2026, '01-01 04-06 05-01 05-08 05-14 05-25 07-14 11-11 12-25'],
     ['ES', 2026, '01-01 01-06 04-03 05-01 10-12 12-08 12-25'],
     ['TR', 2025, '01-01 03-31 04-01 04-23 05-01 05-19 06-06 06-09 07-15 10-29'],
-    ['AE', 2026, '01-01 03-19 03-20 05-26 05-27 05-28 05-29 06-16 08-25 12-02 12-03'],
+    ['AE', 2026, '01-01 03-19 03-20 05-26 05-27 05-28 05-29 06-15 08-28 12-02 12-03'],
   ] as const)('closes the expected weekdays in %s in %i', (region, year, expectedDates) => {
     expect(listClosedWeekdays(region, year)).toBe(expectedDates);
   });

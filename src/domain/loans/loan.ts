@@ -68,6 +68,11 @@ export interface LoanRecords {
   adjustments: readonly LoanAdjustment[];
 }
 
+/** Returns the number that the lender gives the installment at `index`, counted from 1. */
+export function getPaymentNumber({ priorPaymentCount }: Loan, index: number): number {
+  return priorPaymentCount + index + 1;
+}
+
 export function getTermsAt({ loan, termsHistory }: LoanRecords, index: number): LoanTerms {
   const terms = termsHistory.findLast(({ firstIndex }) => firstIndex <= index);
   if (!terms) throw new Error(`Loan ${loan.id} has no terms for installment index ${index}`);

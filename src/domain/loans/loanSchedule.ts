@@ -4,6 +4,7 @@ import { getNominalRange } from '@/domain/dueDates/nominalRange';
 import type { PaymentOutcome } from '@/domain/payments';
 import type { DueItem, DueStatus, Milestone, Schedule, ScheduleQuery } from '@/domain/schedule';
 import { listInstallments } from './installments';
+import { getPaymentNumber } from './loan';
 import { summarizeLoans, type LoansState, type LoanSummary } from './loanSummary';
 import type { Installment } from './trackLoan';
 
@@ -43,9 +44,7 @@ function createDueItem(
     isPayable: remainingAmount > 0 && (date <= today || index === nextInstallment?.index),
     billedToCardId: null,
     installment:
-      loan.kind === 'line'
-        ? null
-        : { number: loan.priorPaymentCount + index + 1, count: paymentCount },
+      loan.kind === 'line' ? null : { number: getPaymentNumber(loan, index), count: paymentCount },
   };
 }
 
@@ -93,7 +92,7 @@ export function listLoanPaymentOutcomes(state: LoansState, query: ScheduleQuery)
       const status = getInstallmentStatus(installment, date, today);
       if (status === 'unpaid' || !isDateInRange(date, range)) return [];
       const isOnTime = status === 'paid' && lastPaymentDate !== null && lastPaymentDate <= date;
-      return [{ dueDate: date, isOnTime }];
+      return [{ id: `${tracked.loan.id}:${installment.index}`, dueDate: date, isOnTime }];
     }),
   );
 }

@@ -9,6 +9,7 @@ import {
 } from './amortization';
 import {
   getLoanRecurrence,
+  getPaymentNumber,
   getTermsAt,
   toRepaymentTerms,
   type LoanRecords,
@@ -90,7 +91,7 @@ function replayRecords(records: LoanRecords): {
   let balance = applyChanges(loan.openingBalance, 0);
   for (let index = 0; index < endIndex; index += 1) {
     const terms = getTermsAt(records, index);
-    const paymentNumber = loan.priorPaymentCount + index + 1;
+    const paymentNumber = getPaymentNumber(loan, index);
     const row = buildAmortizationRow(Math.max(0, balance), toRepaymentTerms(terms), paymentNumber);
     const installmentPayments = paymentsByIndex.get(index) ?? [];
     const paidAmount = sumBy(installmentPayments, ({ amount }) => amount);
@@ -145,7 +146,7 @@ export function trackLoan(records: LoanRecords): TrackedLoan {
     projection: buildAmortizationSchedule({
       ...toRepaymentTerms(terms),
       balance: projectionBalance,
-      firstPaymentNumber: records.loan.priorPaymentCount + endIndex + 1,
+      firstPaymentNumber: getPaymentNumber(records.loan, endIndex),
     }),
   };
 }

@@ -11,14 +11,14 @@ import {
   type DateRange,
   type IsoDate,
 } from '@/domain/dates';
+import { MAX_SHIFT_DAYS } from '@/domain/dueDates/dueDate';
 import { REMINDER_OFFSETS, type ReminderChannel } from './reminder';
 import { isManualPayment, type ReminderEvent } from './reminderEvents';
 
 /** An unpaid item with no later cycle stops repeating this long after its date. */
 const MAX_OVERDUE_DAYS = 90;
 
-/** The longest offset, plus the longest shift to a business day. */
-const LOOKAHEAD_DAYS = Math.max(...REMINDER_OFFSETS) + 10;
+const LOOKAHEAD_DAYS = Math.max(...REMINDER_OFFSETS) + MAX_SHIFT_DAYS;
 
 /** Everything that fires at 09:00 on one date, with at most one event per item. */
 export interface ReminderDay {

@@ -1,7 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createDefaultSettings, settingsSchema, type Settings } from '@/domain/settings';
-import type { AppServices } from '@/services/services';
+import { toLocalDate } from '@/domain/dates';
 import { createSerialQueue } from '@/domain/serialQueue';
+import {
+  applySettingsChanges,
+  createDefaultSettings,
+  settingsSchema,
+  type Settings,
+} from '@/domain/settings';
+import type { AppServices } from '@/services/services';
 
 export const SETTINGS_KEY = 'settings';
 
@@ -23,7 +29,8 @@ export async function createSettingsStore(services: AppServices): Promise<Settin
   const enqueueTask = createSerialQueue();
 
   async function saveAndPublish(changes: Partial<Settings>): Promise<void> {
-    const settings = { ...store.getState(), ...changes };
+    const today = toLocalDate(services.clock.now());
+    const settings = applySettingsChanges(store.getState(), changes, today);
     await services.keyValueStore.setItem(SETTINGS_KEY, JSON.stringify(settings));
     store.setState(settings);
   }

@@ -1,0 +1,39 @@
+import { REGIONS, type Region } from '@duemap/contracts';
+import type { CardsState, DateContext } from '@/domain/cards/card';
+import { listCardPaymentOutcomes } from '@/domain/cards/cardSummary';
+import { listLoanPaymentOutcomes } from '@/domain/loans/loanSchedule';
+import type { LoansState } from '@/domain/loans/loanSummary';
+import type { PaymentOutcome } from '@/domain/payments';
+import type { Settings } from '@/domain/settings';
+import { getOnTimeRange } from './healthReport';
+
+/**
+ * Lists the statements and installments of the last six months. One that was on time under the
+ * holidays of a former region stays on time.
+ */
+export function listPaymentOutcomes(
+  cards: CardsState,
+  loans: LoansState,
+  { today, region, formerRegions }: DateContext & Pick<Settings, 'formerRegions'>,
+): PaymentOutcome[] {
+  const range = getOnTimeRange(today);
+
+  function listRegionOutcomes(outcomeRegion: Region): PaymentOutcome[] {
+    const query = { range, today, region: outcomeRegion };
+    return [...listCardPaymentOutcomes(cards, query), ...listLoanPaymentOutcomes(loans, query)];
+  }
+
+  const formerOnTimeIds = REGIONS.flatMap((formerRegion) => {
+    const endDate = formerRegions[formerRegion];
+    if (endDate === undefined || endDate < range.startDate) return [];
+    return listRegionOutcomes(formerRegion)
+      .filter(({ dueDate, isOnTime }) => isOnTime && dueDate <= endDate)
+      .map(({ id }) => id);
+  });
+  return listRegionOutcomes(region)
+    .filter(({ dueDate }) => dueDate >= range.startDate)
+    .map((outcome) => ({
+      ...outcome,
+      isOnTime: outcome.isOnTime || formerOnTimeIds.includes(outcome.id),
+    }));
+}
