@@ -1,3 +1,4 @@
+import { addCard } from '@test/fixtures/cards';
 import { addAccount, addGoal, addTransaction } from '@test/fixtures/ledger';
 import { adjustBalance } from '@/stores/ledger/accountActions';
 import { startDemo } from '@/stores/demo/demoActions';
@@ -19,6 +20,8 @@ async function seedExtremes(stores: Stores) {
     destinationId: 'wallet',
     toAmount: 19_60,
   });
+  const cardId = await addCard(stores, { currency });
+  await addTransaction(stores, { id: 'payment', kind: 'transfer', destinationId: cardId });
   await adjustBalance(stores, 'wallet', -12_00);
   await addGoal(stores, {
     name: LONG_NAME,
@@ -48,9 +51,9 @@ defineScene('ledger', { seed: startDemo }, async (scene) => {
   await capture('adjust');
   await click(scene, t('actions.close'));
   await click(scene, t('ledger:accountTypes.checking'), 'checkbox');
-  await click(scene, t('ledger:kinds.payment'));
-  await capture('payment');
-  await click(scene, t('actions.back'));
+  await click(scene, t('ledger:list.filter'));
+  await capture('categories');
+  await click(scene, t('actions.close'));
 
   await click(scene, t('ledger:search.open'));
   await page.getByRole('searchbox').fill(t('ledger:categoryNames.shopping'));
@@ -120,6 +123,9 @@ defineScene('ledger-extremes', { seed: seedExtremes }, async (scene) => {
   await capture('goals');
   await openLink(page, 'TransactionForm?transactionId=exchange');
   await capture('exchange');
+  await click(scene, t('actions.back'));
+  await openLink(page, 'TransactionForm?transactionId=payment');
+  await capture('payment');
   await click(scene, t('actions.back'));
   await click(scene, t('actions.back'));
   await click(scene, t('actions.back'));

@@ -24,7 +24,12 @@ defineScene('more', { seed: startDemo }, async ({ page, t, capture }) => {
   await capture('rate-error');
   await closeSheet();
 
-  for (const route of ['Privacy', 'About', 'Backup']) {
+  await openLink(page, 'About');
+  await capture('about');
+  await page.getByRole('button', { name: 'MIT' }).last().click();
+  await capture('license');
+  await closeSheet();
+  for (const route of ['Privacy', 'Backup']) {
     await openLink(page, route);
     await capture(route.toLowerCase(), { isFullHeight: true });
   }

@@ -2,6 +2,7 @@ import Target from 'lucide-react-native/icons/target';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -26,9 +27,12 @@ export function GoalCard({ goal }: { goal: SavingsGoal }): ReactElement {
       <HStack gap="md">
         <IconTile icon={progress.status === 'reached' ? Trophy : Target} color={color} />
         <VStack gap="none" isFlexible>
-          <Text weight="medium" numberOfLines={2}>
-            {goal.name}
-          </Text>
+          <HStack align="flex-start">
+            <Text weight="medium" numberOfLines={2} style={styles.name}>
+              {goal.name}
+            </Text>
+            <Text weight="medium">{format.percent(progress.ratio)}</Text>
+          </HStack>
           <Text variant="subtitle" color="textSecondary">
             {t('goals.progress', {
               saved: format.amount(goal.saved, goal.currency),
@@ -36,7 +40,6 @@ export function GoalCard({ goal }: { goal: SavingsGoal }): ReactElement {
             })}
           </Text>
         </VStack>
-        <Text weight="medium">{format.percent(progress.ratio)}</Text>
       </HStack>
       <ProgressBar ratio={progress.ratio} label={goal.name} color={color} />
       <Text variant="subtitle" color={color === 'accent' ? 'textSecondary' : color}>
@@ -45,3 +48,5 @@ export function GoalCard({ goal }: { goal: SavingsGoal }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ name: { flex: 1 } });

@@ -37,7 +37,7 @@ export function AdviceRows({ advice }: Pick<HealthReport, 'advice'>): ReactEleme
   function describeAdvice(item: HealthAdvice): string {
     return 'amount' in item
       ? t(`advice.${item.kind}.detail`, { amount: format.amount(item.amount, currency) })
-      : t(`advice.${item.kind}.detail`, { total: item.count });
+      : t(`advice.${item.kind}.detail`, { count: item.count });
   }
 
   function openAdvice({ kind }: HealthAdvice): void {

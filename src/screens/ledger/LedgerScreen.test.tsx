@@ -141,6 +141,19 @@ if (Platform.OS === 'android') {
   });
 }
 
+it('filters by category', async () => {
+  await openLedger(async (stores) => {
+    await addTransaction(stores, { note: 'Bus', categoryId: 'transport' });
+    await addTransaction(stores, { note: 'Lunch' });
+  });
+
+  await press('Filter');
+  await press('Transport', 'radio');
+
+  expect(screen.getByText('Bus')).toBeOnTheScreen();
+  expect(screen.queryByText('Lunch')).toBeNull();
+});
+
 it('reaches the accounts that the strip leaves out', async () => {
   await openLedger(async (stores) => {
     for (let number = 2; number <= 10; number += 1) {

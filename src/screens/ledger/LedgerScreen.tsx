@@ -9,16 +9,19 @@ import { AddButton } from '@/components/ui/AddButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabScreen } from '@/components/ui/HeaderScreens';
 import { IconButton } from '@/components/ui/IconButton';
+import { OptionSheet } from '@/components/ui/OptionSheet';
 import { VStack } from '@/components/ui/Stack';
+import { getYearMonth } from '@/domain/dates';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLedger } from '@/hooks/useLedger';
-import { useFormat } from '@/hooks/useStores';
+import { useFormat, useToday } from '@/hooks/useStores';
 import { AccountStrip } from './AccountStrip';
 import { FilterChips } from './FilterChips';
 import { MonthCard } from './MonthCard';
 import { ToolChips } from './ToolChips';
 import { TransactionList } from './TransactionList';
 import { TransactionSearch } from './TransactionSearch';
+import { useFilterChoices, type FilterName } from './useFilterChoices';
 import { useLedgerParams } from './useLedgerParams';
 import { useTransactionFilter } from './useTransactionFilter';
 
@@ -32,6 +35,11 @@ export function LedgerScreen(): ReactElement {
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
   const filter = useTransactionFilter(params, searchText);
+  const filterChoices = useFilterChoices(params);
+  const [openFilter, setOpenFilter] = useState<FilterName | null>(null);
+  const isOtherMonth = month !== getYearMonth(useToday()) && !isSearching;
+  const isFiltered =
+    isSearching || isOtherMonth || accountId !== undefined || categoryId !== undefined;
   const selectAccount = useCallback((id?: string) => setParams({ accountId: id }), [setParams]);
 
   function openForm(): void {
@@ -78,9 +86,17 @@ export function LedgerScreen(): ReactElement {
           />
         </>
       )}
-      <FilterChips params={params} isSearching={isSearching} />
+      {isFiltered && (
+        <FilterChips
+          choices={filterChoices}
+          onOpen={setOpenFilter}
+          onResetMonth={isOtherMonth ? () => setParams({ month: undefined }) : undefined}
+        />
+      )}
     </VStack>
   );
+
+  const filterAction = { label: t('list.filter'), onPress: () => setOpenFilter('category') };
 
   const emptyState =
     searchText || categoryId !== undefined ? (
@@ -108,7 +124,15 @@ export function LedgerScreen(): ReactElement {
           onClose={() => setSearchText(null)}
         />
       )}
-      <TransactionList filter={filter} header={header} emptyState={emptyState} />
+      <TransactionList
+        filter={filter}
+        header={header}
+        action={isFiltered ? undefined : filterAction}
+        emptyState={emptyState}
+      />
+      {openFilter && (
+        <OptionSheet {...filterChoices[openFilter]} onClose={() => setOpenFilter(null)} />
+      )}
     </TabScreen>
   );
 }

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { useContentPadding } from '@/components/ui/Screen';
-import { SectionHeader } from '@/components/ui/Section';
+import { SectionHeader, type LabeledAction } from '@/components/ui/Section';
 import type { LiveQuery } from '@/database/database';
 import type { TransactionFilter } from '@/database/repositories/transactions';
 import { countDaysBetween, getYear, type IsoDate } from '@/domain/dates';
@@ -45,13 +45,13 @@ function createEntriesQuery(
   };
 }
 
-function DayHeader({ date }: { date: IsoDate }): ReactElement {
+function DayHeader({ date, action }: { date: IsoDate; action?: LabeledAction }): ReactElement {
   const format = useFormat();
   const today = useToday();
   const getRelativeDay = useRelativeDay();
   const fullDate = getYear(date) === getYear(today) ? format.weekdayDate(date) : format.date(date);
   const isAdjacent = Math.abs(countDaysBetween(today, date)) <= 1;
-  return <SectionHeader title={isAdjacent ? getRelativeDay(date) : fullDate} />;
+  return <SectionHeader title={isAdjacent ? getRelativeDay(date) : fullDate} action={action} />;
 }
 
 const ListItem = memo(function ListItem({
@@ -59,11 +59,12 @@ const ListItem = memo(function ListItem({
   isFirstOfDay,
   isLastOfDay,
   viewedAccountId,
-}: ListEntry): ReactElement {
+  action,
+}: ListEntry & Pick<TransactionListProps, 'action'>): ReactElement {
   const navigation = useAppNavigation();
   return (
     <>
-      {isFirstOfDay && <DayHeader date={transaction.date} />}
+      {isFirstOfDay && <DayHeader date={transaction.date} action={action} />}
       <RowGroupItem isFirst={isFirstOfDay} isLast={isLastOfDay}>
         <TransactionRow
           transaction={transaction}
@@ -78,12 +79,15 @@ const ListItem = memo(function ListItem({
 interface TransactionListProps {
   filter: TransactionFilter;
   header: ReactElement;
+  /** Shown beside the first day's heading. */
+  action?: LabeledAction;
   emptyState: ReactElement;
 }
 
 export function TransactionList({
   filter,
   header,
+  action,
   emptyState,
 }: TransactionListProps): ReactElement {
   const contentPadding = useContentPadding();
@@ -112,7 +116,9 @@ export function TransactionList({
       drawDistance={DRAW_DISTANCE}
       keyExtractor={({ transaction }) => transaction.id}
       getItemType={({ isFirstOfDay }) => (isFirstOfDay ? 'dayStart' : 'row')}
-      renderItem={({ item }) => <ListItem {...item} />}
+      renderItem={({ item, index }) => (
+        <ListItem {...item} action={index === 0 ? action : undefined} />
+      )}
       ListHeaderComponent={header}
       ListEmptyComponent={pages && emptyState}
       onEndReached={loadNextPage}

@@ -138,7 +138,7 @@ export function ImportSummary({
           )}
           {offersCategories && (
             <SwitchRow
-              title={t('summary.addCategories', { total: unknownLabels.length })}
+              title={t('summary.addCategories')}
               subtitle={joinNames(unknownLabels)}
               isOn={choices.addsCategories}
               onChange={(addsCategories) => onChange({ ...choices, addsCategories })}

@@ -2,11 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipBar } from '@/components/ui/Chip';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { useContentPadding } from '@/components/ui/Screen';
 import { Footnote, SectionHeader } from '@/components/ui/Section';
-import { HStack } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import type { Account } from '@/domain/ledger/accounts';
 import type { PlannedRow } from '@/domain/statements/planImport';
@@ -69,7 +68,7 @@ export function ReviewList({
       {tab && (
         <View style={styles.tabs}>
           {tabs.length > 1 && (
-            <HStack wraps style={styles.chips}>
+            <ChipBar>
               {tabs.map((name) => (
                 <Chip
                   key={name}
@@ -78,7 +77,7 @@ export function ReviewList({
                   onPress={() => setChosenTab(name)}
                 />
               ))}
-            </HStack>
+            </ChipBar>
           )}
           <SectionHeader
             title={t(`rows.titles.${tab}`)}
@@ -128,5 +127,4 @@ export function ReviewList({
 
 const styles = StyleSheet.create({
   tabs: { paddingTop: SPACING.md },
-  chips: { rowGap: 0 },
 });

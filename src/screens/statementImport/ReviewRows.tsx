@@ -8,11 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { getCategoryAppearance } from '@/components/ledger/categoryAppearance';
 import { Amount } from '@/components/ui/Amount';
 import { Row } from '@/components/ui/Row';
+import { getYear } from '@/domain/dates';
 import type { Account } from '@/domain/ledger/accounts';
 import type { PlannedRow } from '@/domain/statements/planImport';
 import type { RejectedRow, RejectionReason } from '@/domain/statements/statement';
 import { useCategoryName, useLedger } from '@/hooks/useLedger';
-import { useFormat, useSetting } from '@/hooks/useStores';
+import { useFormat, useSetting, useToday } from '@/hooks/useStores';
 import { joinLabels } from '@/i18n/joinLabels';
 
 /** These rows are left out by design; the others are errors in the file or in the mapping. */
@@ -36,6 +37,8 @@ export function PlannedRowItem({
   const getCategoryName = useCategoryName();
   const { categories } = useLedger();
   const { amount, type, categoryId, duplicateKind } = row;
+  const isThisYear = getYear(row.date) === getYear(useToday());
+  const date = isThisYear ? format.monthDay(row.date) : format.date(row.date);
   const isSkipped = duplicateKind !== null && !isForced;
   const creditColor = amount > 0 && type !== 'transfer' ? 'positive' : 'text';
   const rowProps = {
@@ -59,7 +62,7 @@ export function PlannedRowItem({
         aria-checked={isForced}
         icon={isForced ? SquareCheck : Square}
         iconColor={isForced ? 'accent' : 'gray'}
-        subtitle={joinLabels([format.date(row.date), status])}
+        subtitle={joinLabels([date, status])}
         subtitleColor={isForced ? 'textSecondary' : 'warning'}
         onPress={onToggle}
       />
@@ -79,7 +82,7 @@ export function PlannedRowItem({
       {...rowProps}
       {...appearance}
       icon={type === 'transfer' ? ArrowLeftRight : appearance.icon}
-      subtitle={joinLabels([format.date(row.date), describeRow()])}
+      subtitle={joinLabels([date, describeRow()])}
     />
   );
 }

@@ -22,7 +22,7 @@ export const de: Translation<typeof en> = {
     left: '{{amount}} übrig',
     over: '{{amount}} zu viel',
     perDay: '{{amount}} pro Tag',
-    spentThisMonth: '{{amount}} in diesem Monat',
+    spentThisMonth: '{{amount}} diesen Monat',
   },
   form: {
     limit: 'Monatslimit',

@@ -22,7 +22,12 @@ export const ar: Translation<typeof en> = {
     gain: '‎+{{points}}',
     clearOverdue: {
       title: 'سدّد المتأخرات',
-      detail: 'المتأخر الآن: {{total}}',
+      detail_zero: 'لا دفعات متأخرة',
+      detail_one: 'دفعة واحدة متأخرة',
+      detail_two: 'دفعتان متأخرتان',
+      detail_few: '{{count}} دفعات متأخرة',
+      detail_many: '{{count}} دفعة متأخرة',
+      detail_other: '{{count}} دفعة متأخرة',
     },
     lowerUtilization: {
       title: 'قلّل استخدام حدودك',
@@ -38,7 +43,12 @@ export const ar: Translation<typeof en> = {
     },
     payOnTime: {
       title: 'واظب على السداد في الموعد',
-      detail: 'مرات التأخر في 6 أشهر: {{total}}',
+      detail_zero: 'لا تأخير في 6 أشهر',
+      detail_one: 'تأخرت مرة في 6 أشهر',
+      detail_two: 'تأخرت مرتين في 6 أشهر',
+      detail_few: 'تأخرت {{count}} مرات في 6 أشهر',
+      detail_many: 'تأخرت {{count}} مرة في 6 أشهر',
+      detail_other: 'تأخرت {{count}} مرة في 6 أشهر',
     },
     showLess: 'عرض أقل',
   },

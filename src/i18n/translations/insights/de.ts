@@ -23,7 +23,8 @@ export const de: Translation<typeof en> = {
     gain: '+{{points}}',
     clearOverdue: {
       title: 'Überfälliges bezahlen',
-      detail: 'Jetzt überfällig: {{total}}',
+      detail_one: '{{count}} Zahlung ist überfällig',
+      detail_other: '{{count}} Zahlungen sind überfällig',
     },
     lowerUtilization: {
       title: 'Weniger Limit nutzen',
@@ -39,7 +40,8 @@ export const de: Translation<typeof en> = {
     },
     payOnTime: {
       title: 'Pünktlich zahlen',
-      detail: 'Verspätet in 6 Monaten: {{total}}',
+      detail_one: '{{count}}-mal zu spät in 6 Monaten',
+      detail_other: '{{count}}-mal zu spät in 6 Monaten',
     },
     showLess: 'Weniger',
   },

@@ -19,7 +19,8 @@ export const en = {
     gain: '+{{points}}',
     clearOverdue: {
       title: 'Pay what is overdue',
-      detail: 'Overdue now: {{total}}',
+      detail_one: '{{count}} payment is overdue',
+      detail_other: '{{count}} payments are overdue',
     },
     lowerUtilization: {
       title: 'Use less of your limits',
@@ -35,7 +36,8 @@ export const en = {
     },
     payOnTime: {
       title: 'Keep paying on time',
-      detail: 'Late in the last 6 months: {{total}}',
+      detail_one: '{{count}} late payment in 6 months',
+      detail_other: '{{count}} late payments in 6 months',
     },
     showLess: 'Show less',
   },

@@ -22,7 +22,9 @@ export const es: Translation<typeof en> = {
     gain: '+{{points}}',
     clearOverdue: {
       title: 'Paga lo vencido',
-      detail: 'Vencidos ahora: {{total}}',
+      detail_one: '{{count}} pago vencido',
+      detail_other: '{{count}} pagos vencidos',
+      detail_many: '{{count}} pagos vencidos',
     },
     lowerUtilization: {
       title: 'Usa menos tus límites',
@@ -38,7 +40,9 @@ export const es: Translation<typeof en> = {
     },
     payOnTime: {
       title: 'Paga a tiempo',
-      detail: 'Retrasos en 6 meses: {{total}}',
+      detail_one: '{{count}} retraso en 6 meses',
+      detail_other: '{{count}} retrasos en 6 meses',
+      detail_many: '{{count}} retrasos en 6 meses',
     },
     showLess: 'Ver menos',
   },

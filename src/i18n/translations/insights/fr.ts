@@ -22,7 +22,9 @@ export const fr: Translation<typeof en> = {
     gain: '+{{points}}',
     clearOverdue: {
       title: 'Régler les retards',
-      detail: 'En retard : {{total}}',
+      detail_one: '{{count}} paiement en retard',
+      detail_other: '{{count}} paiements en retard',
+      detail_many: '{{count}} paiements en retard',
     },
     lowerUtilization: {
       title: 'Moins utiliser vos plafonds',
@@ -38,7 +40,9 @@ export const fr: Translation<typeof en> = {
     },
     payOnTime: {
       title: 'Payer à temps',
-      detail: 'Retards sur 6 mois : {{total}}',
+      detail_one: '{{count}} retard en 6 mois',
+      detail_other: '{{count}} retards en 6 mois',
+      detail_many: '{{count}} retards en 6 mois',
     },
     showLess: 'Réduire',
   },

@@ -22,7 +22,8 @@ export const tr: Translation<typeof en> = {
     gain: '+{{points}}',
     clearOverdue: {
       title: 'Gecikenleri ödeyin',
-      detail: 'Şu an geciken: {{total}}',
+      detail_one: '{{count}} ödeme gecikti',
+      detail_other: '{{count}} ödeme gecikti',
     },
     lowerUtilization: {
       title: 'Limit kullanımını azaltın',
@@ -38,7 +39,8 @@ export const tr: Translation<typeof en> = {
     },
     payOnTime: {
       title: 'Zamanında ödeyin',
-      detail: 'Son 6 ayda geciken: {{total}}',
+      detail_one: '6 ayda {{count}} geç ödeme',
+      detail_other: '6 ayda {{count}} geç ödeme',
     },
     showLess: 'Daha az',
   },

@@ -111,6 +111,7 @@ export const ar: Translation<typeof en> = {
     noMatchTitle: 'لا نتائج مطابقة',
     noMatchMessage: 'جرّب بحثًا آخر أو تصفية أخرى.',
     clearFilters: 'مسح التصفية',
+    filter: 'تصفية',
   },
   entry: {
     add: 'إضافة معاملة',

@@ -112,6 +112,7 @@ export const de: Translation<typeof en> = {
     noMatchTitle: 'Keine Treffer',
     noMatchMessage: 'Versuche eine andere Suche oder einen anderen Filter.',
     clearFilters: 'Filter löschen',
+    filter: 'Filtern',
   },
   entry: {
     add: 'Buchung hinzufügen',

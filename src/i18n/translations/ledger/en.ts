@@ -109,6 +109,7 @@ export const en = {
     noMatchTitle: 'Nothing matches',
     noMatchMessage: 'Try another search or filter.',
     clearFilters: 'Clear filters',
+    filter: 'Filter',
   },
   entry: {
     add: 'Add transaction',

@@ -111,6 +111,7 @@ export const es: Translation<typeof en> = {
     noMatchTitle: 'Sin resultados',
     noMatchMessage: 'Prueba otra búsqueda u otro filtro.',
     clearFilters: 'Quitar filtros',
+    filter: 'Filtrar',
   },
   entry: {
     add: 'Añadir movimiento',

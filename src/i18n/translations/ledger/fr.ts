@@ -112,6 +112,7 @@ export const fr: Translation<typeof en> = {
     noMatchTitle: 'Aucun résultat',
     noMatchMessage: 'Essayez une autre recherche ou un autre filtre.',
     clearFilters: 'Effacer les filtres',
+    filter: 'Filtrer',
   },
   entry: {
     add: 'Ajouter une opération',

@@ -112,6 +112,7 @@ export const tr: Translation<typeof en> = {
     noMatchTitle: 'Eşleşen işlem yok',
     noMatchMessage: 'Başka bir arama ya da filtre deneyin.',
     clearFilters: 'Filtreleri temizle',
+    filter: 'Filtrele',
   },
   entry: {
     add: 'İşlem ekle',

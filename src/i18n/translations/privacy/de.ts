@@ -14,7 +14,7 @@ export const de: Translation<typeof en> = {
     turnedOff: 'Die App-Sperre ist aus, weil dieses Handy keinen Code hat.',
   },
   backup: {
-    title: 'Sichern und wiederherstellen',
+    title: 'Datensicherung',
     never: 'Noch keine Sicherung',
     last: 'Letzte Sicherung: {{date}}',
     reason:
@@ -87,7 +87,7 @@ export const de: Translation<typeof en> = {
     resetSettings: 'Einstellungen zurücksetzen',
   },
   page: {
-    title: 'Was wo gespeichert wird',
+    title: 'Wo Daten liegen',
     device: {
       title: 'Nur auf diesem Handy',
       text: 'Deine Karten, Kredite, Abos, Prämien, Konten, Buchungen, Budgets, Ziele und eigenen Produkte. Duemap hat kein Bank-Login, keine Werbung und keine Analyse und nimmt diese Daten vom Cloud-Backup des Handys aus.',

@@ -72,7 +72,7 @@ export const ar: Translation<typeof en> = {
     keepBalance: 'الإبقاء على الرصيد الذي أدخلته',
     keepBalanceHint: 'الصفوف حتى {{date}} تُضاف إلى السجل دون تغيير الرصيد.',
     changeBalanceHint: 'كل صف يغيّر الرصيد.',
-    addCategories: 'إضافة فئات الملف ({{total}})',
+    addCategories: 'إضافة فئات الملف',
     otherCurrency:
       'في الملف مبالغ بعملة {{codes}}، لكن هذا الحساب بعملة {{currency}}. لن يتم تحويلها.',
     duplicates: 'مكررة تم تخطيها: {{total}}',

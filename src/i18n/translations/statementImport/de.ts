@@ -67,7 +67,7 @@ export const de: Translation<typeof en> = {
     keepBalance: 'Meinen Saldo beibehalten',
     keepBalanceHint: 'Zeilen bis {{date}} ergänzen nur den Verlauf, nicht den Saldo.',
     changeBalanceHint: 'Jede Zeile ändert den Saldo.',
-    addCategories: 'Kategorien übernehmen ({{total}})',
+    addCategories: 'Kategorien übernehmen',
     otherCurrency:
       'Die Datei enthält Beträge in {{codes}}, das Konto läuft aber in {{currency}}. Sie werden nicht umgerechnet.',
     duplicates: 'Duplikate übersprungen: {{total}}',

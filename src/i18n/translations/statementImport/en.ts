@@ -61,7 +61,7 @@ export const en = {
     keepBalance: 'Keep the balance I entered',
     keepBalanceHint: 'Rows up to {{date}} add history and leave the balance as it is.',
     changeBalanceHint: 'Every row changes the balance.',
-    addCategories: 'Add the file’s categories ({{total}})',
+    addCategories: 'Add the file’s categories',
     otherCurrency:
       'The file has amounts in {{codes}}, but this account is in {{currency}}. They won’t be converted.',
     duplicates: 'Duplicates skipped: {{total}}',

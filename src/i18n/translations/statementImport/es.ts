@@ -65,7 +65,7 @@ export const es: Translation<typeof en> = {
     keepBalance: 'Mantener mi saldo',
     keepBalanceHint: 'Las filas hasta el {{date}} se añaden al historial sin cambiar el saldo.',
     changeBalanceHint: 'Cada fila cambia el saldo.',
-    addCategories: 'Añadir sus categorías ({{total}})',
+    addCategories: 'Añadir sus categorías',
     otherCurrency:
       'El archivo tiene importes en {{codes}}, pero la cuenta está en {{currency}}. No se convertirán.',
     newCount_many: '{{count}} movimientos nuevos',

@@ -68,7 +68,7 @@ export const fr: Translation<typeof en> = {
     keepBalance: 'Garder le solde saisi',
     keepBalanceHint: 'Les lignes jusqu’au {{date}} complètent l’historique sans modifier le solde.',
     changeBalanceHint: 'Chaque ligne modifie le solde.',
-    addCategories: 'Ajouter ses catégories ({{total}})',
+    addCategories: 'Ajouter ses catégories',
     otherCurrency:
       'Le fichier contient des montants en {{codes}}, mais ce compte est en {{currency}}. Ils ne seront pas convertis.',
     newCount_many: '{{count}} nouvelles opérations',

@@ -64,7 +64,7 @@ export const tr: Translation<typeof en> = {
     keepBalance: 'Girdiğim bakiyeyi koru',
     keepBalanceHint: '{{date}} tarihine kadarki satırlar geçmişe eklenir, bakiyeyi değiştirmez.',
     changeBalanceHint: 'Her satır bakiyeyi değiştirir.',
-    addCategories: 'Dosyadaki kategorileri ekle ({{total}})',
+    addCategories: 'Kategorileri de ekle',
     otherCurrency: 'Dosyada {{codes}} tutarlar var ama bu hesap {{currency}}. Tutarlar çevrilmez.',
     duplicates: 'Atlanan yinelenen: {{total}}',
     rejected: 'Reddedilen: {{total}}',
