@@ -8,7 +8,7 @@ export const de: Translation<typeof en> = {
       'Karten, Kredite und Abos in einem Kalender. Ohne Bank-Login, deine Zahlen bleiben auf diesem Handy.',
   },
   setup: {
-    title: 'Richte es ein',
+    title: 'Kurz einrichten',
     message:
       'Deine Region bestimmt die Feiertage, die Fälligkeiten verschieben. Du kannst alles später ändern.',
   },
