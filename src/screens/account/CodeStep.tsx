@@ -1,6 +1,7 @@
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@duemap/contracts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/HeaderScreens';
 import { HStack } from '@/components/ui/Stack';
@@ -70,10 +71,19 @@ export function CodeStep({ email, onClose }: CodeStepProps): ReactElement {
           label={t('code.resend')}
           variant="secondary"
           isCompact
+          style={styles.button}
           onPress={() => run(resendCode)}
         />
-        <Button label={t('code.changeAddress')} variant="secondary" isCompact onPress={onClose} />
+        <Button
+          label={t('code.changeAddress')}
+          variant="secondary"
+          isCompact
+          style={styles.button}
+          onPress={onClose}
+        />
       </HStack>
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

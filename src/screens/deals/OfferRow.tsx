@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconTile } from '@/components/ui/Icon';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -53,13 +53,14 @@ export function OfferRow({ offer }: { offer: Offer }): ReactElement {
             numberOfLines={2}
             text={offer.title}
           />
-          <Text variant="subtitle" color="textSecondary">
-            {joinLabels([offer.isDemo && t('sample'), offer.merchant])}
-            {' · '}
+          <View style={styles.details}>
+            <Text variant="subtitle" color="textSecondary">
+              {joinLabels([offer.isDemo && t('sample'), offer.merchant])}
+            </Text>
             <Text variant="subtitle" color={validity.color}>
               {validity.label}
             </Text>
-          </Text>
+          </View>
         </VStack>
       </Touchable>
       <OfferStar offer={offer} variant="plain" />
@@ -75,5 +76,11 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.md,
     paddingEnd: 0,
+  },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
   },
 });

@@ -17,7 +17,6 @@ import {
 } from '@/domain/prices/priceTimeline';
 import { useFormat } from '@/hooks/useStores';
 
-const CHART_HEIGHT = 170;
 /** Under this span, month names on the axis could repeat. */
 const MIN_MONTH_AXIS_DAY_COUNT = 120;
 
@@ -69,7 +68,6 @@ export const PriceChart = memo(function PriceChart({
         key={windowDays}
         series={series}
         currency={currency}
-        height={CHART_HEIGHT}
         isStepped
         reference={
           targetPrice === null

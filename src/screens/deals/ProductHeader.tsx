@@ -25,7 +25,7 @@ export function ProductHeader({ product }: { product: Product }): ReactElement {
   const rateDate = rates.quotes[product.currency]?.date;
 
   return (
-    <HStack gap="lg">
+    <HStack gap="lg" align="flex-start">
       <ProductImage imageUrl={product.imageUrl} category={product.category} size={72} />
       <VStack gap="xs" isFlexible>
         <FeedText role="heading" variant="title" text={product.title} />

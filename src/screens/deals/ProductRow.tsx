@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
@@ -20,6 +20,8 @@ import { ProductStar } from './StarButtons';
 import { useTargetPrice } from './useProducts';
 
 export const ROW_IMAGE_SIZE = 60;
+/** On a narrower screen, the crossed-out price would push the badge onto a line of its own. */
+const MIN_REFERENCE_PRICE_WIDTH = 375;
 
 export const ProductRow = memo(function ProductRow({ product }: { product: Product }) {
   const { id, title, merchant, price, currency, change } = product;
@@ -28,10 +30,12 @@ export const ProductRow = memo(function ProductRow({ product }: { product: Produ
   const navigation = useAppNavigation();
   const format = useFormat();
   const rates = useRates();
+  const { width, fontScale } = useWindowDimensions();
   const targetPrice = useTargetPrice(id);
 
   const badge = getProductBadge(t, product);
   const discount = formatDiscount(format, product);
+  const showsReferencePrice = discount !== null && width / fontScale >= MIN_REFERENCE_PRICE_WIDTH;
   const isMet = isTargetMet(product, targetPrice);
   const origin = product.source === 'own' && t(product.isDemo ? 'sample' : 'own.label');
   const subtitle = joinLabels([origin, merchant, formatHomePrice(format, product, rates)]);
@@ -90,7 +94,7 @@ export const ProductRow = memo(function ProductRow({ product }: { product: Produ
           <View style={styles.priceLine}>
             <View style={styles.prices}>
               <Amount amount={price} currency={currency} variant="title" />
-              {change && discount !== null && (
+              {change && showsReferencePrice && (
                 <Amount
                   amount={change.referencePrice}
                   currency={currency}
@@ -127,7 +131,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   details: { flex: 1, gap: 5 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { marginEnd: 28 },
-  subtitle: { flex: 1 },
+  subtitle: { flex: 1, minWidth: 0 },
   priceLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,3 @@
-import BellPlus from 'lucide-react-native/icons/bell-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -34,7 +33,6 @@ export function ServerAlertsSwitch(): ReactElement {
     <>
       <RowGroup>
         <SwitchRow
-          icon={BellPlus}
           title={t('serverAlerts.title')}
           subtitle={t(`serverAlerts.${isOn ? 'on' : 'off'}.${isPending ? 'pending' : 'synced'}`)}
           isOn={isOn}

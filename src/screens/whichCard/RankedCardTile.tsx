@@ -31,7 +31,7 @@ function Note({
   return (
     <HStack>
       <Icon icon={icon} color={color} size={16} />
-      <Text variant="subtitle" color={color} style={styles.note}>
+      <Text variant="subtitle" color={color} style={styles.flexible}>
         {text}
       </Text>
     </HStack>
@@ -64,17 +64,19 @@ export function RankedCardTile({
       <HStack gap="md">
         <IconTile icon={CreditCard} color={color} />
         <VStack gap="none" isFlexible>
-          <Text role="heading" weight="semibold" numberOfLines={2}>
-            {name}
-          </Text>
+          <HStack>
+            <Text role="heading" weight="semibold" numberOfLines={2} style={styles.flexible}>
+              {name}
+            </Text>
+            <Badge
+              label={isBest ? t('whichCard.best') : t('whichCard.rank', { rank })}
+              color={isBest ? 'positive' : 'gray'}
+            />
+          </HStack>
           <Text variant="subtitle" color="textSecondary">
             {t(`reasons.${reason}`)}
           </Text>
         </VStack>
-        <Badge
-          label={isBest ? t('whichCard.best') : t('whichCard.rank', { rank })}
-          color={isBest ? 'positive' : 'gray'}
-        />
       </HStack>
       <StatRow>
         <Stat label={t('cards:tile.due', { date: format.monthDay(dueDate) })}>
@@ -121,4 +123,4 @@ export function RankedCardTile({
   );
 }
 
-const styles = StyleSheet.create({ note: { flex: 1 } });
+const styles = StyleSheet.create({ flexible: { flex: 1 } });

@@ -85,7 +85,7 @@ export const ar: Translation<typeof en> = {
     },
     price: {
       ranked: 'الأقل سعرًا',
-      hint: 'بالمقارنة بعملتك الأساسية',
+      hint: 'بالمقارنة بعملتك الرئيسية',
       remaining: 'لا يوجد سعر صرف بعد',
     },
     target: {
