@@ -2,7 +2,7 @@ import type { Currency, ProductCategory, Region } from '@duemap/contracts';
 
 // Every merchant and brand here is fictional.
 
-export interface Market {
+interface Market {
   currency: Currency;
   /** Units of `currency` per US dollar. */
   rate: number;

@@ -13,7 +13,7 @@ const uploadRecordSchema = z.object({
 });
 
 /** What the server holds for this device. */
-export type UploadRecord = z.infer<typeof uploadRecordSchema>;
+type UploadRecord = z.infer<typeof uploadRecordSchema>;
 
 interface AccountState {
   upload: UploadRecord | null;

@@ -1,4 +1,5 @@
 import { createCoalescingQueue } from '@/stores/coalescingQueue';
+import { combineStopFunctions } from '@/stores/combineStopFunctions';
 import type { Stores } from '@/stores/createStores';
 import { watchReminderInputs } from '@/stores/reminders/watchReminderInputs';
 import { refreshSession } from './session';
@@ -28,5 +29,5 @@ export function startAccountSync(stores: Stores): () => void {
     watchReminderInputs(stores, requestUpload),
   ];
   requestRefresh();
-  return () => stopFunctions.forEach((stop) => stop());
+  return combineStopFunctions(stopFunctions);
 }

@@ -1,3 +1,4 @@
+import { combineStopFunctions } from '@/stores/combineStopFunctions';
 import type { Stores } from '@/stores/createStores';
 import { refreshFeed } from './refreshFeed';
 import { syncServerAlerts } from './serverAlerts';
@@ -11,7 +12,7 @@ export function startFeedSync(stores: Stores): () => void {
   const refresh = (): void => void refreshFeed(stores);
   const upload = (): void => void syncServerAlerts(stores);
 
-  const unsubscribeFunctions = [
+  const stopFunctions = [
     services.activity.onForeground(refresh),
     services.activity.onReconnect(refresh),
     deals.watches.subscribe(upload),
@@ -21,5 +22,5 @@ export function startFeedSync(stores: Stores): () => void {
     }),
   ];
   refresh();
-  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  return combineStopFunctions(stopFunctions);
 }

@@ -3,13 +3,14 @@ import type { StoredOffer } from '@/domain/deals/offer';
 import type { Product } from '@/domain/deals/product';
 import { applyWatchChoices, type WatchChoices } from '@/domain/deals/watch';
 import type { Stores } from '@/stores/createStores';
+import type { Undo } from '@/stores/undo';
 
-/** Sets the star, the target or both. Returns the undo function. */
+/** Sets the star, the target or both. */
 export function updateWatch(
   { database, deals, services }: Stores,
   product: Product,
   changes: Partial<WatchChoices>,
-): Promise<() => Promise<void>> {
+): Promise<Undo> {
   return database.write(async (db) => {
     const previousWatch = deals.watches.getState().byProductId.get(product.id);
     const watch = applyWatchChoices(

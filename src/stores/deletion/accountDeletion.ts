@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { deleteAccount } from '@/stores/account/accountActions';
+import { combineStopFunctions } from '@/stores/combineStopFunctions';
 import type { CoreStores, Stores } from '@/stores/createStores';
 
 /** Holds the id of the account whose deletion has not yet reached the server. */
@@ -42,5 +43,5 @@ export function startPendingDeletion(stores: Stores): () => void {
     activity.onReconnect(attemptDeletion),
   ];
   attemptDeletion();
-  return () => stopFunctions.forEach((stop) => stop());
+  return combineStopFunctions(stopFunctions);
 }

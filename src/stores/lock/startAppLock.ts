@@ -1,4 +1,5 @@
 import { shouldLock, type ClockReading } from '@/domain/appLock';
+import { combineStopFunctions } from '@/stores/combineStopFunctions';
 import type { Stores } from '@/stores/createStores';
 
 /** Covers the app in the background, and locks it after a long enough absence. */
@@ -24,12 +25,11 @@ export function startAppLock({ services, settings, lock }: Stores): () => void {
   }
 
   void deviceLock.setSwitcherProtection(settings.getState().appLock);
-  const stopFunctions = [
+  return combineStopFunctions([
     activity.onBackground(coverApp),
     activity.onForeground(uncoverApp),
     settings.subscribe(({ appLock }, previous) => {
       if (appLock !== previous.appLock) void deviceLock.setSwitcherProtection(appLock);
     }),
-  ];
-  return () => stopFunctions.forEach((stop) => stop());
+  ]);
 }

@@ -1,5 +1,6 @@
 import type { Language } from '@duemap/contracts';
 import { createCoalescingQueue } from '@/stores/coalescingQueue';
+import { combineStopFunctions } from '@/stores/combineStopFunctions';
 import type { Stores } from '@/stores/createStores';
 import { showToast } from '@/stores/toasts/toastStore';
 import { requestNotificationPermission } from './notificationPermission';
@@ -48,12 +49,11 @@ export function startReminderSync(stores: Stores): () => void {
     enqueue(syncNotifications).catch(() => showSyncError(stores));
   }
 
-  const stopFunctions = [
+  return combineStopFunctions([
     watchReminderInputs(stores, requestSync),
     promptAfterFirstSave(stores),
     stores.reminders.permission.subscribe(({ status }, previous) => {
       if (previous.status === 'undetermined' && status === 'granted') requestSync();
     }),
-  ];
-  return () => stopFunctions.forEach((stop) => stop());
+  ]);
 }

@@ -1,3 +1,4 @@
+import { combineStopFunctions } from '@/stores/combineStopFunctions';
 import type { Stores } from '@/stores/createStores';
 
 /** Lets the tap that caused a change render first, and joins the changes of one action. */
@@ -28,7 +29,10 @@ export function watchReminderInputs(stores: Stores, listener: () => void): () =>
     if (timeZoneOffset !== previousOffset) reportChange();
   }, TIME_ZONE_POLL_INTERVAL_MS);
 
-  const unsubscribeFunctions = [
+  reportChange();
+  return combineStopFunctions([
+    () => clearTimeout(delayTimer),
+    () => clearInterval(pollTimer),
     ...[reminders, cards, loans, subscriptions, rewards, today].map((store) =>
       store.subscribe(reportChange),
     ),
@@ -36,12 +40,5 @@ export function watchReminderInputs(stores: Stores, listener: () => void): () =>
       if (WATCHED_SETTINGS.some((key) => current[key] !== previous[key])) reportChange();
     }),
     services.activity.onForeground(reportChange),
-  ];
-  reportChange();
-
-  return () => {
-    clearTimeout(delayTimer);
-    clearInterval(pollTimer);
-    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-  };
+  ]);
 }
