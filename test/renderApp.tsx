@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { App } from '@/App';
 import { LINK_PREFIX } from '@/constants/links';
 import type { IsoDate } from '@/domain/dates';
@@ -12,13 +13,29 @@ interface RenderOptions extends TestOptions {
   seed?: (stores: TestStores) => Promise<unknown>;
 }
 
-/** The tab navigator detaches the previous screen a few frames after a change. */
-const TAB_TRANSITION_MS = 120;
+/** React Native's mock ends each native animation after this time. */
+const ANIMATION_DURATION_MS = 16;
 
-/** Lets pending reads and writes finish, and then the timers that their renders start. */
+/** The tab navigator updates its state this long after its animation has ended. */
+const TAB_DETACH_DELAY_MS = 32;
+
+/** Timers of equal length fire in order, so these waits outlast the app's on a machine of any speed. */
+async function finishAnimations(): Promise<void> {
+  const { startAnimatingNode } = NativeModules.NativeAnimatedModule;
+  while (startAnimatingNode.mock.calls.length > 0) {
+    startAnimatingNode.mockClear();
+    await act(async () => {
+      await setTimeout(ANIMATION_DURATION_MS);
+      await setTimeout(TAB_DETACH_DELAY_MS);
+    });
+  }
+}
+
+/** Lets pending reads and writes finish, and then the timers and animations that they start. */
 export async function flushUpdates(): Promise<void> {
   await act(() => setTimeout(0));
   await act(() => setTimeout(0));
+  await finishAnimations();
 }
 
 /** Launches the whole app on `services`. After an earlier launch, this is a restart. */
@@ -56,7 +73,6 @@ export async function resumeOnDate(services: TestServices, date: IsoDate): Promi
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushUpdates();
-  if (role === 'tab') await act(() => setTimeout(TAB_TRANSITION_MS));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {
