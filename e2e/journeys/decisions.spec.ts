@@ -24,7 +24,7 @@ test('a purchase goes on the best card, and the simulator projects paying it dow
 
   await page.getByRole('button', { name: 'Simulator' }).click();
   await expect(page.getByText(/Harbor Cash: interest unknown/)).toBeVisible();
-  await page.getByRole('checkbox', { name: 'Harbor Cash' }).click();
+  await page.getByRole('checkbox', { name: 'Summit Visa' }).click();
   await page.getByRole('button', { name: 'Add payment' }).click();
   await amountField.fill('300');
   await page.getByRole('button', { name: 'Done' }).click();
