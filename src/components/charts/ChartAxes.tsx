@@ -1,14 +1,21 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import type { AmountTick } from './amountScale';
 
 const LABEL_HEIGHT = 24;
+const MAX_LABEL_SCALE = 1.3;
+const MEAN_CHARACTER_WIDTH = 6.2;
 
 function AxisLabel({ label }: { label: string }): ReactElement {
   return (
-    <Text variant="micro" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+    <Text
+      variant="micro"
+      color="textSecondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+    >
       {label}
     </Text>
   );
@@ -63,13 +70,21 @@ export function PointAxis({ ticks }: { ticks: readonly PointTick[] }): ReactElem
   );
 }
 
-/** The x axis of a bar chart: one label centered under each band. */
+/** The x axis of a bar chart. If the longest label is wider than a band, every second is left out. */
 export function BandAxis({ labels }: { labels: readonly string[] }): ReactElement {
+  const [width, setWidth] = useState(Infinity);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
+  const maxLabelLength = Math.max(...labels.map(({ length }) => length));
+  const step = maxLabelLength * MEAN_CHARACTER_WIDTH * fontScale > width / labels.length ? 2 : 1;
   return (
-    <View style={styles.row}>
+    <View style={styles.row} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       {labels.map((label, index) => (
         <View key={index} style={styles.band}>
-          <AxisLabel label={label} />
+          {(labels.length - 1 - index) % step === 0 && (
+            <View style={styles.bandLabel}>
+              <AxisLabel label={label} />
+            </View>
+          )}
         </View>
       ))}
     </View>
@@ -83,4 +98,5 @@ const styles = StyleSheet.create({
   // Unlike an absolute position, a negative margin lets the widest label size its axis.
   overlappingLabel: { height: LABEL_HEIGHT, marginBottom: -LABEL_HEIGHT, justifyContent: 'center' },
   band: { flex: 1, height: LABEL_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  bandLabel: { width: '200%', alignItems: 'center' },
 });

@@ -2,15 +2,13 @@ import Target from 'lucide-react-native/icons/target';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getGoalProgress, type SavingsGoal } from '@/domain/ledger/goals';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat, useToday } from '@/hooks/useStores';
+import { ProgressHeader } from './ProgressHeader';
 import { GOAL_COLORS, useGoalPlan } from './useGoalPlan';
 
 /** Shows a goal's progress and opens its detail. */
@@ -24,23 +22,16 @@ export function GoalCard({ goal }: { goal: SavingsGoal }): ReactElement {
 
   return (
     <Card onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}>
-      <HStack gap="md">
-        <IconTile icon={progress.status === 'reached' ? Trophy : Target} color={color} />
-        <VStack gap="none" isFlexible>
-          <HStack align="flex-start">
-            <Text weight="medium" numberOfLines={2} style={styles.name}>
-              {goal.name}
-            </Text>
-            <Text weight="medium">{format.percent(progress.ratio)}</Text>
-          </HStack>
-          <Text variant="subtitle" color="textSecondary">
-            {t('goals.progress', {
-              saved: format.amount(goal.saved, goal.currency),
-              target: format.amount(goal.target, goal.currency),
-            })}
-          </Text>
-        </VStack>
-      </HStack>
+      <ProgressHeader
+        icon={progress.status === 'reached' ? Trophy : Target}
+        iconColor={color}
+        title={goal.name}
+        subtitle={t('goals.progress', {
+          saved: format.amount(goal.saved, goal.currency),
+          target: format.amount(goal.target, goal.currency),
+        })}
+        ratio={progress.ratio}
+      />
       <ProgressBar ratio={progress.ratio} label={goal.name} color={color} />
       <Text variant="subtitle" color={color === 'accent' ? 'textSecondary' : color}>
         {describePlan(progress, goal.currency)}
@@ -48,5 +39,3 @@ export function GoalCard({ goal }: { goal: SavingsGoal }): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ name: { flex: 1 } });

@@ -2,9 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getCategoryAppearance } from '@/components/ledger/categoryAppearance';
-import { Badge } from '@/components/ui/Badge';
-import { IconTile } from '@/components/ui/Icon';
-import { HStack, VStack } from '@/components/ui/Stack';
+import { ProgressHeader } from '@/components/ledger/ProgressHeader';
+import { HStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING, type ColorName } from '@/constants/theme';
@@ -31,29 +30,21 @@ export const BudgetRow = memo(function BudgetRow({ progress, onSelect }: BudgetR
   const { budget, spent, remaining, ratio, level } = progress;
   const { categoryId, currency } = budget;
   const name = useCategoryName()(categoryId);
-  const { icon, iconColor } = getCategoryAppearance(
-    useLedger().categories.find(({ id }) => id === categoryId),
-  );
+  const category = useLedger().categories.find(({ id }) => id === categoryId);
   const color = LEVEL_COLORS[level];
   const amount = format.amount(Math.abs(remaining), currency);
 
   return (
     <Touchable onPress={() => onSelect(categoryId)} style={styles.row}>
-      <HStack gap="md">
-        <IconTile icon={icon} color={iconColor} />
-        <VStack gap="none" isFlexible>
-          <Text weight="medium" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="subtitle" color="textSecondary">
-            {t('row.spent', {
-              spent: format.amount(spent, currency),
-              limit: format.amount(budget.monthlyLimit, currency),
-            })}
-          </Text>
-        </VStack>
-        <Badge label={format.percent(ratio)} color={level === 'under' ? 'gray' : color} />
-      </HStack>
+      <ProgressHeader
+        {...getCategoryAppearance(category)}
+        title={name}
+        subtitle={t('row.spent', {
+          spent: format.amount(spent, currency),
+          limit: format.amount(budget.monthlyLimit, currency),
+        })}
+        ratio={ratio}
+      />
       <BudgetBar ratio={ratio} label={name} color={color} />
       <HStack justify="space-between" wraps>
         <Text variant="subtitle" color={level === 'under' ? 'text' : color}>

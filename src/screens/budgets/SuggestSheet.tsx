@@ -23,6 +23,8 @@ import { useFormat } from '@/hooks/useStores';
 import { useBudgetSuggestions } from './useBudgetSuggestions';
 import { useSaveBudgets } from './useSaveBudgets';
 
+const WHOLE_UNITS = { hidesCents: true };
+
 interface SuggestSheetProps {
   budgets: readonly Budget[];
   onClose: () => void;
@@ -64,11 +66,13 @@ export function SuggestSheet({ budgets, onClose }: SuggestSheetProps): ReactElem
         title={getCategoryName(categoryId)}
         subtitle={
           budget
-            ? t('suggest.replaces', { amount: format.amount(budget.monthlyLimit, budget.currency) })
-            : t('suggest.mean', { amount: format.amount(monthlyMean, currency) })
+            ? t('suggest.replaces', {
+                amount: format.amount(budget.monthlyLimit, budget.currency, WHOLE_UNITS),
+              })
+            : t('suggest.mean', { amount: format.amount(monthlyMean, currency, WHOLE_UNITS) })
         }
         trailing={
-          <HStack gap="md">
+          <HStack>
             <Amount
               amount={monthlyLimit}
               currency={currency}

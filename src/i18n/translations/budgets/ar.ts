@@ -19,7 +19,6 @@ export const ar: Translation<typeof en> = {
     over: 'التجاوز في {{month}}',
     spent: 'المصروف',
     budgeted: 'الميزانية',
-    perDay: 'لكل يوم',
   },
   row: {
     spent: '{{spent}} من {{limit}}',

@@ -15,7 +15,6 @@ export const de: Translation<typeof en> = {
     over: 'Über Budget im {{month}}',
     spent: 'Ausgaben',
     budgeted: 'Budget',
-    perDay: 'Pro Tag',
   },
   row: {
     spent: '{{spent}} von {{limit}}',

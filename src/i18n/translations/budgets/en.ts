@@ -12,7 +12,6 @@ export const en = {
     over: 'Over budget in {{month}}',
     spent: 'Spent',
     budgeted: 'Budget',
-    perDay: 'Left per day',
   },
   row: {
     spent: '{{spent}} of {{limit}}',

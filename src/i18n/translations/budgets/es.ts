@@ -15,7 +15,6 @@ export const es: Translation<typeof en> = {
     over: 'Exceso en {{month}}',
     spent: 'Gastado',
     budgeted: 'Límite',
-    perDay: 'Por día',
   },
   row: {
     spent: '{{spent}} de {{limit}}',

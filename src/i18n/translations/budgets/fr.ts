@@ -15,7 +15,6 @@ export const fr: Translation<typeof en> = {
     over: 'Dépassement en {{month}}',
     spent: 'Dépensé',
     budgeted: 'Budget',
-    perDay: 'Par jour',
   },
   row: {
     spent: '{{spent}} sur {{limit}}',

@@ -15,7 +15,6 @@ export const tr: Translation<typeof en> = {
     over: '{{month}} bütçe aşımı',
     spent: 'Harcanan',
     budgeted: 'Bütçe',
-    perDay: 'Günlük kalan',
   },
   row: {
     spent: '{{spent}} / {{limit}}',

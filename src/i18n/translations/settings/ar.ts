@@ -35,7 +35,7 @@ export const ar: Translation<typeof en> = {
     note: 'تُستخدم الأسعار للإجماليات فقط. يُعتمد الأحدث، سواء أدخلته أنت أو جاء من Duemap.',
     missing: 'لا يوجد سعر بعد',
     manual: 'أدخلته أنت · {{date}}',
-    feed: 'سعر Duemap · {{date}}',
+    feed: 'سعر Duemap\u200f · {{date}}',
     field: '1 {{currency}} يساوي',
     invalid: 'أدخل سعرًا أكبر من صفر، مثل 1.08',
     remove: 'حذف السعر الذي أدخلته',
