@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.xs,
   },
-  label: { maxWidth: '55%' },
+  label: { maxWidth: '55%', marginEnd: 6 },
 });

@@ -67,8 +67,8 @@ function AmountAffix({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  amount: { letterSpacing: -0.5 },
-  hero: { alignSelf: 'flex-start', maxWidth: '100%', writingDirection: 'ltr' },
+  amount: { maxWidth: '100%', letterSpacing: -0.5 },
+  hero: { alignSelf: 'flex-start', writingDirection: 'ltr' },
   // A nested line height would override the hero's on iOS and clip its digits.
   affix: { lineHeight: undefined, writingDirection: 'ltr' },
 });

@@ -16,6 +16,9 @@ import type { LabeledAction } from './Section';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Beyond this many characters, the action moves under the message and leaves it the full width. */
+const MAX_SIDE_BY_SIDE_LENGTH = 72;
+
 interface BannerProps {
   message: string;
   title?: string;
@@ -33,21 +36,27 @@ export function Banner({
 }: BannerProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
+  const isStacked = action && message.length + action.label.length > MAX_SIDE_BY_SIDE_LENGTH;
   return (
     <View style={[styles.banner, { borderColor: withOpacity(theme.colors[color], 0.3) }]}>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: getTint(theme, color) }]} />
       <Icon icon={icon} color={color} size={18} />
-      <View accessible style={styles.texts}>
-        {title !== undefined && <Text weight="semibold">{title}</Text>}
-        <Text variant="subtitle">{message}</Text>
+      <View style={[styles.body, isStacked && styles.stackedBody]}>
+        <View accessible style={isStacked ? styles.textsOverAction : styles.texts}>
+          {title !== undefined && <Text weight="semibold">{title}</Text>}
+          <Text variant="subtitle">{message}</Text>
+        </View>
+        {action && (
+          <Touchable
+            onPress={() => action.onPress()}
+            style={[styles.action, !isStacked && styles.sideAction]}
+          >
+            <Text variant="subtitle" weight="semibold" color={color} isCentered>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="subtitle" weight="semibold" color={color} isCentered>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
     </View>
   );
 }
@@ -63,9 +72,12 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  stackedBody: { flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
   texts: { flex: 1, gap: 2, paddingVertical: SPACING.md },
+  textsOverAction: { gap: 2, paddingTop: SPACING.md },
+  sideAction: { maxWidth: '40%' },
   action: {
-    maxWidth: '36%',
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',

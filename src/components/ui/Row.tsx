@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** A long amount leaves the labels a narrow column, in which a long name would run on. */
-const MAX_NARROW_LINE_COUNT = 5;
+const MAX_SUBTITLE_LINE_COUNT = 6;
 
 export interface RowProps extends Pick<
   TouchableProps,
@@ -18,6 +18,8 @@ export interface RowProps extends Pick<
   titleColor?: ColorName;
   subtitle?: string;
   subtitleColor?: ColorName;
+  /** Applies beside `trailing`. */
+  maxSubtitleLineCount?: number;
   icon?: LucideIcon;
   iconColor?: ColorName;
   /** Secondary text at the end, such as a setting's current choice. */
@@ -35,6 +37,7 @@ export function Row({
   titleColor,
   subtitle,
   subtitleColor = 'textSecondary',
+  maxSubtitleLineCount = MAX_SUBTITLE_LINE_COUNT,
   icon,
   iconColor,
   value,
@@ -56,7 +59,7 @@ export function Row({
           <Text
             variant="subtitle"
             color={subtitleColor}
-            numberOfLines={trailing && icon ? MAX_NARROW_LINE_COUNT : undefined}
+            numberOfLines={trailing ? maxSubtitleLineCount : undefined}
           >
             {subtitle}
           </Text>
@@ -103,9 +106,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   mainBeforeControl: { flex: 1, paddingEnd: SPACING.xs },
-  labels: { flex: 1, gap: 1 },
+  labels: { flex: 1, minWidth: 84, gap: 1 },
   labelsBeforeValue: { flexShrink: 1, gap: 1 },
   value: { flex: 1, minWidth: 36, alignItems: 'flex-end' },
   valueText: { maxWidth: '100%' },
-  trailing: { maxWidth: '55%', alignItems: 'flex-end', gap: 2 },
+  trailing: { flexShrink: 1, maxWidth: '55%', alignItems: 'flex-end', gap: 2 },
 });
