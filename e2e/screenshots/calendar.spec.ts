@@ -47,6 +47,7 @@ defineScene('calendar', { seed: startDemo }, async (scene) => {
   const { page, t, capture } = scene;
   await openLink(page, 'calendar?date=2027-01-15');
   await capture('month', { isFullHeight: true });
+  await captureSheet(scene, t('loans:demo.car'), 'installment');
   await captureSheet(scene, t('calendar:legend.title'), 'legend');
   await captureSheet(scene, t('calendar:filters.title'), 'filters');
   await captureSheet(scene, '2027', 'jump');
@@ -54,9 +55,13 @@ defineScene('calendar', { seed: startDemo }, async (scene) => {
 
   await page.getByRole('button', { name: t('calendar:ease.title') }).click();
   await capture('ease', { isFullHeight: true });
+  await captureSheet(scene, t('calendar:ease.dueDay'), 'ease-days');
   await page.getByRole('button', { name: t('calendar:ease.later') }).click();
   await captureSheet(scene, t('calendar:ease.apply'), 'ease-confirm');
   await page.getByRole('button', { name: t('actions.back') }).click();
+
+  await page.getByRole('button', { name: t('actions.nextMonth') }).click();
+  await capture('estimates', { isFullHeight: true });
 
   await captureView(scene, 'agenda', 'agenda');
   await captureView(scene, 'year', 'year');

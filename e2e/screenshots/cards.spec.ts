@@ -61,6 +61,11 @@ defineScene('cards-new', {}, async ({ page, t, capture }) => {
 
   await page.getByRole('button', { name: t('cards:statement.review'), exact: true }).click();
   await capture('statement');
+  await page.getByRole('button', { name: t('actions.close') }).click();
+
+  await page.getByRole('button', { name: t('cards:payments.log') }).click();
+  await page.getByRole('radio', { name: t('cards:statement.title') }).click();
+  await capture('preset');
 });
 
 defineScene(

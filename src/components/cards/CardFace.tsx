@@ -4,6 +4,7 @@ import { DebtTile, type DebtTileProps } from '@/components/debts/DebtTile';
 import { getItemColor } from '@/constants/theme';
 import type { CardTerms } from '@/domain/cards/card';
 import type { MinorUnits } from '@/domain/money';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 interface CardFaceProps extends Pick<
   DebtTileProps,
@@ -16,11 +17,12 @@ interface CardFaceProps extends Pick<
 /** The picture of a card, saved or still being typed. */
 export function CardFace({ card, balance, ...tileProps }: CardFaceProps): ReactElement {
   const { name, last4, currency, creditLimit, colorIndex } = card;
+  const isNarrow = useIsNarrow();
   return (
     <DebtTile
       {...tileProps}
       name={name}
-      last4={last4}
+      last4={isNarrow ? null : last4}
       tint={getItemColor(colorIndex)}
       balance={{ amount: balance, currency }}
     >

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { PaymentSheet } from '@/components/payments/PaymentSheet';
-import { Chip } from '@/components/ui/Chip';
 import { Footnote } from '@/components/ui/Section';
 import { HStack } from '@/components/ui/Stack';
 import { getMissingAmount } from '@/domain/cards/cardPayments';
@@ -10,6 +8,7 @@ import { useCardSummary } from '@/hooks/useCardSummaries';
 import { useFormId } from '@/hooks/useFormId';
 import { useFormat, useStores, useToday } from '@/hooks/useStores';
 import { logCardPayment } from '@/stores/cards/cardPaymentActions';
+import { AmountPreset } from './AmountPreset';
 
 interface CardPaymentSheetProps {
   cardId: string;
@@ -46,11 +45,13 @@ export function CardPaymentSheet({ cardId, onClose }: CardPaymentSheetProps): Re
       isDemo={card.isDemo}
       defaults={{ amount: 0, date: today, sourceAccountId: card.paymentAccountId }}
       renderHeader={(draft, setAmount) => (
-        <HStack wraps style={styles.presets}>
+        <HStack wraps>
           {presets.map(({ label, amount }) => (
-            <Chip
+            <AmountPreset
               key={label}
-              label={`${label} ${format.amount(amount, card.currency)}`}
+              label={label}
+              amount={amount}
+              currency={card.currency}
               isSelected={amount === draft.amount}
               onPress={() => setAmount(amount)}
             />
@@ -73,5 +74,3 @@ export function CardPaymentSheet({ cardId, onClose }: CardPaymentSheetProps): Re
     />
   );
 }
-
-const styles = StyleSheet.create({ presets: { rowGap: 0 } });

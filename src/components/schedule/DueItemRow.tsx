@@ -15,13 +15,13 @@ import {
   type AmountMode,
 } from '@/domain/calendar/dueAmounts';
 import type { DueItem } from '@/domain/schedule';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOpenScheduleEntry } from '@/hooks/useOpenScheduleEntry';
 import { usePayDueItem } from '@/hooks/usePayDueItem';
 import { PayButton } from './PayButton';
 import { ShiftNote } from './ShiftNote';
 import { useDueItemAppearance } from './useDueItemAppearance';
 import { useDueItemSubtitle } from './useDueItemSubtitle';
-import { useHasRoomForIcon } from './useHasRoomForIcon';
 
 function PayControl({ item, amountMode }: { item: DueItem; amountMode: AmountMode }): ReactElement {
   const { t } = useTranslation('calendar');
@@ -68,14 +68,14 @@ export const DueItemRow = memo(function DueItemRow({
   const amountMode = isOverdue(item) && item.remainingMinimum === 0 ? 'full' : requestedMode;
   const subtitle = useDueItemSubtitle(item, { amountMode, showsDate: !isUnderDate });
   const appearance = useDueItemAppearance(item);
-  const hasRoomForIcon = useHasRoomForIcon();
+  const isNarrow = useIsNarrow();
   const openEntry = useOpenScheduleEntry();
   const regularColor = isOutstanding(item, amountMode) ? 'text' : 'textSecondary';
 
   return (
     <View>
       <Row
-        {...(hasRoomForIcon && appearance)}
+        {...(!isNarrow && appearance)}
         title={item.name}
         subtitle={subtitle}
         subtitleColor={isOverdue(item) ? 'negative' : 'textSecondary'}

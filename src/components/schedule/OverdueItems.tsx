@@ -9,12 +9,12 @@ import { Row } from '@/components/ui/Row';
 import { RADII, TOUCH_TARGET, withOpacity } from '@/constants/theme';
 import { getListedAmount, sumCashItems } from '@/domain/calendar/dueAmounts';
 import type { DueItem } from '@/domain/schedule';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOverdueItems } from '@/hooks/useSchedule';
 import { useRates } from '@/hooks/useStores';
 import { createStyleHook } from '@/hooks/useTheme';
 import { DueItemRow } from './DueItemRow';
 import { OVERDUE_APPEARANCE } from './kindAppearance';
-import { useHasRoomForIcon } from './useHasRoomForIcon';
 
 interface OverdueItemsProps {
   /** More items than this collapse into one row that expands. */
@@ -31,7 +31,7 @@ export const OverdueItems = memo(function OverdueItems({
   const { t } = useTranslation('calendar');
   const items = useOverdueItems();
   const rates = useRates();
-  const hasRoomForIcon = useHasRoomForIcon();
+  const isNarrow = useIsNarrow();
   const [isExpanded, setIsExpanded] = useState(false);
   if (items.length === 0) return null;
 
@@ -44,7 +44,7 @@ export const OverdueItems = memo(function OverdueItems({
       <View style={styles.tint} />
       {hasSummary && (
         <Row
-          {...(hasRoomForIcon && OVERDUE_APPEARANCE)}
+          {...(!isNarrow && OVERDUE_APPEARANCE)}
           title={t('overdue.summary', { count: items.length })}
           trailing={
             <View style={styles.total}>

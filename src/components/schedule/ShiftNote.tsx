@@ -6,17 +6,17 @@ import { HStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import type { DueDate } from '@/domain/schedule';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useShiftReason } from '@/hooks/useShiftReason';
-import { useHasRoomForIcon } from './useHasRoomForIcon';
 
 /** Says under a `Row` why its date moved. Renders nothing for a date that did not. */
 export function ShiftNote({ dueDate }: { dueDate: DueDate }): ReactElement | null {
-  const hasRoomForIcon = useHasRoomForIcon();
+  const isNarrow = useIsNarrow();
   const describeShift = useShiftReason();
   const reason = describeShift(dueDate);
   if (reason === null) return null;
   return (
-    <HStack align="flex-start" style={[styles.note, hasRoomForIcon && styles.afterIcon]}>
+    <HStack align="flex-start" style={[styles.note, !isNarrow && styles.afterIcon]}>
       <Icon icon={CornerDownRight} color="textSecondary" size={14} isDirectional />
       <Text variant="caption" color="textSecondary" style={styles.text}>
         {reason}

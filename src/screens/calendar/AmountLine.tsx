@@ -10,7 +10,7 @@ import { useSetting } from '@/hooks/useStores';
 export function AmountLine({ label, amount }: { label: string; amount: MinorUnits }): ReactElement {
   const currency = useSetting('homeCurrency');
   return (
-    <HStack accessible>
+    <HStack accessible align="baseline">
       <Text variant="subtitle" color="textSecondary" style={styles.label}>
         {label}
       </Text>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DueItemRow } from '@/components/schedule/DueItemRow';
 import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
-import { useHasRoomForIcon } from '@/components/schedule/useHasRoomForIcon';
 import { Badge } from '@/components/ui/Badge';
 import { CollapsibleRows } from '@/components/ui/CollapsibleRows';
 import { Row } from '@/components/ui/Row';
@@ -14,6 +13,7 @@ import { SPACING } from '@/constants/theme';
 import type { CalendarDay } from '@/domain/calendar/calendarDays';
 import { findHoliday } from '@/domain/dueDates/holidays';
 import type { MinorUnits } from '@/domain/money';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useHolidayName } from '@/hooks/useShiftReason';
 import { useFormat, useSetting } from '@/hooks/useStores';
 import { AmountLine } from './AmountLine';
@@ -34,7 +34,7 @@ export function DayPanel(props: DayPanelProps): ReactElement {
   const amountMode = useSetting('calendarAmountMode');
   const holiday = findHoliday(day.date, useSetting('region'));
   const getHolidayName = useHolidayName();
-  const hasRoomForIcon = useHasRoomForIcon();
+  const isNarrow = useIsNarrow();
 
   const rows = [
     // The rows hold no state, and index keys let another day reuse their views.
@@ -50,7 +50,7 @@ export function DayPanel(props: DayPanelProps): ReactElement {
     ...day.shiftedItems.map((item) => (
       <Row
         key={item.id}
-        icon={hasRoomForIcon ? KIND_APPEARANCES[item.kind].icon : undefined}
+        icon={isNarrow ? undefined : KIND_APPEARANCES[item.kind].icon}
         iconColor="gray"
         title={item.name}
         subtitle={t('day.movedTo', { date: format.shortWeekdayDate(item.date) })}

@@ -31,17 +31,17 @@ export const DueDayPreview = memo(function DueDayPreview({
 
   return (
     <VStack>
-      <VStack gap="none">
+      <VStack gap="xs">
         <Text role="heading" weight="semibold">
           {title}
         </Text>
+        <AmountLine label={t('ease.cardWeek.title')} amount={cardWeekTotal} />
         {busiestWeek && (
           <AmountLine
-            label={`${t('summary.busiestWeek')} · ${formatDateRange(format, busiestWeek)}`}
+            label={`${t('summary.busiestWeek')}\n${formatDateRange(format, busiestWeek)}`}
             amount={busiestWeek.total}
           />
         )}
-        <AmountLine label={t('ease.cardWeek.title')} amount={cardWeekTotal} />
       </VStack>
       <HStack aria-hidden gap="md">
         {splitByMonth(days).map(([month, monthDays]) => (

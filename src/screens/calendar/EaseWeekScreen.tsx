@@ -75,15 +75,17 @@ function DueDayPlanner({ records, record, onChangeCard }: DueDayPlannerProps): R
           days={before.days}
           cardWeekTotal={before.cardWeekTotal}
         />
-        {dueDay !== card.dueDay && (
+      </Card>
+      {dueDay !== card.dueDay && (
+        <Card tint="accent">
           <DueDayPreview
             title={t('ease.after', { day: dueDay })}
             cardId={card.id}
             days={after.days}
             cardWeekTotal={after.cardWeekTotal}
           />
-        )}
-      </Card>
+        </Card>
+      )}
       <MissingRateBanner currencies={sumDays(after.days).missingCurrencies} />
       <Footnote>{t('ease.note')}</Footnote>
       {isConfirming && (

@@ -5,10 +5,10 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REWARD_APPEARANCE, type IconAppearance } from '@/components/schedule/kindAppearance';
-import { useHasRoomForIcon } from '@/components/schedule/useHasRoomForIcon';
 import { Amount } from '@/components/ui/Amount';
 import { Row } from '@/components/ui/Row';
 import type { Milestone, MilestoneKind } from '@/domain/schedule';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOpenScheduleEntry } from '@/hooks/useOpenScheduleEntry';
 import { usePointsFormat } from '@/hooks/usePointsFormat';
 import { useFormat } from '@/hooks/useStores';
@@ -41,7 +41,7 @@ export const MilestoneRow = memo(function MilestoneRow({
   const format = useFormat();
   const formatPoints = usePointsFormat();
   const openEntry = useOpenScheduleEntry();
-  const hasRoomForIcon = useHasRoomForIcon();
+  const isNarrow = useIsNarrow();
   const { kind, name, date, amount, currency } = milestone;
 
   function describeDetail(): string | null {
@@ -55,7 +55,7 @@ export const MilestoneRow = memo(function MilestoneRow({
 
   return (
     <Row
-      {...(hasRoomForIcon && MILESTONE_APPEARANCES[kind])}
+      {...(!isNarrow && MILESTONE_APPEARANCES[kind])}
       title={t(`milestones.${kind}`, { name })}
       subtitle={joinLabels([showsDate && format.monthDay(date), describeDetail()])}
       trailing={

@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   monthName: { flexShrink: 1 },
-  totals: { marginTop: -6, pointerEvents: 'none' },
+  totals: { marginTop: -2, pointerEvents: 'none' },
 });

@@ -3,15 +3,16 @@ import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Flame from 'lucide-react-native/icons/flame';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useHasRoomForIcon } from '@/components/schedule/useHasRoomForIcon';
+import { DebtProgress } from '@/components/debts/DebtProgress';
 import { Amount } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { Stat, StatRow } from '@/components/ui/Stat';
+import { Stat } from '@/components/ui/Stat';
+import { SPACING } from '@/constants/theme';
 import type { CalendarDay } from '@/domain/calendar/calendarDays';
 import {
   findBusiestDay,
@@ -21,6 +22,7 @@ import {
 } from '@/domain/calendar/periodSummary';
 import type { IsoDate, YearMonth } from '@/domain/dates';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useFormat, useSetting, useStores } from '@/hooks/useStores';
 import { formatDateRange } from './formatDateRange';
 
@@ -42,41 +44,38 @@ export const MonthSummary = memo(function MonthSummary({
   const format = useFormat();
   const currency = useSetting('homeCurrency');
   const hasCards = useStore(useStores().cards, ({ records }) => records.length > 0);
-  const hasRoomForIcon = useHasRoomForIcon();
+  const isNarrow = useIsNarrow();
+  const paidRatio = totals.paidTotal / totals.dueTotal;
   const busiestDay = findBusiestDay(days);
   const busiestWeek = findBusiestWeek(days);
 
   return (
     <Section title={format.monthYear(month)}>
-      <Card>
-        <StatRow>
-          <Stat label={t('summary.due')}>
-            <Amount amount={totals.dueTotal} currency={currency} />
-          </Stat>
-          <Stat label={t('summary.paid')}>
-            <Amount amount={totals.paidTotal} currency={currency} />
-          </Stat>
-          <Stat label={t('summary.left')}>
-            <Amount amount={totals.outstandingTotal} currency={currency} />
-          </Stat>
-        </StatRow>
-        <ProgressBar
-          ratio={totals.paidTotal / totals.dueTotal}
-          label={t('summary.progress')}
+      <Card style={styles.card}>
+        <Stat label={t('summary.left')}>
+          <Amount amount={totals.outstandingTotal} currency={currency} variant="figure" />
+        </Stat>
+        <DebtProgress
+          ratio={paidRatio}
           color="positive"
+          ratioLabel={format.percent(paidRatio)}
+          amountLabel={t('sheet.paidSoFar', {
+            paid: format.amount(totals.paidTotal, currency),
+            total: format.amount(totals.dueTotal, currency),
+          })}
         />
       </Card>
       {busiestDay && busiestWeek && (
         <RowGroup>
           <Row
-            icon={hasRoomForIcon ? Flame : undefined}
+            icon={isNarrow ? undefined : Flame}
             title={t('summary.busiestDay')}
             subtitle={format.weekdayDate(busiestDay.date)}
             trailing={<Amount amount={busiestDay.outstandingTotal} currency={currency} />}
             onPress={() => onShowDate(busiestDay.date)}
           />
           <Row
-            icon={hasRoomForIcon ? CalendarDays : undefined}
+            icon={isNarrow ? undefined : CalendarDays}
             title={t('summary.busiestWeek')}
             subtitle={formatDateRange(format, busiestWeek)}
             trailing={<Amount amount={busiestWeek.total} currency={currency} />}
@@ -84,7 +83,7 @@ export const MonthSummary = memo(function MonthSummary({
           />
           {hasCards && (
             <Row
-              icon={hasRoomForIcon ? CalendarSync : undefined}
+              icon={isNarrow ? undefined : CalendarSync}
               iconColor="positive"
               title={t('ease.title')}
               subtitle={t('ease.subtitle')}
@@ -99,3 +98,5 @@ export const MonthSummary = memo(function MonthSummary({
     </Section>
   );
 });
+
+const styles = StyleSheet.create({ card: { gap: SPACING.sm } });

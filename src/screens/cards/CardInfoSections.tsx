@@ -14,6 +14,7 @@ import { useCategoryName, useLedger } from '@/hooks/useLedger';
 import { useRelativeDay } from '@/hooks/useRelativeDay';
 import { useShiftReason } from '@/hooks/useShiftReason';
 import { useFormat } from '@/hooks/useStores';
+import { joinLabels } from '@/i18n/joinLabels';
 import { getCardReminderTarget } from '@/stores/cards/cardActions';
 
 const RATE_FRACTION_DIGITS = 2;
@@ -31,7 +32,7 @@ export function CardDatesSection({ summary }: { summary: CardSummary }): ReactEl
   });
 
   return (
-    <Section title={t('dates.title')}>
+    <Section title={t('dates.title')} footnote={targetPayment > 0 ? utilizationTip : undefined}>
       <RowGroup>
         <Row
           icon={CalendarClock}
@@ -43,7 +44,7 @@ export function CardDatesSection({ summary }: { summary: CardSummary }): ReactEl
           icon={FileText}
           iconColor="info"
           title={t('dates.nextStatement')}
-          subtitle={targetPayment > 0 ? utilizationTip : describeDay(openCycle.closingDate)}
+          subtitle={describeDay(openCycle.closingDate)}
           trailing={<Text weight="medium">{format.monthDay(openCycle.closingDate)}</Text>}
         />
         <ReminderRow target={getCardReminderTarget(card)} />
@@ -61,9 +62,11 @@ export function CardTermsSection({ summary }: { summary: CardSummary }): ReactEl
   const paymentAccount = useLedger().accounts.find(({ id }) => id === card.paymentAccountId);
   const formatRate = (percent: number): string =>
     format.percent(percent / 100, RATE_FRACTION_DIGITS);
-  const cashBackText = cashBackRates
-    .map(({ categoryId, percent }) => `${getCategoryName(categoryId)} ${formatRate(percent)}`)
-    .join(' · ');
+  const cashBackText = joinLabels(
+    cashBackRates.map(
+      ({ categoryId, percent }) => `${getCategoryName(categoryId)} ${formatRate(percent)}`,
+    ),
+  );
 
   return (
     <Section title={t('detail.terms')}>

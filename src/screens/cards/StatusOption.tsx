@@ -4,17 +4,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Contrast from 'lucide-react-native/icons/contrast';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { STATUS_COLORS } from '@/constants/statusColors';
 import { getTint, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import type { CardStatus } from '@/domain/cards/cardSummary';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
-
-/** On a narrower screen, or with larger text, the four options take two rows. */
-const MIN_SINGLE_ROW_WIDTH = 360;
 
 const STATUS_ICONS = {
   paid: CircleCheck,
@@ -39,8 +36,7 @@ export function StatusOption({
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const isNarrow = useIsNarrow();
   const color = isSelected ? STATUS_COLORS[status] : 'textSecondary';
   const selectedStyle = {
     backgroundColor: getTint(theme, color),

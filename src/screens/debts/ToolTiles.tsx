@@ -3,13 +3,14 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { ChipBar } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
+import { HStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 const TOOLS = [
   { route: 'WhichCard', icon: WandSparkles },
@@ -17,30 +18,35 @@ const TOOLS = [
   { route: 'PayoffPlan', icon: Flag },
 ] as const;
 
-/** The tiles share the width, and scroll sideways when their labels need more. */
 export const ToolTiles = memo(function ToolTiles() {
   const { t } = useTranslation('debts');
   const navigation = useAppNavigation();
-  const gapWidth = 2 * SPACING.gutter + (TOOLS.length - 1) * SPACING.sm;
-  const minWidth = (useWindowDimensions().width - gapWidth) / TOOLS.length;
+  const isNarrow = useIsNarrow();
   return (
-    <ChipBar>
+    <HStack align="stretch" wraps>
       {TOOLS.map(({ route, icon }) => (
         <Card
           key={route}
           onPress={() => navigation.navigate(route)}
-          style={[styles.tile, { minWidth }]}
+          style={[styles.tile, isNarrow && styles.narrowTile]}
         >
           <Icon icon={icon} color="accent" />
-          <Text variant="subtitle" weight="medium">
+          <Text variant={isNarrow ? 'caption' : 'subtitle'} weight="medium">
             {t(`tools.${route}`)}
           </Text>
         </Card>
       ))}
-    </ChipBar>
+    </HStack>
   );
 });
 
 const styles = StyleSheet.create({
-  tile: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.group },
+  tile: {
+    flexGrow: 1,
+    minWidth: '26%',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.group,
+  },
+  narrowTile: { alignItems: 'center', paddingHorizontal: 6 },
 });

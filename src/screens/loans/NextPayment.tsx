@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { OVERDUE_APPEARANCE } from '@/components/schedule/kindAppearance';
 import { PayButton } from '@/components/schedule/PayButton';
 import { ShiftNote } from '@/components/schedule/ShiftNote';
-import { useHasRoomForIcon } from '@/components/schedule/useHasRoomForIcon';
 import { Amount } from '@/components/ui/Amount';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { LoanSummary } from '@/domain/loans/loanSummary';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOneTapPayment } from '@/hooks/useOneTapPayment';
 import { useRelativeDay } from '@/hooks/useRelativeDay';
 import { useFormat, useStores } from '@/hooks/useStores';
@@ -24,7 +24,7 @@ export function NextPayment({ summary }: { summary: LoanSummary }): ReactElement
   const stores = useStores();
   const format = useFormat();
   const describeDay = useRelativeDay();
-  const hasRoomForIcon = useHasRoomForIcon();
+  const isNarrow = useIsNarrow();
   const { pay, isPaying } = useOneTapPayment();
   const { loan, status, nextInstallment, overdueInstallments, overdueAmount } = summary;
   if (!nextInstallment) return null;
@@ -49,7 +49,7 @@ export function NextPayment({ summary }: { summary: LoanSummary }): ReactElement
     <RowGroup>
       <View>
         <Row
-          {...(hasRoomForIcon && (isOverdue ? OVERDUE_APPEARANCE : UPCOMING_APPEARANCE))}
+          {...(!isNarrow && (isOverdue ? OVERDUE_APPEARANCE : UPCOMING_APPEARANCE))}
           title={t(isOverdue ? 'wasDue' : 'due', { date: format.monthDay(date) })}
           subtitle={joinLabels(details)}
           subtitleColor={isOverdue ? 'negative' : undefined}

@@ -132,8 +132,6 @@ export const ar: Translation<typeof en> = {
       'العطلات المصرفية معروفة من {{firstYear}} إلى {{lastYear}}. في هذه السنة تتأجل المواعيد لعطلات نهاية الأسبوع فقط.',
   },
   summary: {
-    due: 'المستحق',
-    paid: 'المسدد',
     left: 'المتبقي',
     progress: 'نسبة المسدد',
     busiestDay: 'أثقل يوم',

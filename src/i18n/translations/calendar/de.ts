@@ -127,9 +127,7 @@ export const de: Translation<typeof en> = {
       'Feiertage sind von {{firstYear}} bis {{lastYear}} bekannt. In diesem Jahr verschieben nur Wochenenden die Fälligkeit.',
   },
   summary: {
-    due: 'Fällig',
-    paid: 'Bezahlt',
-    left: 'Offen',
+    left: 'Noch offen',
     progress: 'Bezahlter Anteil',
     busiestDay: 'Teuerster Tag',
     busiestWeek: 'Teuerste Woche',
@@ -151,8 +149,8 @@ export const de: Translation<typeof en> = {
   milestones: {
     statementClosing: 'Abrechnung von {{name}}',
     debtEnd: '{{name}}: letzte Rate',
-    trialEnd: 'Testphase von {{name}} endet',
-    rewardExpiry: 'Punkte bei {{name}} verfallen',
+    trialEnd: '{{name}}: Testphase endet',
+    rewardExpiry: '{{name}}: Punkte verfallen',
     payday: 'Gehaltseingang',
     utilization: 'Zahle vorher {{amount}}, um unter 30 % Auslastung zu bleiben',
     frees: '{{amount}} im Monat werden frei',

@@ -123,9 +123,7 @@ export const en = {
       'Bank holidays are known from {{firstYear}} to {{lastYear}}. In this year, due dates move for weekends only.',
   },
   summary: {
-    due: 'Due',
-    paid: 'Paid',
-    left: 'Left',
+    left: 'Left to pay',
     progress: 'Share paid',
     busiestDay: 'Busiest day',
     busiestWeek: 'Busiest week',

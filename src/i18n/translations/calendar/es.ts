@@ -129,9 +129,7 @@ export const es: Translation<typeof en> = {
       'Los festivos se conocen de {{firstYear}} a {{lastYear}}. En este año, solo los fines de semana aplazan un vencimiento.',
   },
   summary: {
-    due: 'Total',
-    paid: 'Pagado',
-    left: 'Pendiente',
+    left: 'Por pagar',
     progress: 'Parte pagada',
     busiestDay: 'Día más cargado',
     busiestWeek: 'Semana más cargada',

@@ -129,9 +129,7 @@ export const fr: Translation<typeof en> = {
       'Les jours fériés sont connus de {{firstYear}} à {{lastYear}}. Cette année-là, seuls les week-ends reportent une échéance.',
   },
   summary: {
-    due: 'Total dû',
-    paid: 'Payé',
-    left: 'Reste',
+    left: 'Reste à payer',
     progress: 'Part payée',
     busiestDay: 'Jour le plus chargé',
     busiestWeek: 'Semaine la plus chargée',

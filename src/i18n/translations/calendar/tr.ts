@@ -126,8 +126,6 @@ export const tr: Translation<typeof en> = {
       'Resmî tatiller {{firstYear}}–{{lastYear}} için biliniyor. Bu yılda tarihler yalnızca hafta sonları için ertelenir.',
   },
   summary: {
-    due: 'Toplam',
-    paid: 'Ödenen',
     left: 'Kalan',
     progress: 'Ödenen pay',
     busiestDay: 'En yoğun gün',

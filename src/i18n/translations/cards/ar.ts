@@ -66,7 +66,7 @@ export const ar: Translation<typeof en> = {
     title: 'التواريخ',
     nextDue: 'الاستحقاق القادم',
     nextStatement: 'الكشف القادم',
-    utilizationTip: 'ادفع {{amount}} قبله لتنزل دون {{percent}}',
+    utilizationTip: 'ادفع {{amount}} قبل الكشف القادم لتنخفض نسبة الاستخدام دون {{percent}}.',
   },
   detail: {
     terms: 'التفاصيل',

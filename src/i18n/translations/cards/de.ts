@@ -66,7 +66,8 @@ export const de: Translation<typeof en> = {
     title: 'Termine',
     nextDue: 'Nächste Fälligkeit',
     nextStatement: 'Nächste Abrechnung',
-    utilizationTip: 'Zahle bis dahin {{amount}}, um unter {{percent}} zu liegen',
+    utilizationTip:
+      'Zahle vor der nächsten Abrechnung {{amount}}, damit die Auslastung unter {{percent}} sinkt.',
   },
   detail: {
     terms: 'Details',

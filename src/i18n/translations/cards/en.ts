@@ -63,7 +63,8 @@ export const en = {
     title: 'Dates',
     nextDue: 'Next due date',
     nextStatement: 'Next statement',
-    utilizationTip: 'Pay {{amount}} by then to get under {{percent}} utilization',
+    utilizationTip:
+      'Pay {{amount}} before the next statement to bring utilization under {{percent}}.',
   },
   detail: {
     terms: 'Details',

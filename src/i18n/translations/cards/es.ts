@@ -66,7 +66,8 @@ export const es: Translation<typeof en> = {
     title: 'Fechas',
     nextDue: 'Próximo vencimiento',
     nextStatement: 'Próximo cierre',
-    utilizationTip: 'Paga {{amount}} antes para bajar del {{percent}}',
+    utilizationTip:
+      'Paga {{amount}} antes del próximo cierre para que el uso baje del {{percent}}.',
   },
   detail: {
     terms: 'Detalles',

@@ -66,7 +66,8 @@ export const fr: Translation<typeof en> = {
     title: 'Dates',
     nextDue: 'Prochaine échéance',
     nextStatement: 'Prochain relevé',
-    utilizationTip: 'Payez {{amount}} d’ici là pour passer sous {{percent}}',
+    utilizationTip:
+      'Payez {{amount}} avant le prochain relevé pour ramener l’utilisation sous {{percent}}.',
   },
   detail: {
     terms: 'Détails',

@@ -66,7 +66,8 @@ export const tr: Translation<typeof en> = {
     title: 'Tarihler',
     nextDue: 'Son ödeme tarihi',
     nextStatement: 'Sonraki hesap kesimi',
-    utilizationTip: '{{percent}} altında kalmak için o güne dek {{amount}} ödeyin',
+    utilizationTip:
+      'Kullanımı {{percent}} altına indirmek için hesap kesiminden önce {{amount}} ödeyin.',
   },
   detail: {
     terms: 'Ayrıntılar',
