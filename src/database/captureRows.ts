@@ -6,7 +6,7 @@ import { insertRows } from './insertRows';
 /** The writes that take back an earlier write. They run in a later transaction. */
 export type Revert = (db: Sql) => Promise<void>;
 
-export type RowSelection = readonly [table: SQLiteTable, condition: SQL | undefined];
+type RowSelection = readonly [table: SQLiteTable, condition: SQL | undefined];
 
 /** Runs `reverts` in the order given. */
 export function combineReverts(reverts: readonly Revert[]): Revert {

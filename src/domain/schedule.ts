@@ -1,6 +1,6 @@
 // The shapes in which cards, loans, subscriptions, rewards and recurring rules report their dates
 // to Home, the calendar and the reminders.
-import type { Region } from '@duemap/contracts';
+import type { DateContext } from './dateContext';
 import { compareDates, type DateRange, type IsoDate } from './dates';
 import type { Currency, MinorUnits } from './money';
 
@@ -88,10 +88,8 @@ export interface Schedule {
 }
 
 /** Selects the entries whose `date` is in `range`. */
-export interface ScheduleQuery {
+export interface ScheduleQuery extends DateContext {
   range: DateRange;
-  today: IsoDate;
-  region: Region;
 }
 
 /** The fields of a charge that is taken in full on its date, with nothing for the user to pay. */

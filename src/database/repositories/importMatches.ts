@@ -1,4 +1,4 @@
-import { and, between, eq, isNotNull, isNull, lt, max, sql } from 'drizzle-orm';
+import { and, between, eq, isNotNull, isNull, max, sql } from 'drizzle-orm';
 import type { Sql } from '@/database/database';
 import { transactions } from '@/database/schema';
 import type { DateRange, IsoDate } from '@/domain/dates';
@@ -43,7 +43,9 @@ export async function listRecordedEntries(
 ): Promise<RecordedEntry[]> {
   const isInRange = sql`date between ${startDate} and ${endDate}`;
   const rows = await db.values<EntryRow>(sql`
-    select date, amount, iif(type = 'transfer', type, 'other') from transactions
+    select date, amount,
+      case when recurring_id is not null then 'recurring' when type = 'transfer' then type else 'other' end
+    from transactions
     where account_id = ${accountId} and ${isInRange} and type <> 'adjustment'
       and import_hash is null and payment_id is null
     union all
@@ -67,8 +69,8 @@ export async function listUnsourcedPayments(
   return toEntries(rows);
 }
 
-/** Lists the account's imported debits in `range` that belong to no payment and no other account. */
-export function listUnlinkedDebits(
+/** Lists the imported rows that belong to no payment, no recurring rule and no other account. */
+export function listUnlinkedRows(
   db: Sql,
   accountId: string,
   { startDate, endDate }: DateRange,
@@ -80,12 +82,13 @@ export function listUnlinkedDebits(
       and(
         eq(transactions.accountId, accountId),
         between(transactions.date, startDate, endDate),
-        lt(transactions.amount, 0),
         isNotNull(transactions.importHash),
         isNull(transactions.paymentId),
+        isNull(transactions.recurringId),
         isNull(transactions.toAccountId),
       ),
-    );
+    )
+    .orderBy(transactions.date);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, like, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, like, or, sql } from 'drizzle-orm';
 import type { Sql } from '@/database/database';
 import { accounts, importMappings, imports, payments, transactions } from '@/database/schema';
 import type { MinorUnits } from '@/domain/money';
@@ -40,7 +40,7 @@ export async function insertImport(db: Sql, record: ImportRecord): Promise<void>
 
 /**
  * Deletes an import with its transactions and payments, and reverts its balance offset. A row that
- * became the debit of a payment logged later stays with that payment.
+ * a payment or a recurring rule has adopted since stays with it.
  */
 export async function deleteImport(db: Sql, record: ImportRecord): Promise<void> {
   const importedPayments = await db
@@ -52,7 +52,9 @@ export async function deleteImport(db: Sql, record: ImportRecord): Promise<void>
   await db
     .update(transactions)
     .set({ importId: null, importHash: null })
-    .where(and(isImported, isNotNull(transactions.paymentId)));
+    .where(
+      and(isImported, or(isNotNull(transactions.paymentId), isNotNull(transactions.recurringId))),
+    );
   await db.delete(transactions).where(isImported);
   await offsetOpeningBalance(db, record.accountId, -record.balanceOffset);
   await db.delete(imports).where(eq(imports.id, record.id));

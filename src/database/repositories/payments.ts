@@ -12,7 +12,7 @@ import {
 } from './transactions';
 
 /** The two rows of a payment. They share one id. */
-export interface PaymentRows {
+interface PaymentRows {
   payment: Payment | null;
   /** The ledger row that debits the account that the payment was made from. */
   source: TransactionRecord | null;

@@ -9,7 +9,15 @@ import {
   type RecurringRule,
 } from '@/domain/ledger/recurring';
 import type { PostedOccurrence } from '@/domain/ledger/recurringSchedule';
-import { createTransactionRecord } from './transactions';
+import { getPostingWindow } from '@/domain/paymentPostings';
+import { listUnlinkedRows } from './importMatches';
+import {
+  createTransactionRecord,
+  deleteTransactionRow,
+  findTransaction,
+  upsertTransaction,
+  type TransactionRecord,
+} from './transactions';
 
 export function listRecurringRules(db: Sql): Promise<RecurringRule[]> {
   return db.select().from(recurringRules).orderBy(recurringRules.nextDate, recurringRules.note);
@@ -21,6 +29,19 @@ export function listPostedOccurrences(db: Sql): Promise<PostedOccurrence[]> {
     .select({ id, recurringId, accountId, date, amount })
     .from(transactions)
     .where(isNotNull(recurringId));
+}
+
+/** When a statement import has already brought the occurrence, it takes the place of that row. */
+async function insertOccurrence(db: Sql, occurrence: TransactionRecord): Promise<void> {
+  const rows = await listUnlinkedRows(db, occurrence.accountId, getPostingWindow(occurrence.date));
+  const imported = rows.find(({ amount }) => amount === occurrence.amount);
+  if (!imported) {
+    await db.insert(transactions).values(occurrence).onConflictDoNothing();
+  } else if (!(await findTransaction(db, occurrence.id))) {
+    const { date, importId, importHash } = imported;
+    await deleteTransactionRow(db, imported.id);
+    await upsertTransaction(db, { ...occurrence, date, importId, importHash });
+  }
 }
 
 /** Posts the occurrences of a stored `rule` up to `today`, and moves its next date past them. */
@@ -38,10 +59,10 @@ export async function postOccurrences(
   const template = { accountId, type, amount, categoryId, toAccountId, toAmount, note, isDemo };
   for (const date of dates) {
     const id = getOccurrenceId(rule, date);
-    await db
-      .insert(transactions)
-      .values(createTransactionRecord({ ...template, id, date, createdAt, recurringId: rule.id }))
-      .onConflictDoNothing();
+    await insertOccurrence(
+      db,
+      createTransactionRecord({ ...template, id, date, createdAt, recurringId: rule.id }),
+    );
   }
   await db
     .update(recurringRules)

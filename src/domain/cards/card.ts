@@ -1,4 +1,3 @@
-import type { Region } from '@duemap/contracts';
 import type { IsoDate, YearMonth } from '@/domain/dates';
 import type { Currency, MinorUnits } from '@/domain/money';
 import type { Payment } from '@/domain/payments';
@@ -88,7 +87,4 @@ export interface CardsState {
   records: readonly CardRecord[];
 }
 
-export interface DateContext {
-  today: IsoDate;
-  region: Region;
-}
+export type { DateContext } from '@/domain/dateContext';

@@ -1,8 +1,9 @@
+import type { DateContext } from '@/domain/dateContext';
 import { shiftDueDate } from '@/domain/dueDates/dueDate';
 import type { MinorUnits } from '@/domain/money';
 import type { Payment } from '@/domain/payments';
 import type { DueStatus } from '@/domain/schedule';
-import type { Card, CardRecord, DateContext, Statement } from './card';
+import type { Card, CardRecord, Statement } from './card';
 import { getCardBalance, sumPayments } from './cardBalance';
 import { getCycleDates, type CycleDates } from './cycleDates';
 

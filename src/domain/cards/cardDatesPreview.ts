@@ -1,5 +1,6 @@
+import type { DateContext } from '@/domain/dateContext';
 import { addMonths } from '@/domain/dates';
-import type { CardRecord, DateContext } from './card';
+import type { CardRecord } from './card';
 import { changeCardTerms } from './cardEdits';
 import { summarizeCard } from './cardSummary';
 import { findFirstCycle, getCycleDates, type CycleDates, type CycleTerms } from './cycleDates';

@@ -1,6 +1,7 @@
+import type { DateContext } from '@/domain/dateContext';
 import { toLocalDate, type YearMonth } from '@/domain/dates';
 import type { MinorUnits } from '@/domain/money';
-import type { Card, CardRecord, CardTerms, DateContext, Statement } from './card';
+import type { Card, CardRecord, CardTerms, Statement } from './card';
 import { enterBalance, getCardBalance } from './cardBalance';
 import { settleIfNothingOwed } from './cardPayments';
 import { findFirstCycle } from './cycleDates';

@@ -1,7 +1,8 @@
+import type { DateContext } from '@/domain/dateContext';
 import { compareDates } from '@/domain/dates';
 import type { MinorUnits } from '@/domain/money';
 import type { Payment, PaymentKind } from '@/domain/payments';
-import type { CardRecord, DateContext, PaymentMode } from './card';
+import type { CardRecord, PaymentMode } from './card';
 import { getCardBalance } from './cardBalance';
 import { listCardCycles, type CardCycle } from './cardCycles';
 import { summarizeCard, type CardSummary } from './cardSummary';

@@ -1,6 +1,7 @@
 // The transitions of the Paid / Min paid / Unpaid / Overdue control.
+import type { DateContext } from '@/domain/dateContext';
 import type { Payment } from '@/domain/payments';
-import type { CardRecord, DateContext, PaymentMode } from './card';
+import type { CardRecord, PaymentMode } from './card';
 import type { CardCycle } from './cardCycles';
 import { confirmStatement } from './cardEdits';
 import {

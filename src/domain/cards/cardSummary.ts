@@ -1,7 +1,8 @@
+import { memoizeByDate, type DateContext } from '@/domain/dateContext';
 import { getUtilization, type MinorUnits } from '@/domain/money';
 import type { PaymentOutcome } from '@/domain/payments';
 import type { DueDate } from '@/domain/schedule';
-import type { CardRecord, CardsState, DateContext } from './card';
+import type { CardRecord, CardsState } from './card';
 import { getCardBalance } from './cardBalance';
 import { listCardCycles, type CardCycle } from './cardCycles';
 import { getCycleDates, type CycleDates } from './cycleDates';
@@ -63,16 +64,9 @@ export function summarizeCard(record: CardRecord, context: DateContext): CardSum
   };
 }
 
-const summaryCache = new WeakMap<CardsState, DateContext & { summaries: CardSummary[] }>();
-
-/** Returns the same array until `state`, the date or the region changes. */
-export function summarizeCards(state: CardsState, { today, region }: DateContext): CardSummary[] {
-  const cached = summaryCache.get(state);
-  if (cached?.today === today && cached.region === region) return cached.summaries;
-  const summaries = state.records.map((record) => summarizeCard(record, { today, region }));
-  summaryCache.set(state, { today, region, summaries });
-  return summaries;
-}
+export const summarizeCards = memoizeByDate((state: CardsState, context) =>
+  state.records.map((record) => summarizeCard(record, context)),
+);
 
 /** Returns an outcome for each statement that asked for money and is past due or already met. */
 export function listCardPaymentOutcomes(state: CardsState, context: DateContext): PaymentOutcome[] {

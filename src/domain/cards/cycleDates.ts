@@ -1,4 +1,5 @@
 import type { Region } from '@duemap/contracts';
+import type { DateContext } from '@/domain/dateContext';
 import {
   addDays,
   addMonths,
@@ -9,7 +10,7 @@ import {
 } from '@/domain/dates';
 import { shiftDueDate } from '@/domain/dueDates/dueDate';
 import type { DueDate } from '@/domain/schedule';
-import type { CardTerms, DateContext, Statement } from './card';
+import type { CardTerms, Statement } from './card';
 
 export type CycleTerms = Pick<CardTerms, 'statementDay' | 'dueDay' | 'shiftsToBusinessDay'>;
 

@@ -1,8 +1,9 @@
+import type { DateContext } from '@/domain/dateContext';
 import { addDays, addMonths, toLocalInstant } from '@/domain/dates';
 import { shiftDueDate } from '@/domain/dueDates/dueDate';
 import type { MinorUnits } from '@/domain/money';
 import type { Payment } from '@/domain/payments';
-import type { Card, CardRecord, DateContext, Statement } from './card';
+import type { Card, CardRecord, Statement } from './card';
 import { getCardBalance, sumPayments } from './cardBalance';
 import { listCardCycles } from './cardCycles';
 import { addPayment, createCardPayment } from './cardPayments';

@@ -1,5 +1,6 @@
+import type { DateContext } from '@/domain/dateContext';
 import { shiftDueDate } from '@/domain/dueDates/dueDate';
-import type { CardRecord, DateContext, Statement } from './card';
+import type { CardRecord, Statement } from './card';
 import { getCardBalance, sumPayments } from './cardBalance';
 import { countsToward } from './cardCycles';
 

@@ -1,6 +1,7 @@
 import { REGIONS, type Region } from '@duemap/contracts';
-import type { CardsState, DateContext } from '@/domain/cards/card';
+import type { CardsState } from '@/domain/cards/card';
 import { listCardPaymentOutcomes } from '@/domain/cards/cardSummary';
+import type { DateContext } from '@/domain/dateContext';
 import { listLoanPaymentOutcomes } from '@/domain/loans/loanSchedule';
 import type { LoansState } from '@/domain/loans/loanSummary';
 import type { PaymentOutcome } from '@/domain/payments';

@@ -21,7 +21,7 @@ export interface RepaymentTerms extends InterestTerms {
   paymentAmount: MinorUnits;
 }
 
-export interface AmortizationRow {
+interface AmortizationRow {
   paymentAmount: MinorUnits;
   interest: MinorUnits;
   principal: MinorUnits;
@@ -30,7 +30,7 @@ export interface AmortizationRow {
 }
 
 /** `neverEnds`: the payment does not exceed the interest. `tooLong`: it takes over 100 years. */
-export type RepaymentOutcome = 'paidOff' | 'neverEnds' | 'tooLong';
+type RepaymentOutcome = 'paidOff' | 'neverEnds' | 'tooLong';
 
 export interface AmortizationSchedule {
   outcome: RepaymentOutcome;

@@ -1,4 +1,5 @@
 import type { Region } from '@duemap/contracts';
+import { memoizeByDate, type DateContext } from '@/domain/dateContext';
 import { addDays, type IsoDate } from '@/domain/dates';
 import { shiftDueDate } from '@/domain/dueDates/dueDate';
 import { roundAmount, sumBy, type MinorUnits } from '@/domain/money';
@@ -7,12 +8,7 @@ import { getMonthlyPayment } from './amortization';
 import { findInstallment, findOpenInstallment, getEndIndex } from './installments';
 import type { Installment, TrackedLoan } from './trackLoan';
 
-interface DayContext {
-  today: IsoDate;
-  region: Region;
-}
-
-export interface DatedInstallment extends Installment, DueDate {}
+interface DatedInstallment extends Installment, DueDate {}
 
 /** `unused`: a line with nothing drawn. A line never finishes, since it can be drawn on again. */
 export type LoanStatus = 'current' | 'overdue' | 'endless' | 'finished' | 'unused';
@@ -51,7 +47,7 @@ export function addDueDate(
 /** Lists the unpaid installments in order, through the first one that is not overdue. */
 function listPayableInstallments(
   tracked: TrackedLoan,
-  { today, region }: DayContext,
+  { today, region }: DateContext,
 ): DatedInstallment[] {
   const installments: DatedInstallment[] = [];
   let installment = findOpenInstallment(tracked);
@@ -66,7 +62,7 @@ function listPayableInstallments(
 /** Lists the unpaid installments that autopay covers and that are due by today. */
 export function listAutopayInstallments(
   tracked: TrackedLoan,
-  { today, region }: DayContext,
+  { today, region }: DateContext,
 ): DatedInstallment[] {
   const { autopayStartDate } = tracked.loan;
   if (autopayStartDate === null) return [];
@@ -87,7 +83,7 @@ function getStatus(tracked: TrackedLoan, isOverdue: boolean): LoanStatus {
   return tracked.projection.outcome === 'paidOff' ? 'current' : 'endless';
 }
 
-export function summarizeLoan(tracked: TrackedLoan, context: DayContext): LoanSummary {
+export function summarizeLoan(tracked: TrackedLoan, context: DateContext): LoanSummary {
   const { loan } = tracked;
   const payableInstallments = listPayableInstallments(tracked, context);
   const overdueInstallments = payableInstallments.filter(({ date }) => date < context.today);
@@ -109,13 +105,6 @@ export interface LoansState {
   loans: readonly TrackedLoan[];
 }
 
-const summaryCache = new WeakMap<LoansState, DayContext & { summaries: LoanSummary[] }>();
-
-/** Returns the same array until `state`, the day or the region changes. */
-export function summarizeLoans(state: LoansState, { today, region }: DayContext): LoanSummary[] {
-  const cached = summaryCache.get(state);
-  if (cached?.today === today && cached.region === region) return cached.summaries;
-  const summaries = state.loans.map((tracked) => summarizeLoan(tracked, { today, region }));
-  summaryCache.set(state, { today, region, summaries });
-  return summaries;
-}
+export const summarizeLoans = memoizeByDate((state: LoansState, context) =>
+  state.loans.map((tracked) => summarizeLoan(tracked, context)),
+);

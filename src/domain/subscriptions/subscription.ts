@@ -4,7 +4,7 @@ import type { Currency, MinorUnits, Money } from '@/domain/money';
 import type { Recurrence } from '@/domain/recurrence';
 
 export const SUBSCRIPTION_CYCLES = ['weekly', 'monthly', 'yearly'] as const;
-export type SubscriptionCycle = (typeof SUBSCRIPTION_CYCLES)[number];
+type SubscriptionCycle = (typeof SUBSCRIPTION_CYCLES)[number];
 
 const CHARGES_PER_YEAR: Record<SubscriptionCycle, number> = {
   weekly: 52,

@@ -9,8 +9,9 @@ import {
   payments,
   transactions,
 } from '@/database/schema';
-import type { CardRecord, CardsState, DateContext } from '@/domain/cards/card';
+import type { CardRecord, CardsState } from '@/domain/cards/card';
 import { summarizeCards, type CardSummary } from '@/domain/cards/cardSummary';
+import type { DateContext } from '@/domain/dateContext';
 import { UserError } from '@/domain/userError';
 import type { CoreStores, Stores } from '@/stores/createStores';
 import { createQueryStore } from '@/stores/queryStore';

@@ -1,6 +1,7 @@
 import { advanceToDate, createTestStores, type TestStores } from '@test/createTestStores';
 import { addCard } from '@test/fixtures/cards';
 import { addAccount, addRecurringRule, getBalance, readTransactions } from '@test/fixtures/ledger';
+import { createCsv, importFile } from '@test/fixtures/statements';
 import { getMonthRange } from '@/domain/dates';
 import { getRecurringCashFlow } from '@/domain/ledger/recurring';
 import { getRecurringSchedule } from '@/domain/ledger/recurringSchedule';
@@ -95,6 +96,29 @@ describe('posting', () => {
     await advanceToDate(stores, '2027-03-01');
 
     expect(await readPostedDates()).toEqual(['2027-01-12']);
+  });
+});
+
+describe('an occurrence that a statement also lists', () => {
+  const importRent = (date) => importFile(stores, createCsv(`${date},LANDLORD,-900.00`));
+
+  beforeEach(() => addRecurringRule(stores));
+
+  it('is not imported when the bank posted it days later', async () => {
+    await advanceToDate(stores, '2027-02-05');
+
+    await importRent('2027-02-03');
+
+    expect(await readPostedDates()).toEqual(['2027-02-01']);
+  });
+
+  it('takes the place of a row that was imported first', async () => {
+    await advanceToDate(stores, '2027-01-30');
+    await importRent('2027-01-29');
+
+    await advanceToDate(stores, '2027-02-01');
+
+    expect(await readTransactions(stores)).toMatchObject([{ date: '2027-01-29', note: 'Rent' }]);
   });
 });
 

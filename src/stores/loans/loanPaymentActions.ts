@@ -59,7 +59,7 @@ function changePayment(
   });
 }
 
-export interface LoanPaymentInput extends TransferOptions {
+interface LoanPaymentInput extends TransferOptions {
   /** The id of an existing payment edits that payment, which keeps what it counts toward. */
   id?: string;
   loanId: string;

@@ -4,6 +4,7 @@ import { accounts, loanAdjustments, loans, loanTerms, payments } from '@/databas
 import { summarizeLoans, type LoansState, type LoanSummary } from '@/domain/loans/loanSummary';
 import { trackLoan } from '@/domain/loans/trackLoan';
 import { UserError } from '@/domain/userError';
+import { getDateContext } from '@/stores/cards/cardsStore';
 import type { CoreStores, Stores } from '@/stores/createStores';
 import { createQueryStore } from '@/stores/queryStore';
 
@@ -15,10 +16,7 @@ export function createLoansStore({ database }: CoreStores): Promise<StoreApi<Loa
 }
 
 export function getLoanSummaries(stores: Stores): LoanSummary[] {
-  return summarizeLoans(stores.loans.getState(), {
-    today: stores.today.getState().today,
-    region: stores.settings.getState().region,
-  });
+  return summarizeLoans(stores.loans.getState(), getDateContext(stores));
 }
 
 export function findLoanSummary(stores: Stores, loanId: string): LoanSummary | undefined {

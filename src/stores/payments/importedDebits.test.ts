@@ -1,9 +1,16 @@
 import { advanceToDate, createTestStores, type TestStores } from '@test/createTestStores';
 import { addCard } from '@test/fixtures/cards';
-import { addAccount, getBalance, readCashFlow, readTransactions } from '@test/fixtures/ledger';
+import {
+  addAccount,
+  CHECKING_ID,
+  getBalance,
+  readCashFlow,
+  readTransactions,
+} from '@test/fixtures/ledger';
 import { buildLoanInput } from '@test/fixtures/loans';
 import { createCsv, importFile } from '@test/fixtures/statements';
 import { setCardStatus } from '@/stores/cards/cardPaymentActions';
+import { getCardSummaries } from '@/stores/cards/cardsStore';
 import { deleteTransaction } from '@/stores/ledger/transactionActions';
 import { saveLoan } from '@/stores/loans/loanActions';
 import { deleteLoanPayment, logLoanPayment } from '@/stores/loans/loanPaymentActions';
@@ -40,7 +47,7 @@ beforeEach(async () => {
 describe.each([
   ['before', async (row, pay) => [await importRows(row), await pay()]],
   ['after', async (row, pay) => [await pay(), await importRows(row)]],
-])('a debit that is imported %s its payment is logged', (order, runBoth) => {
+])('a debit that is imported %s its payment is logged', (_order, runBoth) => {
   it.each([
     ['a loan paid two days later', '2027-01-17', LOAN_ROW, payLoan, 150_00],
     ['a loan marked paid weeks later', '2027-02-05', LOAN_ROW, payLoan, 150_00],
@@ -58,7 +65,7 @@ describe.each([
       '2027-01-15',
       '2027-01-14,Credit card payment,-112',
       payEuroCard,
-      order === 'before' ? 112_00 : 110_00,
+      112_00,
     ],
   ])('counts once for %s', async (_case, today, row, pay, expectedDebit) => {
     await advanceToDate(stores, today);
@@ -89,6 +96,36 @@ it('pairs each overdue installment with the debit of its own month', async () =>
   );
 
   expect(record).toBeNull();
+});
+
+describe('an automatic payment that the bank made for another amount', () => {
+  const CHECKING_ROW = '2027-01-15,HARBOR VISA AUTOPAY,-340.00';
+  const getCardBalance = () => getCardSummaries(stores)[2].balance;
+
+  async function runAutopay(paymentAccountId) {
+    const terms = { id: 'harbor', name: 'Harbor Visa', balance: 300_00, autopay: 'full' } as const;
+    await addCard(stores, { ...terms, paymentAccountId });
+    await advanceToDate(stores, '2027-01-17');
+  }
+
+  it.each([
+    ['account', CHECKING_ID, CHECKING_ROW],
+    ['card', 'harbor', '2027-01-15,Payment,340.00'],
+  ])('takes the amount on the %s’s statement', async (_kind, accountId, row) => {
+    await runAutopay(CHECKING_ID);
+
+    await importFile(stores, createCsv(row), { accountId });
+
+    expect([getBalance(stores), getCardBalance()]).toEqual([OPENING_BALANCE - 340_00, -40_00]);
+  });
+
+  it('does not pay again a card that has no payment account', async () => {
+    await runAutopay(null);
+
+    await importRows(CHECKING_ROW);
+
+    expect([getBalance(stores), getCardBalance()]).toEqual([OPENING_BALANCE - 340_00, 0]);
+  });
 });
 
 describe('a payment that adopted an imported debit', () => {

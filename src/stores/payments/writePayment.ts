@@ -1,7 +1,7 @@
 import type { Revert } from '@/database/captureRows';
 import type { Sql } from '@/database/database';
 import { findAccount } from '@/database/repositories/accounts';
-import { listUnlinkedDebits } from '@/database/repositories/importMatches';
+import { listUnlinkedRows } from '@/database/repositories/importMatches';
 import {
   findPaymentRecord,
   NO_PAYMENT_ROWS,
@@ -18,7 +18,7 @@ import { getDebtItem, type DebtRecord } from '@/domain/debtRecord';
 import { convertAmount, type ExchangeRates } from '@/domain/exchangeRates';
 import { assertLinkable } from '@/domain/ledger/entryForm';
 import { roundAmount, type MinorUnits } from '@/domain/money';
-import { findPosting, getExpectedPosting, getPostingRange } from '@/domain/paymentPostings';
+import { findPosting, getExpectedPosting, getSearchRange } from '@/domain/paymentPostings';
 import type { Payment } from '@/domain/payments';
 import { UserError } from '@/domain/userError';
 
@@ -79,7 +79,7 @@ async function findImportedDebit(
   { payment, debit, debt }: { payment: Payment; debit: TransactionRecord; debt: DebtRecord },
 ): Promise<TransactionRecord | undefined> {
   const expected = getExpectedPosting(debt, payment, debit.amount);
-  const rows = await listUnlinkedDebits(db, debit.accountId, getPostingRange(expected));
+  const rows = await listUnlinkedRows(db, debit.accountId, getSearchRange(expected));
   return findPosting(rows, expected);
 }
 

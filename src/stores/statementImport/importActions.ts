@@ -19,6 +19,7 @@ import { selectRows, splitByBalanceDate, type PlannedRow } from '@/domain/statem
 import type { Stores } from '@/stores/createStores';
 import { requireAccount } from '@/stores/ledger/ledgerSelectors';
 import { writeLedger } from '@/stores/ledger/writeLedger';
+import { correctPayments } from './correctPayments';
 import { createCardPayments } from './importedPayments';
 import { getDateRange } from './ledgerContext';
 import { planRows } from './planRows';
@@ -99,10 +100,16 @@ export function commitImport(
     const isCard = account.type === 'card';
     if (addsCategories) await insertRows(db, categories, createCategories(stores, preview));
     await saveMapping(db, { accountId, layoutKey: getLayoutKey(file.statement), isDemo }, mapping);
-    if (selectRows(preview.rows, forcedIndexes).length === 0) return null;
+    const hasPaymentRow = preview.rows.some(({ duplicateKind }) => duplicateKind === 'payment');
+    if (!hasPaymentRow && selectRows(preview.rows, forcedIndexes).length === 0) return null;
 
     // The ledger may have changed since the preview.
     const plan = await planRows(db, stores, account, preview.rows);
+    // The entered balance already holds the bank's figures up to its date.
+    const postings = [...plan.postings].filter(
+      ([{ date, index }]) => date > balanceDate && !forcedIndexes.has(index),
+    );
+    await correctPayments(db, stores, account, postings);
     const rows = selectRows(plan.rows, forcedIndexes);
     if (rows.length === 0) return null;
 
@@ -128,7 +135,7 @@ export function commitImport(
   });
 }
 
-/** Removes what an import added, including rows that were edited since. Categories stay. */
+/** Removes what an import added, including rows that were edited since. Categories and corrections stay. */
 export function undoImport(stores: Stores, importId: string): Promise<void> {
   return writeLedger(stores, async (db) => {
     const record = await findImport(db, importId);

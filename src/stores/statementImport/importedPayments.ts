@@ -1,6 +1,8 @@
 import { getImportedRowId, type ImportRecord } from '@/database/repositories/imports';
+import type { CardRecord } from '@/domain/cards/card';
 import type { IsoDate } from '@/domain/dates';
 import type { Account } from '@/domain/ledger/accounts';
+import { getExpectedPosting, isAutopayPosting } from '@/domain/paymentPostings';
 import type { Payment } from '@/domain/payments';
 import { findPaidCard } from '@/domain/statements/paidCard';
 import type { PlannedRow } from '@/domain/statements/planImport';
@@ -28,6 +30,12 @@ function createPayment(record: ImportRecord, row: PlannedRow, cardId: string): P
   };
 }
 
+function isLoggedByAutopay(row: PlannedRow, card: CardRecord): boolean {
+  return card.payments.some((payment) =>
+    isAutopayPosting(row, getExpectedPosting(card, payment, -payment.amount)),
+  );
+}
+
 /** Maps each row that pays a card after its entered balance to the payment that it stands for. */
 export function createCardPayments(
   stores: Stores,
@@ -41,8 +49,11 @@ export function createCardPayments(
     );
 
   function findPaidCardId(row: PlannedRow): string | undefined {
-    if (account.type !== 'card') return findPaidCard(row, payableCards)?.card.id;
-    return row.type === 'transfer' && row.date > balanceDate ? account.id : undefined;
+    if (account.type === 'card') {
+      return row.type === 'transfer' && row.date > balanceDate ? account.id : undefined;
+    }
+    const paidCard = findPaidCard(row, payableCards);
+    return paidCard && !isLoggedByAutopay(row, paidCard) ? paidCard.card.id : undefined;
   }
 
   const paymentsByRow = new Map<PlannedRow, Payment>();

@@ -2,7 +2,7 @@ import type { Sql } from '@/database/database';
 import { loadPaymentAmounts } from '@/database/repositories/importMatches';
 import { addDays } from '@/domain/dates';
 import type { Account } from '@/domain/ledger/accounts';
-import { findPosting, getExpectedPosting, type ExpectedPosting } from '@/domain/paymentPostings';
+import { getExpectedPosting, matchPostings, type ExpectedPosting } from '@/domain/paymentPostings';
 import { POSTING_DELAY_DAYS, type HashedTransaction } from '@/domain/statements/duplicates';
 import { planImport, type LedgerContext, type PlannedRow } from '@/domain/statements/planImport';
 import type { Stores } from '@/stores/createStores';
@@ -25,17 +25,11 @@ async function listExpectedPostings(
   );
 }
 
-/** Marks as a duplicate at most one new row for each payment. */
-function markPaymentRows(rows: PlannedRow[], postings: readonly ExpectedPosting[]): PlannedRow[] {
-  const newRows = rows.filter(({ duplicateKind }) => duplicateKind === null);
-  const paymentRows = new Set<PlannedRow>();
-  for (const expected of postings) {
-    const row = findPosting(newRows, expected);
-    if (!row) continue;
-    paymentRows.add(row);
-    newRows.splice(newRows.indexOf(row), 1);
-  }
-  return rows.map((row) => (paymentRows.has(row) ? { ...row, duplicateKind: 'payment' } : row));
+interface ImportPlan {
+  rows: PlannedRow[];
+  /** The rows that stand for a logged payment. `rows` marks them as duplicates. */
+  postings: Map<PlannedRow, ExpectedPosting>;
+  context: LedgerContext;
 }
 
 /** Compares `transactions`, which must not be empty, with what the ledger and the debts hold. */
@@ -44,9 +38,16 @@ export async function planRows(
   stores: Stores,
   account: Account,
   transactions: readonly HashedTransaction[],
-): Promise<{ rows: PlannedRow[]; context: LedgerContext }> {
+): Promise<ImportPlan> {
   const context = await loadLedgerContext(db, stores, account, transactions);
   const rows = planImport(transactions, context);
-  const postings = await listExpectedPostings(db, stores, account, rows);
-  return { rows: markPaymentRows(rows, postings), context };
+  const postings = matchPostings(
+    rows.filter(({ duplicateKind }) => duplicateKind === null),
+    await listExpectedPostings(db, stores, account, rows),
+  );
+  return {
+    rows: rows.map((row) => (postings.has(row) ? { ...row, duplicateKind: 'payment' } : row)),
+    postings,
+    context,
+  };
 }

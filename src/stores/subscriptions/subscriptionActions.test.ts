@@ -8,7 +8,7 @@ import { saveSubscription, setSubscriptionPaused } from './subscriptionActions';
 
 let stores: TestStores;
 
-function save(overrides: Partial<SubscriptionInput> = {}) {
+function saveTestSubscription(overrides: Partial<SubscriptionInput> = {}) {
   return saveSubscription(stores, buildSubscriptionInput(overrides));
 }
 
@@ -38,19 +38,19 @@ beforeEach(async () => {
 });
 
 it('charges from its start date, without shifting off a weekend', async () => {
-  await save({ nextChargeDate: '2027-02-13' });
+  await saveTestSubscription({ nextChargeDate: '2027-02-13' });
 
   expect(listChargeDates()).toEqual(['2027-02-13', '2027-03-13', '2027-04-13']);
 });
 
 it('shifts to a business day when asked to', async () => {
-  await save({ nextChargeDate: '2027-03-13', shiftsToBusinessDay: true });
+  await saveTestSubscription({ nextChargeDate: '2027-03-13', shiftsToBusinessDay: true });
 
   expect(listChargeDates()).toEqual(['2027-03-15', '2027-04-13']);
 });
 
 it('advances by itself and is never overdue', async () => {
-  await save();
+  await saveTestSubscription();
   await advanceToDate(stores, '2027-03-14');
 
   expect(getSchedule().dueItems.map(({ status }) => status)).toEqual([
@@ -62,15 +62,15 @@ it('advances by itself and is never overdue', async () => {
 });
 
 it('returns to February 29 in a leap year', async () => {
-  await save({ cycle: 'yearly', nextChargeDate: '2028-02-29' });
+  await saveTestSubscription({ cycle: 'yearly', nextChargeDate: '2028-02-29' });
 
   expect(listChargeDates('2032-12-31').slice(-2)).toEqual(['2031-02-28', '2032-02-29']);
 });
 
 it('keeps the old price on past days after a price change', async () => {
-  await save({ amount: 10_00 });
+  await saveTestSubscription({ amount: 10_00 });
   await advanceToDate(stores, '2027-03-01');
-  await save({ amount: 12_00, nextChargeDate: '2027-03-14' });
+  await saveTestSubscription({ amount: 12_00, nextChargeDate: '2027-03-14' });
 
   expect(getSchedule().dueItems.map((item) => item.scheduledAmount)).toEqual([
     10_00, 10_00, 12_00, 12_00,
@@ -78,15 +78,15 @@ it('keeps the old price on past days after a price change', async () => {
 });
 
 it('keeps day 31 through an edit in February', async () => {
-  await save({ nextChargeDate: '2027-01-31' });
+  await saveTestSubscription({ nextChargeDate: '2027-01-31' });
   await advanceToDate(stores, '2027-02-10');
-  await save({ name: 'Streamly Plus', nextChargeDate: '2027-02-28' });
+  await saveTestSubscription({ name: 'Streamly Plus', nextChargeDate: '2027-02-28' });
 
   expect(listChargeDates()).toEqual(['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30']);
 });
 
 it('charges nothing while paused, and resumes on its usual day', async () => {
-  await save();
+  await saveTestSubscription();
   await advanceToDate(stores, '2027-01-20');
   await setPaused(true);
   await advanceToDate(stores, '2027-03-20');
@@ -96,7 +96,7 @@ it('charges nothing while paused, and resumes on its usual day', async () => {
 });
 
 it('marks the end of a trial with the first charge', async () => {
-  await save({ hasTrial: true });
+  await saveTestSubscription({ hasTrial: true });
 
   expect(getSchedule().milestones).toMatchObject([
     { kind: 'trialEnd', date: '2027-01-14', amount: 15_99 },
@@ -105,28 +105,28 @@ it('marks the end of a trial with the first charge', async () => {
 
 it('becomes a cash payment when its card is deleted', async () => {
   const billedToCardId = await addCard(stores);
-  await save({ billedToCardId });
+  await saveTestSubscription({ billedToCardId });
   await deleteCard(stores, billedToCardId);
 
   expect(getSchedule().dueItems[0]?.billedToCardId).toBeNull();
 });
 
 it('totals monthly equivalents and rounds once', async () => {
-  await save({ id: 'weekly', cycle: 'weekly', amount: 10_00 });
-  await save({ id: 'yearly', cycle: 'yearly', amount: 100_00 });
+  await saveTestSubscription({ id: 'weekly', cycle: 'weekly', amount: 10_00 });
+  await saveTestSubscription({ id: 'yearly', cycle: 'yearly', amount: 100_00 });
 
   expect(getTotals()).toMatchObject({ monthly: { total: 51_67 }, yearly: { total: 620_00 } });
 });
 
 it('leaves a paused subscription out of the totals', async () => {
-  await save();
+  await saveTestSubscription();
   await setPaused(true);
 
   expect(getTotals().monthly.total).toBe(0);
 });
 
 it('refuses a sixth subscription on Free', async () => {
-  for (const id of ['a', 'b', 'c', 'd', 'e']) await save({ id });
+  for (const id of ['a', 'b', 'c', 'd', 'e']) await saveTestSubscription({ id });
 
-  await expect(save()).rejects.toThrow('limitReached');
+  await expect(saveTestSubscription()).rejects.toThrow('limitReached');
 });
