@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const es: Translation<typeof en> = {
   welcome: {
-    title: 'Mira qué vence.\nNo te pierdas nada.',
+    title: 'Mira qué vence.\nPaga a tiempo.',
     message:
       'Tarjetas, préstamos y suscripciones en un solo calendario. Sin claves del banco, y tus cifras se quedan en este teléfono.',
   },

@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
   welcome: {
-    title: 'Vos échéances en vue.\nAucun oubli.',
+    title: 'Tout est prévu.\nAucun oubli.',
     message:
       'Cartes, prêts et abonnements sur un seul calendrier. Sans identifiants bancaires, vos chiffres restent sur ce téléphone.',
   },

@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const tr: Translation<typeof en> = {
   welcome: {
-    title: 'Ödemelerinizi görün.\nHiçbirini kaçırmayın.',
+    title: 'Vadeleri görün.\nHiç kaçırmayın.',
     message:
       'Kartlar, krediler ve abonelikler tek takvimde. Banka girişi yok, rakamlarınız bu telefonda kalır.',
   },
