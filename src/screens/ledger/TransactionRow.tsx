@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryAmount } from '@/components/ledger/EntryAmount';
 import { getEntryAppearance } from '@/components/ledger/entryAppearance';
+import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import type { Transaction } from '@/domain/ledger/transactions';
 import { useCategoryName, useLedger } from '@/hooks/useLedger';
@@ -40,6 +41,8 @@ export function TransactionRow({
   const money = isIncoming
     ? { amount: toAmount, currency: destination.currency }
     : { amount, currency: account.currency };
+  // An autopay from an account in another currency has no amount until a rate is known.
+  const awaitsRate = transaction.paymentId !== null && money.amount === 0;
 
   return (
     <Row
@@ -47,11 +50,15 @@ export function TransactionRow({
       title={title || label}
       subtitle={joinLabels([title && label, account.name])}
       trailing={
-        <EntryAmount
-          {...money}
-          type={type}
-          showsDirection={viewedAccountId !== undefined || isExternal}
-        />
+        awaitsRate ? (
+          <Badge label={t('list.awaitsRate')} color="warning" />
+        ) : (
+          <EntryAmount
+            {...money}
+            type={type}
+            showsDirection={viewedAccountId !== undefined || isExternal}
+          />
+        )
       }
       onPress={onPress}
     />

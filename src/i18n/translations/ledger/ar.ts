@@ -112,6 +112,7 @@ export const ar: Translation<typeof en> = {
     noMatchMessage: 'جرّب بحثًا آخر أو تصفية أخرى.',
     clearFilters: 'مسح التصفية',
     filter: 'تصفية',
+    awaitsRate: 'بانتظار السعر',
   },
   entry: {
     add: 'إضافة معاملة',

@@ -113,6 +113,7 @@ export const de: Translation<typeof en> = {
     noMatchMessage: 'Versuche eine andere Suche oder einen anderen Filter.',
     clearFilters: 'Filter löschen',
     filter: 'Filtern',
+    awaitsRate: 'Kurs fehlt',
   },
   entry: {
     add: 'Buchung hinzufügen',

@@ -110,6 +110,7 @@ export const en = {
     noMatchMessage: 'Try another search or filter.',
     clearFilters: 'Clear filters',
     filter: 'Filter',
+    awaitsRate: 'No rate yet',
   },
   entry: {
     add: 'Add transaction',

@@ -112,6 +112,7 @@ export const es: Translation<typeof en> = {
     noMatchMessage: 'Prueba otra búsqueda u otro filtro.',
     clearFilters: 'Quitar filtros',
     filter: 'Filtrar',
+    awaitsRate: 'Falta el cambio',
   },
   entry: {
     add: 'Añadir movimiento',

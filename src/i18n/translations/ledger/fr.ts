@@ -113,6 +113,7 @@ export const fr: Translation<typeof en> = {
     noMatchMessage: 'Essayez une autre recherche ou un autre filtre.',
     clearFilters: 'Effacer les filtres',
     filter: 'Filtrer',
+    awaitsRate: 'Taux manquant',
   },
   entry: {
     add: 'Ajouter une opération',

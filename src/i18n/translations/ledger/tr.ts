@@ -113,6 +113,7 @@ export const tr: Translation<typeof en> = {
     noMatchMessage: 'Başka bir arama ya da filtre deneyin.',
     clearFilters: 'Filtreleri temizle',
     filter: 'Filtrele',
+    awaitsRate: 'Kur bekleniyor',
   },
   entry: {
     add: 'İşlem ekle',
