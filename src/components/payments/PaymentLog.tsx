@@ -6,6 +6,7 @@ import { Amount } from '@/components/ui/Amount';
 import { Row } from '@/components/ui/Row';
 import type { Currency } from '@/domain/money';
 import type { Payment } from '@/domain/payments';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useFormat } from '@/hooks/useStores';
 import { HistorySection } from './HistorySection';
 
@@ -25,13 +26,15 @@ export function PaymentLog({
 }: PaymentLogProps): ReactElement {
   const { t } = useTranslation('cards');
   const format = useFormat();
+  const isNarrow = useIsNarrow();
 
   function renderPayment(payment: Payment): ReactElement {
     const date = format.date(payment.date);
+    const icon = payment.isAutomatic ? RefreshCw : Check;
     return (
       <Row
         key={payment.id}
-        icon={payment.isAutomatic ? RefreshCw : Check}
+        icon={isNarrow ? undefined : icon}
         iconColor="positive"
         title={getTitle(payment)}
         subtitle={payment.isAutomatic ? t('payments.automatic', { date }) : date}

@@ -1,6 +1,8 @@
 import { dequal } from 'dequal';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { memo, type ReactElement } from 'react';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
@@ -23,16 +25,21 @@ import { ShiftNote } from './ShiftNote';
 import { useDueItemAppearance } from './useDueItemAppearance';
 import { useDueItemSubtitle } from './useDueItemSubtitle';
 
+/** Returns the icon that says why the item has no pay button. */
+function getStateMark(item: DueItem, isSettled: boolean): ComponentProps<typeof Icon> | null {
+  if (isSettled) return item.status === 'carried' ? null : { icon: CircleCheck, color: 'positive' };
+  if (item.isEstimate) return { icon: CircleDashed, color: 'textSecondary' };
+  return item.isAutopay ? { icon: RefreshCw, color: 'textSecondary', size: 16 } : null;
+}
+
 function PayControl({ item, amountMode }: { item: DueItem; amountMode: AmountMode }): ReactElement {
   const { t } = useTranslation('calendar');
   const { payItem, isPaying } = usePayDueItem();
   const isSettled = !isOutstanding(item, amountMode) && !isOverdue(item);
 
   if (isSettled || !item.isPayable) {
-    const isPaid = isSettled && item.status !== 'carried';
-    return (
-      <View style={styles.slot}>{isPaid && <Icon icon={CircleCheck} color="positive" />}</View>
-    );
+    const mark = getStateMark(item, isSettled);
+    return <View style={styles.slot}>{mark && <Icon {...mark} />}</View>;
   }
   const isMinimum = amountMode === 'minimum' && hasSmallerMinimum(item);
   return (

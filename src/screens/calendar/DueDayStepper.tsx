@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Row } from '@/components/ui/Row';
 import { HStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { MAX_DUE_DAY, type DueDayOption } from '@/domain/calendar/dueDayOptions';
 import { useFormat, useSetting } from '@/hooks/useStores';
 
@@ -26,7 +27,7 @@ export function DueDayStepper({ dueDay, options, onChange }: DueDayStepperProps)
     <>
       <Row
         title={t('ease.dueDay')}
-        value={t('ease.day', { day: dueDay })}
+        trailing={<Text variant="title">{dueDay}</Text>}
         onPress={() => setIsListOpen(true)}
         control={
           <HStack gap="none">

@@ -2,14 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardPaymentSheet } from '@/components/cards/CardPaymentSheet';
 import { CardStatusBadge } from '@/components/cards/CardStatusBadge';
+import { CreditUsage } from '@/components/debts/DebtProgress';
 import { DetailHero } from '@/components/debts/DetailHero';
 import { Amount } from '@/components/ui/Amount';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Stat, StatRow } from '@/components/ui/Stat';
-import { getUtilizationColor } from '@/constants/statusColors';
 import { getItemColor } from '@/constants/theme';
 import type { CardSummary } from '@/domain/cards/cardSummary';
-import { useFormat } from '@/hooks/useStores';
 import { BalanceSheet } from './BalanceSheet';
 
 interface BalanceCardProps {
@@ -19,9 +16,8 @@ interface BalanceCardProps {
 
 export function BalanceCard({ summary, isReadOnly }: BalanceCardProps): ReactElement {
   const { t } = useTranslation('cards');
-  const format = useFormat();
   const [openSheet, setOpenSheet] = useState<'payment' | 'balance' | null>(null);
-  const { card, balance, availableCredit, utilization } = summary;
+  const { card, balance } = summary;
   const { currency } = card;
   const label = t(balance < 0 ? 'detail.inCredit' : 'balance');
   const closeSheet = (): void => setOpenSheet(null);
@@ -41,24 +37,7 @@ export function BalanceCard({ summary, isReadOnly }: BalanceCardProps): ReactEle
         },
       ]}
     >
-      <ProgressBar
-        ratio={utilization}
-        label={t('utilization')}
-        color={getUtilizationColor(utilization)}
-      />
-      <StatRow>
-        <Stat label={t('available')}>
-          <Amount
-            amount={availableCredit}
-            currency={currency}
-            color={availableCredit < 0 ? 'negative' : 'text'}
-          />
-        </Stat>
-        <Stat label={t('limit')}>
-          <Amount amount={card.creditLimit} currency={currency} />
-        </Stat>
-        <Stat label={t('utilization')}>{format.percent(utilization)}</Stat>
-      </StatRow>
+      <CreditUsage balance={balance} creditLimit={card.creditLimit} currency={currency} />
       {openSheet === 'payment' && <CardPaymentSheet cardId={card.id} onClose={closeSheet} />}
       {openSheet === 'balance' && <BalanceSheet summary={summary} onClose={closeSheet} />}
     </DetailHero>

@@ -71,6 +71,7 @@ export function CardTermsSection({ summary }: { summary: CardSummary }): ReactEl
   return (
     <Section title={t('detail.terms')}>
       <RowGroup>
+        <Row title={t('form.creditLimit')} value={format.amount(card.creditLimit, card.currency)} />
         {card.aprPercent !== null && (
           <Row title={t('form.apr')} value={formatRate(card.aprPercent)} />
         )}

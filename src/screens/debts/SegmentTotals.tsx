@@ -15,6 +15,7 @@ import { sumBy } from '@/domain/money';
 import { getRewardStatus, type RewardStatus } from '@/domain/rewards/reward';
 import { sumSubscriptionCosts } from '@/domain/subscriptions/subscription';
 import { useCardSummaries } from '@/hooks/useCardSummaries';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLoanSummaries } from '@/hooks/useLoanSummaries';
 import { usePointsFormat } from '@/hooks/usePointsFormat';
 import { useRates, useSetting, useStores, useToday } from '@/hooks/useStores';
@@ -26,13 +27,14 @@ interface LabeledTotal extends HomeTotal {
 /** Two totals in the home currency, and the warning for the amounts that they leave out. */
 function AmountTotals({ totals }: { totals: [LabeledTotal, LabeledTotal] }): ReactElement {
   const currency = useSetting('homeCurrency');
+  const isNarrow = useIsNarrow();
   return (
     <>
       <Card>
         <StatRow>
           {totals.map(({ label, total }, index) => (
             <Stat key={index} label={label} align={index === 0 ? 'flex-start' : 'flex-end'}>
-              <Amount amount={total} currency={currency} variant="large" />
+              <Amount amount={total} currency={currency} variant={isNarrow ? 'title' : 'large'} />
             </Stat>
           ))}
         </StatRow>

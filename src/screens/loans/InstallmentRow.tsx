@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { getTermsAt } from '@/domain/loans/loan';
+import { getPaymentNumber, getTermsAt } from '@/domain/loans/loan';
 import { getInstallmentStatus } from '@/domain/loans/loanSchedule';
 import { addDueDate, type LoanSummary } from '@/domain/loans/loanSummary';
 import type { Installment } from '@/domain/loans/trackLoan';
@@ -21,7 +21,7 @@ interface InstallmentRowProps {
 export function InstallmentRow({ summary, installment }: InstallmentRowProps): ReactElement {
   const { t } = useTranslation('loans');
   const format = useFormat();
-  const { kind, currency, priorPaymentCount } = summary.loan;
+  const { kind, currency } = summary.loan;
   const { index, date, interest, paidAmount, remainingAmount, balance } = addDueDate(
     summary,
     installment,
@@ -45,7 +45,10 @@ export function InstallmentRow({ summary, installment }: InstallmentRowProps): R
     <VStack accessible gap="xs" style={styles.row}>
       <HStack>
         {kind !== 'line' && (
-          <Badge label={String(priorPaymentCount + index + 1)} color={isNext ? 'accent' : 'gray'} />
+          <Badge
+            label={String(getPaymentNumber(summary.loan, index))}
+            color={isNext ? 'accent' : 'gray'}
+          />
         )}
         <HStack isFlexible wraps style={styles.wrapping}>
           <Text weight="medium">{format.date(date)}</Text>

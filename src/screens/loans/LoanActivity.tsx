@@ -1,4 +1,3 @@
-import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Scale from 'lucide-react-native/icons/scale';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -6,18 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { HistorySection } from '@/components/payments/HistorySection';
 import { PaymentLog } from '@/components/payments/PaymentLog';
 import { EditPaymentSheet } from '@/components/payments/PaymentSheet';
+import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
 import { Amount } from '@/components/ui/Amount';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import type { LoanAdjustment } from '@/domain/loans/loan';
+import { getPaymentNumber, type LoanAdjustment } from '@/domain/loans/loan';
 import type { LoanSummary } from '@/domain/loans/loanSummary';
 import type { Currency } from '@/domain/money';
 import type { Payment } from '@/domain/payments';
 import { useAction } from '@/hooks/useAction';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useFormat, useStores } from '@/hooks/useStores';
 import { deleteLoanAdjustment } from '@/stores/loans/loanActions';
 import { deleteLoanPayment, logLoanPayment } from '@/stores/loans/loanPaymentActions';
 import { showToast } from '@/stores/toasts/toastStore';
+
+const ADJUSTMENT_APPEARANCES = {
+  draw: KIND_APPEARANCES.line,
+  correction: { icon: Scale, iconColor: 'gray' },
+} as const;
 
 interface AdjustmentRowProps {
   adjustment: LoanAdjustment;
@@ -27,6 +33,7 @@ interface AdjustmentRowProps {
 function AdjustmentRow({ adjustment, currency }: AdjustmentRowProps): ReactElement {
   const { t } = useTranslation(['loans', 'common']);
   const stores = useStores();
+  const isNarrow = useIsNarrow();
   const { run } = useAction();
   const name = t(`adjustments.${adjustment.kind}`);
   const date = useFormat().date(adjustment.date);
@@ -38,8 +45,7 @@ function AdjustmentRow({ adjustment, currency }: AdjustmentRowProps): ReactEleme
 
   return (
     <Row
-      icon={adjustment.kind === 'draw' ? HandCoins : Scale}
-      iconColor={adjustment.kind === 'draw' ? 'yellow' : 'gray'}
+      {...(!isNarrow && ADJUSTMENT_APPEARANCES[adjustment.kind])}
       title={name}
       subtitle={date}
       trailing={<Amount amount={adjustment.amount} currency={currency} showsPlus />}
@@ -68,7 +74,7 @@ export function LoanActivity({ summary }: { summary: LoanSummary }): ReactElemen
     if (kind === 'extra') return t('cards:payments.kinds.extra');
     if (loan.kind === 'line') return t('cards:payments.kinds.other');
     return t('calendar:item.installment', {
-      number: loan.priorPaymentCount + Number(cycleKey) + 1,
+      number: getPaymentNumber(loan, Number(cycleKey)),
     });
   }
 

@@ -99,7 +99,7 @@ export const de: Translation<typeof en> = {
     billedNote:
       'Das läuft über eine deiner Karten und zählt daher in deren Abrechnung, nicht in der Tagessumme.',
     shiftNote:
-      'Nicht jede Bank gewährt die zusätzlichen Tage. Zahle sicherheitshalber bis {{date}}.',
+      'Nicht jede Bank gewährt die zusätzlichen Tage. Zahle bis {{date}}, dann bist du sicher.',
   },
   week: {
     title: 'Diese Woche',

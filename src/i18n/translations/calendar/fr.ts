@@ -100,7 +100,7 @@ export const fr: Translation<typeof en> = {
     billedNote:
       'Ce montant est débité sur une de vos cartes : il compte dans son relevé, pas dans le total du jour.',
     shiftNote:
-      'Certains prêteurs n’accordent pas ce délai. Par prudence, payez au plus tard le {{date}}.',
+      'Certains prêteurs n’accordent pas ce délai. Payez au plus tard le {{date}}, par prudence.',
   },
   week: {
     title: 'Cette semaine',
@@ -144,7 +144,7 @@ export const fr: Translation<typeof en> = {
   cash: {
     after: 'Solde prévu après ce jour',
     afterShort: 'Solde prévu {{amount}}',
-    shortfall: 'Il pourrait vous manquer {{amount}} le {{date}}.',
+    shortfall: 'Le {{date}}, il pourrait vous manquer {{amount}}.',
     view: 'Voir',
     belowZero: 'Le solde passe sous zéro',
   },

@@ -5,7 +5,6 @@ export const ar: Translation<typeof en> = {
   balance: 'الرصيد',
   minimum: 'الحد الأدنى',
   available: 'المتاح',
-  limit: 'الحد',
   utilization: 'نسبة الاستخدام',
   totalBalance: 'إجمالي الرصيد',
   empty: {

@@ -5,7 +5,6 @@ export const de: Translation<typeof en> = {
   balance: 'Saldo',
   minimum: 'Mindestbetrag',
   available: 'Verfügbar',
-  limit: 'Limit',
   utilization: 'Auslastung',
   totalBalance: 'Gesamtsaldo',
   empty: {
@@ -39,7 +38,7 @@ export const de: Translation<typeof en> = {
     futureOnly: 'Neue Tage gelten ab der nächsten Abrechnung.',
     paying: 'Bezahlen',
     autopayHint: 'Duemap trägt die Zahlung bei Fälligkeit ein, überweist aber nie Geld.',
-    nextDue: 'Nächste Fälligkeit: {{date}}',
+    nextDue: 'Fällig am {{date}}',
     nextStatement: 'Nächste Abrechnung: {{date}}',
   },
   colors: {
@@ -115,7 +114,7 @@ export const de: Translation<typeof en> = {
     confirmed: 'Abrechnung bestätigt',
     unconfirmed: 'Nicht bestätigt',
     history: 'Abrechnungen',
-    historyEmpty: 'Die erste Abrechnung kommt am {{date}}.',
+    historyEmpty: 'Am {{date}} kommt die erste Abrechnung.',
   },
   payments: {
     title: 'Zahlungen',

@@ -2,7 +2,6 @@ export const en = {
   balance: 'Balance',
   minimum: 'Minimum',
   available: 'Available',
-  limit: 'Limit',
   utilization: 'Utilization',
   totalBalance: 'Total balance',
   empty: {

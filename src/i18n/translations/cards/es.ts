@@ -5,7 +5,6 @@ export const es: Translation<typeof en> = {
   balance: 'Saldo',
   minimum: 'Mínimo',
   available: 'Disponible',
-  limit: 'Límite',
   utilization: 'Uso',
   totalBalance: 'Saldo total',
   empty: {

@@ -5,7 +5,6 @@ export const fr: Translation<typeof en> = {
   balance: 'Solde',
   minimum: 'Minimum',
   available: 'Disponible',
-  limit: 'Plafond',
   utilization: 'Utilisation',
   totalBalance: 'Solde total',
   empty: {
@@ -39,7 +38,7 @@ export const fr: Translation<typeof en> = {
     futureOnly: 'Les nouveaux jours s’appliquent dès le prochain relevé.',
     paying: 'Paiement',
     autopayHint: 'Duemap note le paiement à l’échéance, sans jamais déplacer d’argent.',
-    nextDue: 'Prochaine échéance : {{date}}',
+    nextDue: 'À payer le {{date}}',
     nextStatement: 'Prochain relevé : {{date}}',
   },
   colors: {
@@ -115,7 +114,7 @@ export const fr: Translation<typeof en> = {
     confirmed: 'Relevé confirmé',
     unconfirmed: 'Non confirmé',
     history: 'Relevés',
-    historyEmpty: 'Le premier relevé sera arrêté le {{date}}.',
+    historyEmpty: 'Le {{date}}, le premier relevé sera arrêté.',
   },
   payments: {
     title: 'Paiements',

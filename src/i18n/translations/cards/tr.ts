@@ -5,7 +5,6 @@ export const tr: Translation<typeof en> = {
   balance: 'Güncel borç',
   minimum: 'Asgari',
   available: 'Kullanılabilir',
-  limit: 'Limit',
   utilization: 'Kullanım',
   totalBalance: 'Toplam borç',
   empty: {
