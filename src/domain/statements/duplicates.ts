@@ -73,8 +73,8 @@ export function findDuplicates(
   }
 
   const otherTransactions = transactions.filter((transaction) => !duplicates.has(transaction));
-  for (const [transaction, entry] of matchEntries(otherTransactions, entries)) {
-    duplicates.set(transaction, entry.kind === 'payment' ? 'payment' : 'entered');
+  for (const transaction of matchEntries(otherTransactions, entries).keys()) {
+    duplicates.set(transaction, 'entered');
   }
   return duplicates;
 }
