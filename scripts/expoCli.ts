@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.join(__dirname, '..');
@@ -25,10 +26,14 @@ export function spawnExpo(
 
 /** Sends the CLI's output to stderr, so that the caller's stdout stays machine-readable. */
 export async function runExpo(cliArguments: string[], projectDirectory: string): Promise<void> {
-  const [exitCode] = await once(
-    spawnExpo(cliArguments, projectDirectory, ['ignore', process.stderr, process.stderr]),
-    'exit',
+  // Metro leaves a core free by default, which on two cores leaves it a single worker.
+  const expo = spawnExpo(
+    [...cliArguments, '--max-workers', String(availableParallelism())],
+    projectDirectory,
+    ['ignore', process.stderr, process.stderr],
   );
-  if (exitCode !== 0)
+  const [exitCode] = await once(expo, 'exit');
+  if (exitCode !== 0) {
     throw new Error(`expo ${cliArguments.join(' ')} exited with code ${exitCode}`);
+  }
 }
