@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
@@ -9,6 +9,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import { hasPriceHistory, type Product } from '@/domain/deals/product';
 import { isTargetMet } from '@/domain/deals/watch';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useFormat, useRates } from '@/hooks/useStores';
 import { createStyleHook } from '@/hooks/useTheme';
 import { joinLabels } from '@/i18n/joinLabels';
@@ -20,8 +21,6 @@ import { ProductStar } from './StarButtons';
 import { useTargetPrice } from './useProducts';
 
 export const ROW_IMAGE_SIZE = 60;
-/** On a narrower screen, the crossed-out price would push the badge onto a line of its own. */
-const MIN_REFERENCE_PRICE_WIDTH = 375;
 
 export const ProductRow = memo(function ProductRow({ product }: { product: Product }) {
   const { id, title, merchant, price, currency, change } = product;
@@ -30,12 +29,13 @@ export const ProductRow = memo(function ProductRow({ product }: { product: Produ
   const navigation = useAppNavigation();
   const format = useFormat();
   const rates = useRates();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const targetPrice = useTargetPrice(id);
 
   const badge = getProductBadge(t, product);
   const discount = formatDiscount(format, product);
-  const showsReferencePrice = discount !== null && width / fontScale >= MIN_REFERENCE_PRICE_WIDTH;
+  // On a narrow screen, the crossed-out price would push the badge onto a line of its own.
+  const showsReferencePrice = discount !== null && !isNarrow;
   const isMet = isTargetMet(product, targetPrice);
   const origin = product.source === 'own' && t(product.isDemo ? 'sample' : 'own.label');
   const subtitle = joinLabels([origin, merchant, formatHomePrice(format, product, rates)]);

@@ -1,9 +1,8 @@
 import Bell from 'lucide-react-native/icons/bell';
-import Gift from 'lucide-react-native/icons/gift';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
+import { KIND_APPEARANCES, REWARD_APPEARANCE } from '@/components/schedule/kindAppearance';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -13,8 +12,6 @@ import type { ReminderEvent } from '@/domain/reminders/reminderEvents';
 import { useOpenScheduleEntry } from '@/hooks/useOpenScheduleEntry';
 import { useFormat, useSetting, useStores } from '@/hooks/useStores';
 import { describeEvent } from '@/stores/reminders/describeEvent';
-
-const REWARD_APPEARANCE = { icon: Gift, iconColor: 'yellow' } as const;
 
 const CHANNEL_ICONS = { push: Bell, email: Mail };
 

@@ -202,7 +202,7 @@ export const ar: Translation<typeof en> = {
     priceDeleted: 'حُذف السعر',
     lastPrice: 'يحتاج المنتج إلى سعر واحد على الأقل.',
     delete: 'حذف المنتج',
-    deleted: 'حُذف المنتج',
+    deleteMessage: 'تُحذف أيضًا أسعاره المسجلة وسعره المستهدف.',
   },
   form: {
     editTitle: 'تعديل المنتج',

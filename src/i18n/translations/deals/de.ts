@@ -191,7 +191,7 @@ export const de: Translation<typeof en> = {
     priceDeleted: 'Preis gelöscht',
     lastPrice: 'Ein Produkt braucht mindestens einen Preis.',
     delete: 'Produkt löschen',
-    deleted: 'Produkt gelöscht',
+    deleteMessage: 'Auch die eingetragenen Preise und der Wunschpreis werden gelöscht.',
   },
   form: {
     editTitle: 'Produkt bearbeiten',

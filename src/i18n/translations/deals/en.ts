@@ -185,7 +185,7 @@ export const en = {
     priceDeleted: 'Price deleted',
     lastPrice: 'A product needs at least one price.',
     delete: 'Delete product',
-    deleted: 'Product deleted',
+    deleteMessage: 'Its logged prices and its target are deleted too.',
   },
   form: {
     editTitle: 'Edit product',

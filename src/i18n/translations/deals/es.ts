@@ -194,7 +194,7 @@ export const es: Translation<typeof en> = {
     priceDeleted: 'Precio eliminado',
     lastPrice: 'Un producto necesita al menos un precio.',
     delete: 'Eliminar producto',
-    deleted: 'Producto eliminado',
+    deleteMessage: 'También se eliminan sus precios anotados y su objetivo.',
   },
   form: {
     editTitle: 'Editar producto',

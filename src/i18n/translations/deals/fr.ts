@@ -197,7 +197,7 @@ export const fr: Translation<typeof en> = {
     priceDeleted: 'Prix supprimé',
     lastPrice: 'Un produit doit avoir au moins un prix.',
     delete: 'Supprimer le produit',
-    deleted: 'Produit supprimé',
+    deleteMessage: 'Ses prix notés et son prix cible sont aussi supprimés.',
   },
   form: {
     editTitle: 'Modifier le produit',

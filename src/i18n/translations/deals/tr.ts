@@ -190,7 +190,7 @@ export const tr: Translation<typeof en> = {
     priceDeleted: 'Fiyat silindi',
     lastPrice: 'Bir ürünün en az bir fiyatı olmalı.',
     delete: 'Ürünü sil',
-    deleted: 'Ürün silindi',
+    deleteMessage: 'Girilen fiyatları ve hedefi de silinir.',
   },
   form: {
     editTitle: 'Ürünü düzenle',
