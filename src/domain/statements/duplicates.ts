@@ -17,7 +17,7 @@ export interface HashedTransaction extends StatementTransaction {
 export interface RecordedEntry {
   date: IsoDate;
   amount: MinorUnits;
-  kind: 'payment' | 'transfer' | 'other';
+  kind: 'payment' | 'transfer' | 'recurring' | 'other';
 }
 
 export function getHashText({ date, amount, description }: StatementTransaction): string {
