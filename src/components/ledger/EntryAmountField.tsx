@@ -22,6 +22,7 @@ export function EntryAmountField({ autoFocus }: { autoFocus: boolean }): ReactEl
         label={t('fields.amount')}
         currency={account?.currency ?? homeCurrency}
         autoFocus={autoFocus}
+        maxFontSizeMultiplier={1}
         style={styles.amount}
       />
     </RowGroup>

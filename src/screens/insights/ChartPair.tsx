@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 
-/** Puts a round chart beside its details, or above them on a narrow screen. */
+const MIN_DETAILS_WIDTH = 150;
+
+/** Puts a round chart beside its details, or above them on a narrow screen or with large text. */
 export function ChartPair({
   chart,
   children,
@@ -10,10 +12,11 @@ export function ChartPair({
   chart: ReactNode;
   children: ReactNode;
 }): ReactElement {
+  const flexBasis = MIN_DETAILS_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.pair}>
       {chart}
-      <View style={styles.details}>{children}</View>
+      <View style={[styles.details, { flexBasis }]}>{children}</View>
     </View>
   );
 }
@@ -26,5 +29,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.lg,
   },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  details: { flexGrow: 1, flexShrink: 1 },
 });

@@ -70,5 +70,11 @@ export function SpendingDonut({ slices }: { slices: readonly SpendingSlice[] }):
 }
 
 const styles = StyleSheet.create({
-  entry: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  entry: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
 });

@@ -49,6 +49,7 @@ export function TransactionRow({
       {...getEntryAppearance(transaction, categories)}
       title={title || label}
       subtitle={joinLabels([title && label, account.name])}
+      maxSubtitleLineCount={1}
       trailing={
         awaitsRate ? (
           <Badge label={t('list.awaitsRate')} color="warning" />
