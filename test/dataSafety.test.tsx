@@ -1,9 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
 import { SETTINGS_KEY } from '@/stores/settings/settingsStore';
 import { createTestServices } from './createTestServices';
 import { createBackupText } from './fixtures/backup';
 import { addCard } from './fixtures/cards';
 import { flushUpdates, launchApp, openLink, press, renderApp, restartApp } from './renderApp';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+}));
 
 const RECOVERY_TITLE = 'Your data could not be opened';
 
@@ -143,4 +150,15 @@ describe('Delete all data', () => {
 
     expect(services.server.session).toBeNull();
   });
+});
+
+it('opens the link that launched the app, but not again after a restart', async () => {
+  Linking.getLinkingURL.mockReturnValue('duemap://Backup');
+  Linking.clearInitialURL.mockImplementation(() => Linking.getLinkingURL.mockReturnValue(null));
+  const services = await renderApp();
+  expect(screen.getByRole('button', { name: 'Back up now' })).toBeOnTheScreen();
+
+  await restartApp(services);
+
+  expect(screen.queryByRole('button', { name: 'Back up now' })).toBeNull();
 });

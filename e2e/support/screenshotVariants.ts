@@ -1,6 +1,6 @@
 import type { Language, Settings } from '@/domain/settings';
 
-export interface ScreenshotVariant {
+interface ScreenshotVariant {
   name: string;
   settings: Pick<Settings, 'appearance' | 'language' | 'region' | 'homeCurrency'>;
   viewport: { width: number; height: number };

@@ -4,6 +4,7 @@ import {
   type LinkingOptions,
   type NavigationAction,
 } from '@react-navigation/native';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { LINK_PATHS, LINK_PREFIX } from '@/constants/links';
 import type { RootRoutes } from '@/constants/routes';
 import { FEATURE_SCREENS } from './screens';
@@ -13,6 +14,19 @@ const DEFAULT_PATHS = Object.fromEntries(Object.keys(FEATURE_SCREENS).map((name)
 
 export const LINKING = {
   prefixes: [LINK_PREFIX],
+  // The platform keeps the last link. Unless it is cleared, every in-app restart opens it again.
+  getInitialURL() {
+    const url = getLinkingURL();
+    clearInitialURL();
+    return url;
+  },
+  subscribe(listener) {
+    const subscription = addEventListener('url', ({ url }) => {
+      clearInitialURL();
+      listener(url);
+    });
+    return () => subscription.remove();
+  },
   config: {
     // Keeps the tabs under a linked screen, so that Back has somewhere to go.
     initialRouteName: 'Tabs',
