@@ -33,6 +33,7 @@ defineScene('cards-demo', { seed: startDemo }, async ({ page, t, capture }) => {
   await advanceDays(page, 8);
   await pressButton(t('actions.back'));
   await openLink(page, `card/${DEMO_IDS.cashBackCard}`);
+  await page.getByRole('button', { name: t('cards:overdue.clear') }).waitFor();
   await capture('overdue');
 });
 

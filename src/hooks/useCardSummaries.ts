@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { DateContext } from '@/domain/cards/card';
 import { summarizeCards, type CardSummary } from '@/domain/cards/cardSummary';
+import type { DateContext } from '@/domain/dateContext';
 import type { LimitUsage } from '@/domain/tiers/tierLimits';
 import { useAppNavigation } from './useAppNavigation';
 import { useLimitUsage } from './useLimitUsage';

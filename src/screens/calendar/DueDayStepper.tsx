@@ -3,32 +3,25 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
-import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Row } from '@/components/ui/Row';
 import { HStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { MAX_DUE_DAY, type DueDayOption } from '@/domain/calendar/dueDayOptions';
-import { useFormat, useSetting } from '@/hooks/useStores';
+import { MAX_DUE_DAY } from '@/domain/calendar/dueDayOptions';
+import { DueDaySheet, type DueDayChoiceProps } from './DueDaySheet';
 
-interface DueDayStepperProps {
-  dueDay: number;
-  options: readonly DueDayOption[];
-  onChange: (dueDay: number) => void;
-}
-
-/** Steps through the due days, or opens a list of all of them with the week that each gives. */
-export function DueDayStepper({ dueDay, options, onChange }: DueDayStepperProps): ReactElement {
+/** Steps through the due days, or opens a grid of all of them. */
+export function DueDayStepper({ dueDay, options, onChange }: DueDayChoiceProps): ReactElement {
   const { t } = useTranslation('calendar');
-  const format = useFormat();
-  const currency = useSetting('homeCurrency');
-  const [isListOpen, setIsListOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
       <Row
         title={t('ease.dueDay')}
+        subtitle={t('ease.compare')}
+        subtitleColor="accent"
         trailing={<Text variant="title">{dueDay}</Text>}
-        onPress={() => setIsListOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
         control={
           <HStack gap="none">
             <IconButton
@@ -48,17 +41,12 @@ export function DueDayStepper({ dueDay, options, onChange }: DueDayStepperProps)
           </HStack>
         }
       />
-      {isListOpen && (
-        <OptionSheet
-          title={t('ease.dueDay')}
-          options={options.map((option) => ({
-            value: option.dueDay,
-            label: t('ease.day', { day: option.dueDay }),
-            subtitle: `${t('ease.cardWeek.title')} · ${format.amount(option.cardWeekTotal, currency)}`,
-          }))}
-          value={dueDay}
+      {isSheetOpen && (
+        <DueDaySheet
+          dueDay={dueDay}
+          options={options}
           onChange={onChange}
-          onClose={() => setIsListOpen(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

@@ -1,11 +1,9 @@
 import { createContext, memo, useCallback, useContext, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
-import { DayTile } from '@/components/schedule/DayTile';
 import { useDayCells, type DayCell } from '@/components/schedule/useDayCells';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { findSelectedDay } from '@/domain/calendar/periodSummary';
 import {
   addDays,
@@ -18,13 +16,12 @@ import {
 } from '@/domain/dates';
 import { REGION_PROFILES } from '@/domain/regions';
 import { useFormat, useSetting, useToday } from '@/hooks/useStores';
-import { createStyleHook } from '@/hooks/useTheme';
 import { playSelectionHaptic } from '@/services/haptics';
 import type { MonthReader } from '@/stores/calendar/calendarDays';
+import { DayOption } from './DayOption';
 
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const GRID_STYLE = { paddingLeft: 0, paddingRight: 0 };
-const RING_WIDTH = 2;
 
 // Cell contents bypass `markedDates`, which react-native-calendars deep-compares on every render.
 // It then holds only the selection, and a tap redraws two cells.
@@ -37,27 +34,20 @@ interface GridDayProps {
 }
 
 function GridDay({ date, marking, onPress }: GridDayProps): ReactElement | null {
-  const styles = useStyles();
   const cells = useContext(MonthCellsContext);
   const cell = date && cells[date.day - 1];
   if (!cell) return null;
-  const isSelected = marking?.selected === true;
   return (
-    <Touchable
-      role="radio"
-      aria-label={cell.spokenLabel}
-      aria-checked={isSelected}
+    <DayOption
+      marks={cell.marks}
+      spokenLabel={cell.spokenLabel}
+      isSelected={marking?.selected === true}
       onPress={() => onPress?.(date)}
-      style={styles.day}
-    >
-      {isSelected && <View style={styles.ring} />}
-      <DayTile marks={cell.marks} />
-    </Touchable>
+    />
   );
 }
 
 function WeekdayNames(): ReactElement {
-  const styles = useStyles();
   const format = useFormat();
   const startDate = getWeekStart(useToday(), REGION_PROFILES[useSetting('region')].firstWeekday);
   return (
@@ -112,15 +102,7 @@ export const MonthGrid = memo(function MonthGrid(props: MonthGridProps) {
   );
 });
 
-const useStyles = createStyleHook(({ colors }) => ({
+const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', paddingVertical: SPACING.xs },
   weekday: { flex: 1 },
-  day: { alignSelf: 'stretch', padding: RING_WIDTH },
-  ring: {
-    position: 'absolute',
-    inset: -1,
-    borderRadius: RADII.tile + RING_WIDTH + 1,
-    borderWidth: RING_WIDTH,
-    borderColor: colors.text,
-  },
-}));
+});

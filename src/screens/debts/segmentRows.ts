@@ -1,6 +1,6 @@
-import type { DateContext } from '@/domain/cards/card';
 import type { CardSummary } from '@/domain/cards/cardSummary';
 import { sortCardsByUrgency } from '@/domain/cards/cardTotals';
+import type { DateContext } from '@/domain/dateContext';
 import { compareDates, type IsoDate } from '@/domain/dates';
 import type { LoanSummary } from '@/domain/loans/loanSummary';
 import { compareByNextDueDate } from '@/domain/loans/loanTotals';

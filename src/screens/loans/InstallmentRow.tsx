@@ -11,6 +11,7 @@ import { getPaymentNumber, getTermsAt } from '@/domain/loans/loan';
 import { getInstallmentStatus } from '@/domain/loans/loanSchedule';
 import { addDueDate, type LoanSummary } from '@/domain/loans/loanSummary';
 import type { Installment } from '@/domain/loans/trackLoan';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useFormat, useSetting, useToday } from '@/hooks/useStores';
 
 interface InstallmentRowProps {
@@ -21,6 +22,7 @@ interface InstallmentRowProps {
 export function InstallmentRow({ summary, installment }: InstallmentRowProps): ReactElement {
   const { t } = useTranslation('loans');
   const format = useFormat();
+  const isNarrow = useIsNarrow();
   const { kind, currency } = summary.loan;
   const { index, date, interest, paidAmount, remainingAmount, balance } = addDueDate(
     summary,
@@ -28,6 +30,7 @@ export function InstallmentRow({ summary, installment }: InstallmentRowProps): R
     useSetting('region'),
   );
   const status = getInstallmentStatus(installment, date, useToday());
+  const statusBadge = status !== 'unpaid' && <StatusBadge status={status} />;
   const isNext = index === summary.nextInstallment?.index;
   const amount = paidAmount + remainingAmount;
 
@@ -50,9 +53,9 @@ export function InstallmentRow({ summary, installment }: InstallmentRowProps): R
             color={isNext ? 'accent' : 'gray'}
           />
         )}
-        <HStack isFlexible wraps style={styles.wrapping}>
+        <HStack isFlexible wraps>
           <Text weight="medium">{format.date(date)}</Text>
-          {status !== 'unpaid' && <StatusBadge status={status} />}
+          {!isNarrow && statusBadge}
         </HStack>
         <Amount amount={amount} currency={currency} />
       </HStack>
@@ -63,6 +66,7 @@ export function InstallmentRow({ summary, installment }: InstallmentRowProps): R
         <Text variant="caption" color="textSecondary">
           {t('schedule.left', { amount: format.amount(balance, currency) })}
         </Text>
+        {isNarrow && statusBadge}
       </HStack>
     </VStack>
   );

@@ -239,5 +239,7 @@ export const ar: Translation<typeof en> = {
       lighter: 'تقع هذه البطاقة في أسبوع أخف بمقدار {{amount}}.',
       heavier: 'تقع هذه البطاقة في أسبوع أثقل بمقدار {{amount}}.',
     },
+    daysNote: 'يعرض كل يوم تكلفة أسبوع هذه البطاقة إن اخترته.',
+    compare: 'قارن كل الأيام',
   },
 };

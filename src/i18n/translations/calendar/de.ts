@@ -234,5 +234,7 @@ export const de: Translation<typeof en> = {
       lighter: 'Die Karte fällt in eine um {{amount}} leichtere Woche.',
       heavier: 'Die Karte fällt in eine um {{amount}} teurere Woche.',
     },
+    daysNote: 'Jeder Tag zeigt, was die Woche dieser Karte dann kosten würde.',
+    compare: 'Tage vergleichen',
   },
 };

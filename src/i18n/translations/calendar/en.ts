@@ -230,5 +230,7 @@ export const en = {
       lighter: 'This card lands in a week that is {{amount}} lighter.',
       heavier: 'This card lands in a week that is {{amount}} heavier.',
     },
+    daysNote: 'What this card’s week would cost on each due day.',
+    compare: 'Compare all days',
   },
 };

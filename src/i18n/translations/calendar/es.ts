@@ -236,5 +236,7 @@ export const es: Translation<typeof en> = {
       lighter: 'Esta tarjeta cae en una semana con {{amount}} menos.',
       heavier: 'Esta tarjeta cae en una semana con {{amount}} más.',
     },
+    daysNote: 'Cada día muestra lo que costaría entonces la semana de esta tarjeta.',
+    compare: 'Comparar días',
   },
 };

@@ -236,5 +236,7 @@ export const fr: Translation<typeof en> = {
       lighter: 'Cette carte tombe dans une semaine plus légère de {{amount}}.',
       heavier: 'Cette carte tombe dans une semaine plus chargée de {{amount}}.',
     },
+    daysNote: 'Chaque jour indique ce que coûterait alors la semaine de cette carte.',
+    compare: 'Tout comparer',
   },
 };

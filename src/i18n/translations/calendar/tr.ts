@@ -233,5 +233,7 @@ export const tr: Translation<typeof en> = {
       lighter: 'Bu kart {{amount}} daha hafif bir haftaya denk gelir.',
       heavier: 'Bu kart {{amount}} daha ağır bir haftaya denk gelir.',
     },
+    daysNote: 'Her gün, seçildiğinde bu kartın haftasında ödenecek tutarı gösterir.',
+    compare: 'Günleri karşılaştır',
   },
 };
