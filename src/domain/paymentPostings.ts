@@ -20,7 +20,9 @@ import { hasCardName } from './statements/rowTerms';
 /** The ratio by which a bank's exchange rate and fee may differ from the app's rate. */
 const CONVERSION_TOLERANCE = 0.05;
 
-type BankRow = Pick<Transaction, 'date' | 'amount' | 'type' | 'categoryId'>;
+interface BankRow extends Pick<Transaction, 'date' | 'amount' | 'type' | 'categoryId'> {
+  description: string;
+}
 
 /** A user often logs a payment days after making it, so its row can also be near these dates. */
 interface PaidPeriod {
@@ -42,6 +44,10 @@ export function getPostingWindow(date: IsoDate): DateRange {
     startDate: addDays(date, -POSTING_DELAY_DAYS),
     endDate: addDays(date, POSTING_DELAY_DAYS),
   };
+}
+
+function getEarlierDate(optionalDate: IsoDate | undefined, date: IsoDate): IsoDate {
+  return optionalDate !== undefined && optionalDate < date ? optionalDate : date;
 }
 
 function countDaysApart(left: IsoDate, right: IsoDate): number {
@@ -71,43 +77,30 @@ export function getExpectedPosting(
   return { ...period, debt, payment, amount };
 }
 
-/** Returns a range that holds every row that `findPosting` can return. */
+/** Returns a range that holds every row that can stand for `expected`. */
 export function getSearchRange({ payment, dueDate, closingDate }: ExpectedPosting): DateRange {
-  const periodDate = closingDate ?? dueDate ?? payment.date;
-  const earliestDate = periodDate < payment.date ? periodDate : payment.date;
-  return { ...getPostingWindow(payment.date), startDate: getPostingWindow(earliestDate).startDate };
+  const { startDate } = getPostingWindow(getEarlierDate(closingDate ?? dueDate, payment.date));
+  return { ...getPostingWindow(payment.date), startDate };
 }
 
-function hasMatchingAmount(row: BankRow, { payment, amount }: ExpectedPosting): boolean {
-  const isConverted = Math.abs(amount) !== payment.amount;
-  const tolerance = isConverted && row.type === 'transfer' ? CONVERSION_TOLERANCE : 0;
-  return Math.abs(row.amount - amount) <= Math.abs(amount) * tolerance;
+function isNearPayment({ date }: BankRow, { payment, dueDate }: ExpectedPosting): boolean {
+  if (isDateInRange(date, getPostingWindow(payment.date))) return true;
+  return (
+    date < payment.date && dueDate !== undefined && isDateInRange(date, getPostingWindow(dueDate))
+  );
 }
 
-function hasMatchingDate(
-  row: BankRow,
-  { payment, dueDate, closingDate }: ExpectedPosting,
-): boolean {
-  if (isDateInRange(row.date, getPostingWindow(payment.date))) return true;
-  if (row.date > payment.date) return false;
-  if (dueDate && isDateInRange(row.date, getPostingWindow(dueDate))) return true;
-  return row.type === 'transfer' && closingDate !== undefined && row.date > closingDate;
+function isExactPosting(row: BankRow, expected: ExpectedPosting): boolean {
+  return row.amount === expected.amount && isNearPayment(row, expected);
 }
 
-/** Of several matching rows, prefers a transfer, then one with no category, then the earliest. */
-export function findPosting<Row extends BankRow>(
-  rows: readonly Row[],
-  expected: ExpectedPosting,
-): Row | undefined {
-  const [posting] = rows
-    .filter((row) => hasMatchingAmount(row, expected) && hasMatchingDate(row, expected))
-    .sort(
-      (left, right) =>
-        Number(left.type !== 'transfer') - Number(right.type !== 'transfer') ||
-        Number(left.categoryId !== null) - Number(right.categoryId !== null) ||
-        compareDates(left.date, right.date),
-    );
-  return posting;
+/** A transfer is rarely anything else, so it may be further off in date and, if converted, in amount. */
+function isTransferPosting(row: BankRow, expected: ExpectedPosting): boolean {
+  const { payment, amount, closingDate = payment.date } = expected;
+  const tolerance =
+    Math.abs(amount) === payment.amount ? 0 : Math.abs(amount) * CONVERSION_TOLERANCE;
+  if (row.type !== 'transfer' || Math.abs(row.amount - amount) > tolerance) return false;
+  return isNearPayment(row, expected) || (row.date > closingDate && row.date < payment.date);
 }
 
 /**
@@ -115,7 +108,7 @@ export function findPosting<Row extends BankRow>(
  * Its row can therefore have any amount: a credit on the card, or a debit that names the card.
  */
 export function isAutopayPosting(
-  row: BankRow & { description: string },
+  row: BankRow,
   { debt, payment, amount, dueDate = payment.date }: ExpectedPosting,
 ): boolean {
   if (!payment.isAutomatic || !('card' in debt) || row.type !== 'transfer') return false;
@@ -126,24 +119,38 @@ export function isAutopayPosting(
     : row.amount < 0 && hasCardName(row.description, debt.card.name);
 }
 
-/** Pairs each of `postings` with at most one row. A matching amount takes precedence. */
-export function matchPostings<Row extends BankRow & { description: string }>(
+/** Prefers a transfer, then a row with no category, then the earliest. */
+function compareCandidates(left: BankRow, right: BankRow): number {
+  return (
+    Number(left.type !== 'transfer') - Number(right.type !== 'transfer') ||
+    Number(left.categoryId !== null) - Number(right.categoryId !== null) ||
+    compareDates(left.date, right.date)
+  );
+}
+
+function comparePostings(left: ExpectedPosting, right: ExpectedPosting): number {
+  return compareDates(
+    getEarlierDate(left.dueDate, left.payment.date),
+    getEarlierDate(right.dueDate, right.payment.date),
+  );
+}
+
+/** Pairs each of `postings` with at most one row. Every payment gets its surest match first. */
+export function matchPostings<Row extends BankRow>(
   rows: readonly Row[],
   postings: readonly ExpectedPosting[],
 ): Map<Row, ExpectedPosting> {
   const matches = new Map<Row, ExpectedPosting>();
-  const unmatchedPostings: ExpectedPosting[] = [];
-  for (const expected of postings) {
-    const row = findPosting(
-      rows.filter((item) => !matches.has(item)),
-      expected,
-    );
-    if (row) matches.set(row, expected);
-    else unmatchedPostings.push(expected);
-  }
-  for (const expected of unmatchedPostings) {
-    const row = rows.find((item) => isAutopayPosting(item, expected) && !matches.has(item));
-    if (row) matches.set(row, expected);
+  const unmatchedPostings = new Set([...postings].sort(comparePostings));
+  for (const isPosting of [isExactPosting, isTransferPosting, isAutopayPosting]) {
+    for (const expected of unmatchedPostings) {
+      const [row] = rows
+        .filter((item) => isPosting(item, expected) && !matches.has(item))
+        .sort(compareCandidates);
+      if (!row) continue;
+      matches.set(row, expected);
+      unmatchedPostings.delete(expected);
+    }
   }
   return matches;
 }

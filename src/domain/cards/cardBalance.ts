@@ -1,12 +1,18 @@
-import type { IsoDate } from '@/domain/dates';
+import { groupBy } from '@/domain/collections';
+import { compareDates, type IsoDate } from '@/domain/dates';
 import { sumBy, type MinorUnits } from '@/domain/money';
 import type { Payment } from '@/domain/payments';
-import type { CardRecord } from './card';
+import type { Card, CardRecord, DailyCharge } from './card';
 
 export const TARGET_UTILIZATION = 0.3;
 
 export function sumPayments(payments: readonly Payment[]): MinorUnits {
   return sumBy(payments, (payment) => payment.amount);
+}
+
+/** The imported rows of the entry's own day are already in the entered balance. */
+function getChargedAmount({ balanceDate }: Card, charge: DailyCharge): MinorUnits {
+  return charge.enteredAmount + (charge.date > balanceDate ? charge.importedAmount : 0);
 }
 
 /** Returns the entered balance, plus charges through `date`, minus every payment since the entry. */
@@ -17,10 +23,34 @@ export function getCardBalance(
   const lastDate = date > card.balanceDate ? date : card.balanceDate;
   const chargedAmount = sumBy(
     dailyCharges.filter((charge) => charge.date >= card.balanceDate && charge.date <= lastDate),
-    (charge) => charge.enteredAmount + (charge.date > card.balanceDate ? charge.importedAmount : 0),
+    (charge) => getChargedAmount(card, charge),
   );
   const paidAmount = sumPayments(payments.filter((payment) => payment.date >= card.balanceDate));
   return card.baseBalance + chargedAmount - paidAmount;
+}
+
+/** Lists the dates up to `today` that a payment or a refund ended with nothing owed, in order. */
+export function listZeroBalanceDates(
+  { card, payments, dailyCharges }: CardRecord,
+  today: IsoDate,
+): IsoDate[] {
+  const changes = [
+    ...dailyCharges.map((charge) => ({
+      date: charge.date,
+      amount: getChargedAmount(card, charge),
+    })),
+    ...payments.map(({ date, amount }) => ({ date, amount: -amount })),
+  ]
+    .filter(({ date }) => date >= card.balanceDate && date <= today)
+    .sort((left, right) => compareDates(left.date, right.date));
+
+  let balance = card.baseBalance;
+  const dates: IsoDate[] = [];
+  for (const [date, dayChanges] of groupBy(changes, (change) => change.date)) {
+    balance += sumBy(dayChanges, ({ amount }) => amount);
+    if (balance <= 0) dates.push(date);
+  }
+  return dates;
 }
 
 /**

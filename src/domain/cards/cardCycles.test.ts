@@ -58,6 +58,18 @@ describe('the payments of a cycle', () => {
   });
 });
 
+describe('a statement whose whole balance was refunded before a later purchase', () => {
+  const card = new CardTimeline().addPurchase(-1250_00).advanceTo('2027-01-17').addPurchase(25_00);
+
+  it('stays paid', () => {
+    expect(card.summary.status).toBe('paid');
+  });
+
+  it('counts as on time', () => {
+    expect(card.summary.currentCycle.isMinimumOnTime).toBe(true);
+  });
+});
+
 describe('the due date', () => {
   it.each([
     ['2027-01-15', 'unpaid'],

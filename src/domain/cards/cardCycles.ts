@@ -1,10 +1,11 @@
 import type { DateContext } from '@/domain/dateContext';
+import type { IsoDate } from '@/domain/dates';
 import { shiftDueDate } from '@/domain/dueDates/dueDate';
 import type { MinorUnits } from '@/domain/money';
 import type { Payment } from '@/domain/payments';
 import type { DueStatus } from '@/domain/schedule';
 import type { Card, CardRecord, Statement } from './card';
-import { getCardBalance, sumPayments } from './cardBalance';
+import { listZeroBalanceDates, getCardBalance, sumPayments } from './cardBalance';
 import { getCycleDates, type CycleDates } from './cycleDates';
 
 /** A billing cycle with its payments applied. */
@@ -79,13 +80,15 @@ interface StatementInput {
   statement: Statement;
   nextStatement: Statement | undefined;
   overlap: Overlap;
+  /** The first date after the closing that ended with nothing owed on the card. */
+  repaidDate: IsoDate | undefined;
   /** The part of the card's balance that no earlier cycle asks for. This cycle asks for no more. */
   owed: MinorUnits;
 }
 
 function createIssuedCycle(
   { card, payments: allPayments }: CardRecord,
-  { statement, nextStatement, overlap, owed }: StatementInput,
+  { statement, nextStatement, overlap, repaidDate, owed }: StatementInput,
   context: DateContext,
 ): CardCycle {
   const { cycleKey, closingDate } = statement;
@@ -107,6 +110,7 @@ function createIssuedCycle(
   const unmetMinimum = Math.min(owed, Math.max(0, minimum - coveredAmount));
   const remainingAmount = Math.min(owed, Math.max(0, dueAmount - paidAmount));
 
+  const isRepaidOnTime = repaidDate !== undefined && repaidDate <= dueDate.date;
   const paidCycle: CardCycle = {
     cycleKey,
     closingDate,
@@ -120,7 +124,7 @@ function createIssuedCycle(
     remainingMinimum: 0,
     missedMinimum: 0,
     uncoveredAmount: Math.max(0, dueAmount - coveredAmount),
-    isMinimumOnTime: sumOwnShare(onTimePayments) >= minimum,
+    isMinimumOnTime: isRepaidOnTime || sumOwnShare(onTimePayments) >= minimum,
   };
 
   if (nextStatement && context.today > dueDate.date) {
@@ -150,10 +154,18 @@ export function listCardCycles(record: CardRecord, context: DateContext): CardCy
   const owed = Math.max(0, getCardBalance(record, context.today));
   if (record.statements.length === 0) return [createOpenCycle(record, owed, context)];
 
+  const zeroBalanceDates = listZeroBalanceDates(record, context.today);
   let overlap = NO_OVERLAP;
   return record.statements.map((statement, index) => {
     const nextStatement = record.statements[index + 1];
-    const input = { statement, nextStatement, overlap, owed: owed - overlap.remainingAmount };
+    const repaidDate = zeroBalanceDates.find((date) => date > statement.closingDate);
+    const input = {
+      statement,
+      nextStatement,
+      overlap,
+      repaidDate,
+      owed: repaidDate ? 0 : owed - overlap.remainingAmount,
+    };
     const cycle = createIssuedCycle(record, input, context);
     if (nextStatement) overlap = getOverlap(cycle, statement, nextStatement);
     return cycle;

@@ -98,6 +98,20 @@ it('pairs each overdue installment with the debit of its own month', async () =>
   expect(record).toBeNull();
 });
 
+it('leaves each of two equal card payments the debit near its own date', async () => {
+  await setManualRate(stores, 'EUR', 3);
+  await advanceToDate(stores, '2027-01-04');
+  await payEuroCard();
+  await advanceToDate(stores, '2027-01-14');
+  await payCard();
+
+  const record = await importRows(
+    ...['04', '14'].map((day) => `2027-01-${day},Credit card payment,-300`),
+  );
+
+  expect(record).toBeNull();
+});
+
 describe('an automatic payment that the bank made for another amount', () => {
   const CHECKING_ROW = '2027-01-15,HARBOR VISA AUTOPAY,-340.00';
   const getCardBalance = () => getCardSummaries(stores)[2].balance;

@@ -18,7 +18,7 @@ import { getDebtItem, type DebtRecord } from '@/domain/debtRecord';
 import { convertAmount, type ExchangeRates } from '@/domain/exchangeRates';
 import { assertLinkable } from '@/domain/ledger/entryForm';
 import { roundAmount, type MinorUnits } from '@/domain/money';
-import { findPosting, getExpectedPosting, getSearchRange } from '@/domain/paymentPostings';
+import { getExpectedPosting, getSearchRange, matchPostings } from '@/domain/paymentPostings';
 import type { Payment } from '@/domain/payments';
 import { UserError } from '@/domain/userError';
 
@@ -80,7 +80,9 @@ async function findImportedDebit(
 ): Promise<TransactionRecord | undefined> {
   const expected = getExpectedPosting(debt, payment, debit.amount);
   const rows = await listUnlinkedRows(db, debit.accountId, getSearchRange(expected));
-  return findPosting(rows, expected);
+  const candidates = rows.map((record) => ({ ...record, description: record.note, record }));
+  const [match] = matchPostings(candidates, [expected]).keys();
+  return match?.record;
 }
 
 /**
