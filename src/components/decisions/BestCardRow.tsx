@@ -8,6 +8,7 @@ import type { Money } from '@/domain/money';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCardRanking } from '@/hooks/useCardRanking';
 import { useAddCard } from '@/hooks/useCardSummaries';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOffers } from '@/hooks/useOffers';
 import { useFormat, useSetting } from '@/hooks/useStores';
 
@@ -27,6 +28,7 @@ export function BestCardRow({ price, title, merchant }: BestCardRowProps): React
   const offers = useOffers();
   const addCard = useAddCard();
   const { ranked, excluded } = useCardRanking(price);
+  const icon = useIsNarrow() ? undefined : CreditCard;
   const [best] = ranked;
 
   const offer = merchant ? findMerchantOffer(offers, merchant, region) : undefined;
@@ -46,7 +48,7 @@ export function BestCardRow({ price, title, merchant }: BestCardRowProps): React
     const state = excluded.length > 0 ? 'noneFits' : 'noCards';
     return (
       <Row
-        icon={CreditCard}
+        icon={icon}
         iconColor="gray"
         title={t(`bestCard.${state}.title`)}
         subtitle={joinLines(t(`bestCard.${state}.message`), offerText)}
@@ -64,7 +66,7 @@ export function BestCardRow({ price, title, merchant }: BestCardRowProps): React
   const hasInterest = best.interestRisk === 'overdue' || best.interestRisk === 'carrying';
   return (
     <Row
-      icon={CreditCard}
+      icon={icon}
       iconColor={getItemColor(card.colorIndex)}
       title={t('bestCard.title', { name: card.name })}
       subtitle={joinLines(timingText, offerText, hasInterest ? t('bestCard.interest') : null)}

@@ -8,6 +8,7 @@ import type { Product } from '@/domain/deals/product';
 import { isTargetMet } from '@/domain/deals/watch';
 import type { MinorUnits } from '@/domain/money';
 import { getTargetMetDate } from '@/domain/prices/priceTargets';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useFormat, useToday } from '@/hooks/useStores';
 import { TargetSheet } from './TargetSheet';
 
@@ -22,7 +23,9 @@ export function TargetRow({ product, targetPrice }: TargetRowProps): ReactElemen
   const format = useFormat();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
+  const isNarrow = useIsNarrow();
   const isMet = isTargetMet(product, targetPrice);
+  const icon = isMet ? BellRing : Bell;
 
   function describeTarget(): string {
     if (targetPrice === null) return t('target.hint');
@@ -38,7 +41,7 @@ export function TargetRow({ product, targetPrice }: TargetRowProps): ReactElemen
   return (
     <>
       <Row
-        icon={isMet ? BellRing : Bell}
+        icon={isNarrow ? undefined : icon}
         iconColor={isMet ? 'positive' : 'info'}
         title={t('target.title')}
         subtitle={describeTarget()}

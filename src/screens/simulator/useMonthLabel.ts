@@ -2,13 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { getSimulatedDate } from '@/domain/decisions/simulation';
 import { useFormat, useToday } from '@/hooks/useStores';
 
-/** Returns a function that names a simulated month by its last day, and month 0 "Today". */
+/** Returns a function that names a simulated month by its last day. Month 0 ends today. */
 export function useMonthLabel(): (monthNumber: number) => string {
-  const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  return (monthNumber) =>
-    monthNumber === 0 ? t('relative.today') : format.monthDay(getSimulatedDate(today, monthNumber));
+  return (monthNumber) => format.monthDay(getSimulatedDate(today, monthNumber));
 }
 
 /** Returns a function that says when a planned entry happens: "Month 1, to Feb 12" or "Every month". */

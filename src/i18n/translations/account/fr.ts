@@ -18,7 +18,7 @@ export const fr: Translation<typeof en> = {
     kept: 'Les noms, soldes, plafonds, numéros de carte et toutes les opérations.',
   },
   code: {
-    heading: 'Consultez vos e-mails',
+    heading: 'Consultez votre messagerie',
     message: 'Saisissez le code envoyé à {{email}}. Il est valable {{minutes}} minutes.',
     label: 'Code à 6 chiffres',
     verify: 'Se connecter',

@@ -36,7 +36,7 @@ export const fr: Translation<typeof en> = {
     saved: 'Suivis',
   },
   sample: 'Exemple',
-  delisted: 'Plus référencé',
+  delisted: 'Indisponible',
   categories: {
     electronics: 'High-tech',
     kitchen: 'Cuisine',
@@ -48,8 +48,8 @@ export const fr: Translation<typeof en> = {
     other: 'Autre',
   },
   feed: {
-    loading: 'Chargement des bons plans',
-    emptyTitle: 'Aucun bon plan pour l’instant',
+    loading: 'Chargement des promos',
+    emptyTitle: 'Aucune promo pour l’instant',
     updatedAt: 'Actualisé à {{time}}',
     updatedDaysAgo_one: 'Actualisé hier',
     updatedDaysAgo_other: 'Actualisé il y a {{count}} jours',
@@ -61,7 +61,7 @@ export const fr: Translation<typeof en> = {
     dismiss: 'Fermer l’avis hors ligne',
     emptyTitle: 'Chargement impossible',
     emptyMessage:
-      'Vérifiez votre connexion. Une fois chargés, les bons plans restent disponibles hors ligne.',
+      'Vérifiez votre connexion. Une fois chargées, les promos restent disponibles hors ligne.',
   },
   noMatch: {
     title: 'Aucun résultat',
@@ -78,7 +78,7 @@ export const fr: Translation<typeof en> = {
   sort: {
     title: 'Trier',
     discount: {
-      ranked: 'Meilleures vraies baisses',
+      ranked: 'Vraies baisses',
       hint: 'Par rapport au plus bas des 30 jours précédents',
       remaining: 'Dans d’autres devises',
     },
@@ -158,7 +158,7 @@ export const fr: Translation<typeof en> = {
     delistedNotice:
       'Vu pour la dernière fois le {{date}}. Votre étoile et votre prix cible sont conservés s’il revient.',
     snapshotNotice:
-      'Ce prix date du {{date}}. Son historique reviendra une fois les bons plans chargés.',
+      'Ce prix date du {{date}}. Son historique reviendra une fois les promos chargées.',
     viewAt: 'Voir chez {{merchant}}',
     openLink: 'Voir chez le marchand',
     title: 'Produit',
@@ -188,7 +188,7 @@ export const fr: Translation<typeof en> = {
     title: 'Mes produits',
     label: 'Perso',
     add: 'Suivre un produit',
-    emptyTitle: 'Suivez n’importe quoi',
+    emptyTitle: 'Suivez ce que vous voulez',
     emptyMessage:
       'Notez les prix vus dans n’importe quel magasin pour obtenir un graphique, les plus bas et un avis.',
     logPrice: 'Noter un prix',

@@ -2,8 +2,8 @@ import type { Translation } from '@/i18n/translation';
 import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
-  daysToPay_one: '{{count}} jour pour payer',
-  daysToPay_other: '{{count}} jours pour payer',
+  daysToPay_one: '{{count}} jour de délai',
+  daysToPay_other: '{{count}} jours de délai',
   whichCard: {
     title: 'Quelle carte',
     category: 'Catégorie',
@@ -98,5 +98,5 @@ export const fr: Translation<typeof en> = {
       'Chaque mois ajoute les intérêts (solde × TAEG ÷ 12) et vos dépenses, puis déduit vos paiements, au moins le minimum. Rien n’est enregistré.',
     allCards: 'Toutes les cartes',
   },
-  daysToPay_many: '{{count}} jours pour payer',
+  daysToPay_many: '{{count}} jours de délai',
 };

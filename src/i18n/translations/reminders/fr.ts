@@ -4,7 +4,7 @@ import type { en } from './en';
 export const fr: Translation<typeof en> = {
   title: 'Rappels',
   off: 'Désactivés',
-  onTheDay: 'Le jour même',
+  onTheDay: 'Le jour J',
   daysBefore_one: '{{count}} jour avant',
   daysBefore_other: '{{count}} jours avant',
   everyDays_one: 'Répété chaque jour',

@@ -55,7 +55,7 @@ export const fr: Translation<typeof en> = {
     subscriptions: 'Limite d’abonnements atteinte',
     plans: 'Limite d’échéanciers atteinte',
     reminders: 'Limite de rappels atteinte',
-    message: 'La formule {{name}} en inclut {{limit}}. Changez de formule pour en ajouter.',
+    message: 'Votre formule ({{name}}) en inclut {{limit}}. Changez de formule pour en ajouter.',
   },
   notes: {
     limits:
