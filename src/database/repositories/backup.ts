@@ -7,8 +7,6 @@ import type { TableDumps } from '@/domain/backup';
 import { sumBy } from '@/domain/money';
 import type { ProgressListener } from '@/domain/progress';
 
-export type { ProgressListener };
-
 const PAGE_ROW_COUNT = 5000;
 
 function listColumnNames(table: SQLiteTable): string[] {

@@ -86,5 +86,3 @@ export interface CardsState {
   /** In creation order. */
   records: readonly CardRecord[];
 }
-
-export type { DateContext } from '@/domain/dateContext';

@@ -1,13 +1,5 @@
 import { getTargetUtilizationPayment } from '@/domain/cards/cardBalance';
 import type { CardTotals } from '@/domain/cards/cardTotals';
-import {
-  addDays,
-  addMonths,
-  getClampedDate,
-  getDayOfMonth,
-  type DateRange,
-  type IsoDate,
-} from '@/domain/dates';
 import type { CashFlow } from '@/domain/ledger/totals';
 import { getUtilization, type MinorUnits } from '@/domain/money';
 import type { PaymentOutcome } from '@/domain/payments';
@@ -17,8 +9,6 @@ import {
   type HealthInput,
   type HealthScore,
 } from './healthScore';
-
-const ON_TIME_MONTH_COUNT = 6;
 
 /** Amounts are in the home currency. */
 interface HealthFacts {
@@ -38,14 +28,6 @@ export type HealthAdvice =
 export interface HealthReport extends HealthScore {
   /** What would raise the score, and by how much. The largest gain comes first. */
   advice: (HealthAdvice & { gain: number })[];
-}
-
-export function getOnTimeRange(today: IsoDate): DateRange {
-  const lastExcludedDate = getClampedDate(
-    addMonths(today, -ON_TIME_MONTH_COUNT),
-    getDayOfMonth(today),
-  );
-  return { startDate: addDays(lastExcludedDate, 1), endDate: today };
 }
 
 export function buildHealthReport(facts: HealthFacts): HealthReport {

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { PROPERTY_OPTIONS } from '@test/propertyOptions';
-import { buildHealthReport, getOnTimeRange } from './healthReport';
+import { buildHealthReport } from './healthReport';
 import { calculateHealthScore } from './healthScore';
+import { getOnTimeRange } from './paymentOutcomes';
 
 const NO_DATA = { utilization: null, onTimeRatio: null, savingsRate: null, overdueCount: null };
 

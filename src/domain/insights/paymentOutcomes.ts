@@ -2,11 +2,28 @@ import { REGIONS, type Region } from '@duemap/contracts';
 import type { CardsState } from '@/domain/cards/card';
 import { listCardPaymentOutcomes } from '@/domain/cards/cardSummary';
 import type { DateContext } from '@/domain/dateContext';
+import {
+  addDays,
+  addMonths,
+  getClampedDate,
+  getDayOfMonth,
+  type DateRange,
+  type IsoDate,
+} from '@/domain/dates';
 import { listLoanPaymentOutcomes } from '@/domain/loans/loanSchedule';
 import type { LoansState } from '@/domain/loans/loanSummary';
 import type { PaymentOutcome } from '@/domain/payments';
 import type { Settings } from '@/domain/settings';
-import { getOnTimeRange } from './healthReport';
+
+const ON_TIME_MONTH_COUNT = 6;
+
+export function getOnTimeRange(today: IsoDate): DateRange {
+  const lastExcludedDate = getClampedDate(
+    addMonths(today, -ON_TIME_MONTH_COUNT),
+    getDayOfMonth(today),
+  );
+  return { startDate: addDays(lastExcludedDate, 1), endDate: today };
+}
 
 /**
  * Lists the statements and installments of the last six months. One that was on time under the
