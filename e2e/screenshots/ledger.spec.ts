@@ -55,6 +55,8 @@ defineScene('ledger', { seed: startDemo }, async (scene) => {
   await capture('categories');
   await click(scene, t('actions.close'));
 
+  await click(scene, t('actions.previousMonth'));
+  await capture('previous-month');
   await click(scene, t('ledger:search.open'));
   await page.getByRole('searchbox').fill(t('ledger:categoryNames.shopping'));
   await capture('search');
@@ -128,6 +130,9 @@ defineScene('ledger-extremes', { seed: seedExtremes }, async (scene) => {
   await capture('payment');
   await click(scene, t('actions.back'));
   await click(scene, t('actions.back'));
+  await click(scene, t('actions.back'));
+  await openLink(page, 'TransactionForm?transactionId=large');
+  await capture('large-amount');
   await click(scene, t('actions.back'));
   await openLink(page, 'AccountForm?accountId=checking');
   await click(scene, t('ledger:accounts.delete'));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AmountField } from '@/components/form/TextField';
@@ -9,9 +9,16 @@ import type { EntryFormValues } from '@/domain/ledger/entryForm';
 import { useSetting } from '@/hooks/useStores';
 import { useEntryAccount } from './useEntryAccount';
 
+/** A long amount gets smaller digits, so that all of them show on a narrow phone. */
+function getFontSize(text: string): number {
+  if (text.length <= 7) return TEXT_VARIANTS.hero.size;
+  return text.length <= 9 ? TEXT_VARIANTS.figure.size : TEXT_VARIANTS.large.size;
+}
+
 export function EntryAmountField({ autoFocus }: { autoFocus: boolean }): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<EntryFormValues>();
+  const text = useWatch({ control, name: 'amount' });
   const homeCurrency = useSetting('homeCurrency');
   const account = useEntryAccount();
   return (
@@ -23,12 +30,12 @@ export function EntryAmountField({ autoFocus }: { autoFocus: boolean }): ReactEl
         currency={account?.currency ?? homeCurrency}
         autoFocus={autoFocus}
         maxFontSizeMultiplier={1}
-        style={styles.amount}
+        style={[styles.amount, { fontSize: getFontSize(text) }]}
       />
     </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  amount: { minHeight: 64, fontSize: TEXT_VARIANTS.hero.size },
+  amount: { minHeight: 64 },
 });

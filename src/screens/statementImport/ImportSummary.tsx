@@ -102,7 +102,7 @@ export function ImportSummary({
                 currency={currency}
               />
             </Stat>
-            <Stat label={t('summary.balanceAfter')}>
+            <Stat label={t('summary.balanceAfter')} align="flex-end">
               <Amount amount={balance} currency={currency} />
             </Stat>
           </StatRow>

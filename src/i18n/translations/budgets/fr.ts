@@ -44,8 +44,8 @@ export const fr: Translation<typeof en> = {
     import: 'Importer un relevé',
   },
   alert: {
-    threshold: '{{category}} : budget presque atteint',
-    limit: '{{category}} : budget épuisé',
+    threshold: '{{category}} : budget presque atteint',
+    limit: '{{category}} : budget épuisé',
     text: 'Vous avez dépensé {{spent}} sur {{limit}} ce mois-ci.',
   },
   daysLeft_many: '{{count}} jours restants',

@@ -5,7 +5,7 @@ export const fr: Translation<typeof en> = {
   title: 'Analyses',
   health: {
     title: 'Santé',
-    summary: 'Score de santé financière : {{score}} sur 100',
+    summary: 'Score de santé financière : {{score}} sur 100',
     noScore: 'Pas encore de score de santé financière',
     noData: 'Sans données',
     empty: 'Ajoutez une carte, un prêt ou un revenu de ce mois pour obtenir votre score.',
@@ -28,14 +28,14 @@ export const fr: Translation<typeof en> = {
     },
     lowerUtilization: {
       title: 'Moins utiliser vos plafonds',
-      detail: 'Payez {{amount}} pour passer sous 30 %',
+      detail: 'Payez {{amount}} pour passer sous 30 %',
     },
     payOffCards: {
       title: 'Solder vos cartes',
       detail: 'Reste {{amount}} à payer',
     },
     saveMore: {
-      title: 'Épargner 20 % des revenus',
+      title: 'Épargner 20 % des revenus',
       detail: 'Il manque {{amount}} ce mois-ci',
     },
     payOnTime: {
@@ -49,7 +49,7 @@ export const fr: Translation<typeof en> = {
   spending: {
     title: 'Dépenses',
     other: 'Autres',
-    summary: '{{total}} de dépenses : {{shares}}',
+    summary: '{{total}} de dépenses : {{shares}}',
     empty: 'Aucune dépense ce mois-là.',
     import: 'Importer un relevé',
   },
@@ -57,12 +57,12 @@ export const fr: Translation<typeof en> = {
     title: 'Flux de trésorerie',
     income: 'Revenus',
     expense: 'Dépenses',
-    monthSummary: '{{month}} : revenus {{income}}, dépenses {{expense}}.',
+    monthSummary: '{{month}} : revenus {{income}}, dépenses {{expense}}.',
     empty: 'Saisissez vos revenus et dépenses pour les comparer mois par mois.',
   },
   netWorth: {
     title: 'Patrimoine net',
-    summary: 'Patrimoine net : {{amount}}.',
+    summary: 'Patrimoine net : {{amount}}.',
     assets: 'Avoirs',
     debts: 'Dettes',
     empty: 'Ajoutez un compte, une carte ou un prêt pour suivre votre patrimoine net.',
@@ -75,7 +75,7 @@ export const fr: Translation<typeof en> = {
   },
   savings: {
     title: 'Taux d’épargne en {{month}}',
-    target: 'Objectif : {{percent}}',
+    target: 'Objectif : {{percent}}',
     saved: 'Il vous reste {{amount}} sur {{income}}.',
     overspent: 'Vous avez dépensé {{amount}} de plus que vos revenus de {{income}}.',
     noIncome: 'Aucun revenu n’est saisi pour ce mois.',

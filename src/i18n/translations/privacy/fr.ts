@@ -16,7 +16,7 @@ export const fr: Translation<typeof en> = {
   backup: {
     title: 'Exporter et restaurer',
     never: 'Aucune sauvegarde',
-    last: 'Dernière sauvegarde : {{date}}',
+    last: 'Dernière sauvegarde : {{date}}',
     reason:
       'Ce téléphone détient la seule copie de vos données. Gardez une sauvegarde en lieu sûr pour ne rien perdre.',
     create: 'Sauvegarder',
@@ -59,13 +59,13 @@ export const fr: Translation<typeof en> = {
       damaged:
         'Cette sauvegarde est endommagée ou a été modifiée. Rien n’a changé. Essayez une autre copie.',
       newer: 'Cette sauvegarde vient d’une version plus récente de Duemap. Mettez l’app à jour.',
-      oversized: 'Ce fichier dépasse {{megabytes}} Mo : trop gros pour une sauvegarde Duemap.',
+      oversized: 'Ce fichier dépasse {{megabytes}} Mo : trop gros pour une sauvegarde Duemap.',
       preferences: 'Vos données sont restaurées, mais pas la langue, la région ni la devise.',
     },
   },
   deletion: {
     title: 'Supprimer toutes les données',
-    question: 'Tout supprimer ?',
+    question: 'Tout supprimer ?',
     message:
       'Vos données, réglages et rappels seront supprimés de ce téléphone, et votre compte de notre serveur. C’est irréversible. Les sauvegardes exportées sont conservées.',
     confirm: 'Tout supprimer',
@@ -113,6 +113,6 @@ export const fr: Translation<typeof en> = {
       title: 'Les fichiers que vous exportez',
       text: 'Ils ne vont que là où vous les envoyez. Duemap supprime sa copie temporaire quand vous quittez l’app.',
     },
-    note: '« Supprimer toutes les données », dans Plus, efface tout du téléphone et du serveur.',
+    note: '« Supprimer toutes les données », dans Plus, efface tout du téléphone et du serveur.',
   },
 };

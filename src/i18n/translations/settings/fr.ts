@@ -11,7 +11,7 @@ export const fr: Translation<typeof en> = {
   homeCurrency: 'Devise principale',
   region: 'Région',
   preferencesNote:
-    'Les totaux utilisent votre devise principale ; chaque montant garde la sienne. La région détermine les jours fériés, le format des dates et les offres.',
+    'Les totaux utilisent votre devise principale ; chaque montant garde la sienne. La région détermine les jours fériés, le format des dates et les offres.',
   appearance: {
     title: 'Apparence',
     dark: 'Sombre',
@@ -20,7 +20,7 @@ export const fr: Translation<typeof en> = {
   },
   privacyMode: {
     title: 'Mode discret',
-    subtitle: 'Masque tous les montants, notifications comprises',
+    subtitle: 'Masque les montants, même en notification',
   },
   plans: 'Formules',
   reminders: 'Rappels',

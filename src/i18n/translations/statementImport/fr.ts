@@ -18,7 +18,7 @@ export const fr: Translation<typeof en> = {
       'Un guillemet n’est pas refermé à la ligne {{lineNumber}}. Corrigez-la ou téléchargez à nouveau le fichier.',
     truncated: 'Ce fichier s’arrête au milieu d’une opération. Téléchargez-le à nouveau.',
     encoding:
-      'L’encodage de ce fichier n’est pas pris en charge. Ouvrez-le dans un tableur et enregistrez-le en « CSV UTF-8 ».',
+      'L’encodage de ce fichier n’est pas pris en charge. Ouvrez-le dans un tableur et enregistrez-le en « CSV UTF-8 ».',
   },
   rejections: {
     missingDate: 'Pas de date',
@@ -44,9 +44,9 @@ export const fr: Translation<typeof en> = {
   },
   source: {
     account: 'Importer dans',
-    askAccount: 'À quel compte correspond ce relevé ?',
+    askAccount: 'À quel compte correspond ce relevé ?',
     fileAccount: 'Compte du fichier',
-    askFileAccount: 'Ce fichier contient plusieurs comptes. Lequel ?',
+    askFileAccount: 'Ce fichier contient plusieurs comptes. Lequel ?',
     allFileAccounts: 'Tous',
   },
   review: {
@@ -72,8 +72,8 @@ export const fr: Translation<typeof en> = {
     otherCurrency:
       'Le fichier contient des montants en {{codes}}, mais ce compte est en {{currency}}. Ils ne seront pas convertis.',
     newCount_many: '{{count}} nouvelles opérations',
-    duplicates: 'Doublons ignorés : {{total}}',
-    rejected: 'Rejetées : {{total}}',
+    duplicates: 'Doublons ignorés : {{total}}',
+    rejected: 'Rejetées : {{total}}',
   },
   columns: {
     date: 'Date',
@@ -140,7 +140,7 @@ export const fr: Translation<typeof en> = {
   history: {
     title: 'Imports précédents',
     undoFile: 'Annuler l’import de {{name}}',
-    confirmTitle: 'Annuler cet import ?',
+    confirmTitle: 'Annuler cet import ?',
     confirmMessage:
       'Tout ce que {{name}} a ajouté sera supprimé, y compris les opérations modifiées depuis.',
     confirm: 'Annuler l’import',
