@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { getRewardStatus, type Reward } from '@/domain/rewards/reward';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { usePointsFormat } from '@/hooks/usePointsFormat';
 import { useFormat, useToday } from '@/hooks/useStores';
 
@@ -14,11 +15,12 @@ export function RewardRow({ reward }: { reward: Reward }): ReactElement {
   const format = useFormat();
   const formatPoints = usePointsFormat();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
   const status = getRewardStatus(reward, useToday());
   const { id, program, points, expiryDate } = reward;
   return (
     <Row
-      icon={REWARD_APPEARANCE.icon}
+      icon={isNarrow ? undefined : REWARD_APPEARANCE.icon}
       iconColor={status === 'expired' ? 'gray' : REWARD_APPEARANCE.iconColor}
       title={program}
       subtitle={expiryDate ? t('until', { date: format.date(expiryDate) }) : t('noExpiry')}

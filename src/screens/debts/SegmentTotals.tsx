@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Stat, StatRow } from '@/components/ui/Stat';
 import { Text } from '@/components/ui/Text';
 import type { DebtSegment } from '@/constants/routes/loans';
+import type { TextVariant } from '@/constants/theme';
 import { sumCards } from '@/domain/cards/cardTotals';
 import type { HomeTotal } from '@/domain/exchangeRates';
 import type { LoanKind } from '@/domain/loans/loan';
@@ -24,17 +25,21 @@ interface LabeledTotal extends HomeTotal {
   label: string;
 }
 
+function useTotalVariant(): TextVariant {
+  return useIsNarrow() ? 'title' : 'large';
+}
+
 /** Two totals in the home currency, and the warning for the amounts that they leave out. */
 function AmountTotals({ totals }: { totals: [LabeledTotal, LabeledTotal] }): ReactElement {
   const currency = useSetting('homeCurrency');
-  const isNarrow = useIsNarrow();
+  const variant = useTotalVariant();
   return (
     <>
       <Card>
         <StatRow>
           {totals.map(({ label, total }, index) => (
             <Stat key={index} label={label} align={index === 0 ? 'flex-start' : 'flex-end'}>
-              <Amount amount={total} currency={currency} variant={isNarrow ? 'title' : 'large'} />
+              <Amount amount={total} currency={currency} variant={variant} />
             </Stat>
           ))}
         </StatRow>
@@ -91,6 +96,7 @@ function RewardTotals(): ReactElement {
   const { t } = useTranslation('debts');
   const today = useToday();
   const formatPoints = usePointsFormat();
+  const variant = useTotalVariant();
   const { rewards } = useStore(useStores().rewards);
 
   function sumPoints(status: RewardStatus): number {
@@ -104,12 +110,12 @@ function RewardTotals(): ReactElement {
     <Card>
       <StatRow>
         <Stat label={t('totals.points')}>
-          <Text variant="large" weight="medium">
+          <Text variant={variant} weight="medium">
             {formatPoints(sumPoints('active') + expiringPoints)}
           </Text>
         </Stat>
         <Stat label={t('totals.expiring')} align="flex-end">
-          <Text variant="large" weight="medium" color={expiringPoints > 0 ? 'warning' : 'text'}>
+          <Text variant={variant} weight="medium" color={expiringPoints > 0 ? 'warning' : 'text'}>
             {formatPoints(expiringPoints)}
           </Text>
         </Stat>

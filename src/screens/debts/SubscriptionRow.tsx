@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import type { IsoDate } from '@/domain/dates';
 import { getSubscriptionStatus, type Subscription } from '@/domain/subscriptions/subscription';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useFormat, useToday } from '@/hooks/useStores';
 import { joinLabels } from '@/i18n/joinLabels';
 
@@ -24,6 +25,7 @@ export function SubscriptionRow({
   const { t } = useTranslation(['subscriptions', 'common']);
   const format = useFormat();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
   const { id, name, amount, currency, cycle, isPaused } = subscription;
   const details = [
     t(`cycles.${cycle}`),
@@ -32,7 +34,7 @@ export function SubscriptionRow({
   ];
   return (
     <Row
-      icon={KIND_APPEARANCES.subscription.icon}
+      icon={isNarrow ? undefined : KIND_APPEARANCES.subscription.icon}
       iconColor={isPaused ? 'gray' : KIND_APPEARANCES.subscription.iconColor}
       title={name}
       subtitle={joinLabels(details)}

@@ -16,7 +16,7 @@ export const tr: Translation<typeof en> = {
     biweekly: '2 haftada bir {{amount}}',
     monthly: 'Ayda {{amount}}',
   },
-  due: 'Son ödeme {{date}}',
+  due: 'Vade {{date}}',
   wasDue: 'Vadesi {{date}} idi',
   paidOffOn: 'Bitiş {{date}}',
   errors: {

@@ -4,7 +4,7 @@ import type { en } from './en';
 export const tr: Translation<typeof en> = {
   status: {
     active: 'Etkin',
-    expiring: 'Süresi doluyor',
+    expiring: 'Bitiyor',
     expired: 'Süresi doldu',
   },
   until: 'Son gün {{date}}',
