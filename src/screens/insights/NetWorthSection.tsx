@@ -49,6 +49,7 @@ export const NetWorthSection = memo(function NetWorthSection() {
     rates,
   ).total;
   const netWorth = points.find(({ x }) => x === 0)?.y ?? 0;
+  const isFirstMonth = holdings.length > 0 && points.length === 1;
   const firstPoint = points.find(({ x }) => x < 0);
   const change = firstPoint && {
     color: netWorth >= firstPoint.y ? ('positive' as const) : ('negative' as const),
@@ -64,7 +65,7 @@ export const NetWorthSection = memo(function NetWorthSection() {
   function getFootnote(): string | undefined {
     const otherCurrency = snapshots.find((snapshot) => snapshot.currency !== currency)?.currency;
     if (otherCurrency) return t('netWorth.otherCurrency', { currency: otherCurrency });
-    return points.length === 1 ? t('netWorth.firstMonth') : undefined;
+    return isFirstMonth ? t('netWorth.firstMonth') : undefined;
   }
 
   const summary = t('netWorth.summary', { amount: format.amount(netWorth, currency) });
@@ -77,7 +78,7 @@ export const NetWorthSection = memo(function NetWorthSection() {
             {change && <Badge {...change} />}
           </HStack>
         )}
-        {points.length !== 1 && (
+        {!isFirstMonth && (
           <LineChart
             series={series}
             currency={currency}

@@ -14,7 +14,7 @@ import { useFormat, useToday } from '@/hooks/useStores';
 import { createTransactionsQuery, PAGE_ROW_COUNT } from '@/stores/ledger/ledgerQueries';
 import { TransactionRow } from './TransactionRow';
 
-/** The default mounts about seven rows below the screen before the list is complete. */
+/** Every row within this distance of the screen mounts when the tab opens or the month changes. */
 const DRAW_DISTANCE = 100;
 
 interface ListEntry {
@@ -105,8 +105,8 @@ export function TransactionList({
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollKey]);
 
   function loadNextPage(): void {
-    if (pages?.hasMore)
-      setPaging({ filterKey, pageCount: pages.entries.length / PAGE_ROW_COUNT + 1 });
+    if (!pages?.hasMore) return;
+    setPaging({ filterKey, pageCount: pages.entries.length / PAGE_ROW_COUNT + 1 });
   }
 
   return (

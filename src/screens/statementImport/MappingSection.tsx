@@ -79,6 +79,10 @@ export function MappingSection({
       role === 'description' ||
       (role === 'amount' && !hasAmounts),
   );
+  const isDateOrderAssumed =
+    guess.isDateOrderAssumed && chosenNotation.dateOrder !== mapping.dateOrder;
+  const isSeparatorAssumed =
+    guess.isDecimalSeparatorAssumed && chosenNotation.decimalSeparator !== mapping.decimalSeparator;
   const assumedProps = { subtitle: t('mapping.assumed'), subtitleColor: 'warning' } as const;
   const toggleRoles = {
     label: t(showsAllRoles ? 'mapping.fewer' : 'mapping.more'),
@@ -109,9 +113,7 @@ export function MappingSection({
         {statement.format !== 'ofx' && (
           <SelectRow
             title={t('mapping.dateOrder')}
-            {...(guess.isDateOrderAssumed &&
-              chosenNotation.dateOrder !== mapping.dateOrder &&
-              assumedProps)}
+            {...(isDateOrderAssumed && assumedProps)}
             options={DATE_ORDERS.map((value) => ({ value, label: t(`dateOrders.${value}`) }))}
             value={mapping.dateOrder}
             onChange={(dateOrder) => chooseNotation({ dateOrder })}
@@ -119,9 +121,7 @@ export function MappingSection({
         )}
         <SelectRow
           title={t('mapping.decimalSeparator')}
-          {...(guess.isDecimalSeparatorAssumed &&
-            chosenNotation.decimalSeparator !== mapping.decimalSeparator &&
-            assumedProps)}
+          {...(isSeparatorAssumed && assumedProps)}
           options={DECIMAL_SEPARATORS.map((value) => ({
             value,
             label: t(value === '.' ? 'mapping.point' : 'mapping.comma'),

@@ -34,7 +34,7 @@ export const tr: Translation<typeof en> = {
     note: 'Hedef, hesaplarınızdaki parayı ayırır. Hiçbir bakiyeyi değiştirmez.',
     progress: '{{saved}} / {{target}}',
     plans: {
-      scheduled: '{{date}} tarihine kadar ayda {{amount}}',
+      scheduled: 'Ayda {{amount}}, son tarih {{date}}',
       undated: '{{amount}} kaldı',
       late: '{{amount}} kaldı, hedef tarih {{date}} idi',
       reached: 'Hedefe ulaşıldı',
@@ -188,7 +188,7 @@ export const tr: Translation<typeof en> = {
     },
   },
   recurring: {
-    title: 'Düzenli',
+    title: 'Düzenli işlemler',
     add: 'Düzenli işlem ekle',
     new: 'Yeni düzenli işlem',
     edit: 'Düzenli işlem',

@@ -47,7 +47,7 @@ export const tr: Translation<typeof en> = {
     allFileAccounts: 'Hepsi',
   },
   review: {
-    title: 'Aktarımı kontrol edin',
+    title: 'Aktarım kontrolü',
     chooseAccount: 'Hesap seçin',
     checking: 'Satırlar kontrol ediliyor…',
     importing: 'İçe aktarılıyor…',
@@ -106,7 +106,7 @@ export const tr: Translation<typeof en> = {
     },
     titles: {
       preview: 'İlk satırlar',
-      duplicates: 'Yine de aktarmak için seçin',
+      duplicates: 'Aktarmak için seçin',
       rejected: 'Bu satırlar aktarılmayacak',
     },
     importAll: 'Tümünü seç',
