@@ -42,6 +42,15 @@ it('reads the dates again when the order is changed', async () => {
   expect(await screen.findAllByText('Apr 3, 2026')).not.toHaveLength(0);
 });
 
+it('stops asking to check a date order that the user chose', async () => {
+  await chooseFile(await openImport(), createCsv('03/04/2026,Rent,-900.00'));
+
+  await press(/Please check/);
+  await press('Day first', 'radio');
+
+  expect(screen.queryByText('Please check')).toBeNull();
+});
+
 it('asks which of a file’s accounts to import', async () => {
   const content = 'Date,Payee,Amount,Account\n2027-01-05,Rent,-9,Joint\n2027-01-06,Tea,-2,Mine';
   await chooseFile(await openImport(), content);
