@@ -106,14 +106,16 @@ function isTransferPosting(row: BankRow, expected: ExpectedPosting): boolean {
 /**
  * Autopay logs the app's figure for a statement, which lacks any purchase that the user did not enter.
  * Its row can therefore have any amount: a credit on the card, or a debit that names the card.
+ * Rows that start after the due date may lack the true one, so none of them qualifies.
  */
 export function isAutopayPosting(
   row: BankRow,
   { debt, payment, amount, dueDate = payment.date }: ExpectedPosting,
+  firstRowDate: IsoDate,
 ): boolean {
   if (!payment.isAutomatic || !('card' in debt) || row.type !== 'transfer') return false;
   const range = { ...getPostingWindow(payment.date), startDate: dueDate };
-  if (!isDateInRange(row.date, range)) return false;
+  if (firstRowDate > dueDate || !isDateInRange(row.date, range)) return false;
   return amount > 0
     ? row.amount > 0
     : row.amount < 0 && hasCardName(row.description, debt.card.name);
@@ -139,13 +141,14 @@ function comparePostings(left: ExpectedPosting, right: ExpectedPosting): number 
 export function matchPostings<Row extends BankRow>(
   rows: readonly Row[],
   postings: readonly ExpectedPosting[],
+  firstRowDate: IsoDate,
 ): Map<Row, ExpectedPosting> {
   const matches = new Map<Row, ExpectedPosting>();
   const unmatchedPostings = new Set([...postings].sort(comparePostings));
   for (const isPosting of [isExactPosting, isTransferPosting, isAutopayPosting]) {
     for (const expected of unmatchedPostings) {
       const [row] = rows
-        .filter((item) => isPosting(item, expected) && !matches.has(item))
+        .filter((item) => isPosting(item, expected, firstRowDate) && !matches.has(item))
         .sort(compareCandidates);
       if (!row) continue;
       matches.set(row, expected);

@@ -133,6 +133,14 @@ describe('an automatic payment that the bank made for another amount', () => {
     expect([getBalance(stores), getCardBalance()]).toEqual([OPENING_BALANCE - 340_00, -40_00]);
   });
 
+  it('keeps its amount when a file that starts after the due date lists another payment', async () => {
+    await runAutopay(CHECKING_ID);
+
+    await importRows('2027-01-17,HARBOR VISA PAYMENT,-20.00');
+
+    expect([getBalance(stores), getCardBalance()]).toEqual([OPENING_BALANCE - 320_00, -20_00]);
+  });
+
   it('does not pay again a card that has no payment account', async () => {
     await runAutopay(null);
 

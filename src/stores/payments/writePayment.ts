@@ -79,9 +79,10 @@ async function findImportedDebit(
   { payment, debit, debt }: { payment: Payment; debit: TransactionRecord; debt: DebtRecord },
 ): Promise<TransactionRecord | undefined> {
   const expected = getExpectedPosting(debt, payment, debit.amount);
-  const rows = await listUnlinkedRows(db, debit.accountId, getSearchRange(expected));
+  const range = getSearchRange(expected);
+  const rows = await listUnlinkedRows(db, debit.accountId, range);
   const candidates = rows.map((record) => ({ ...record, description: record.note, record }));
-  const [match] = matchPostings(candidates, [expected]).keys();
+  const [match] = matchPostings(candidates, [expected], range.startDate).keys();
   return match?.record;
 }
 

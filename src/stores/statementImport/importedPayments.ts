@@ -30,9 +30,11 @@ function createPayment(record: ImportRecord, row: PlannedRow, cardId: string): P
   };
 }
 
-function isLoggedByAutopay(row: PlannedRow, card: CardRecord): boolean {
-  return card.payments.some((payment) =>
-    isAutopayPosting(row, getExpectedPosting(card, payment, -payment.amount)),
+/** Autopay that debits no account has no ledger row, so its debit does not count as a duplicate. */
+function isLoggedByAutopay(row: PlannedRow, record: CardRecord, firstRowDate: IsoDate): boolean {
+  if (record.card.paymentAccountId !== null) return false;
+  return record.payments.some((payment) =>
+    isAutopayPosting(row, getExpectedPosting(record, payment, -payment.amount), firstRowDate),
   );
 }
 
@@ -53,7 +55,9 @@ export function createCardPayments(
       return row.type === 'transfer' && row.date > balanceDate ? account.id : undefined;
     }
     const paidCard = findPaidCard(row, payableCards);
-    return paidCard && !isLoggedByAutopay(row, paidCard) ? paidCard.card.id : undefined;
+    return paidCard && !isLoggedByAutopay(row, paidCard, record.startDate)
+      ? paidCard.card.id
+      : undefined;
   }
 
   const paymentsByRow = new Map<PlannedRow, Payment>();

@@ -1,6 +1,6 @@
 import type { Sql } from '@/database/database';
 import { loadPaymentAmounts } from '@/database/repositories/importMatches';
-import { addDays } from '@/domain/dates';
+import { addDays, type IsoDate } from '@/domain/dates';
 import type { Account } from '@/domain/ledger/accounts';
 import { getExpectedPosting, matchPostings, type ExpectedPosting } from '@/domain/paymentPostings';
 import { POSTING_DELAY_DAYS, type HashedTransaction } from '@/domain/statements/duplicates';
@@ -13,9 +13,9 @@ async function listExpectedPostings(
   db: Sql,
   stores: Stores,
   account: Account,
-  rows: readonly PlannedRow[],
+  firstRowDate: IsoDate,
 ): Promise<ExpectedPosting[]> {
-  const startDate = addDays(getDateRange(rows).startDate, -POSTING_DELAY_DAYS);
+  const startDate = addDays(firstRowDate, -POSTING_DELAY_DAYS);
   const amounts = await loadPaymentAmounts(db, account.id, startDate);
   return listDebtRecords(stores).flatMap((debt) =>
     debt.payments.flatMap((payment) => {
@@ -41,9 +41,11 @@ export async function planRows(
 ): Promise<ImportPlan> {
   const context = await loadLedgerContext(db, stores, account, transactions);
   const rows = planImport(transactions, context);
+  const { startDate } = getDateRange(rows);
   const postings = matchPostings(
     rows.filter(({ duplicateKind }) => duplicateKind === null),
-    await listExpectedPostings(db, stores, account, rows),
+    await listExpectedPostings(db, stores, account, startDate),
+    startDate,
   );
   return {
     rows: rows.map((row) => (postings.has(row) ? { ...row, duplicateKind: 'payment' } : row)),
