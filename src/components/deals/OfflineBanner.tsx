@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING, withOpacity } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useStores } from '@/hooks/useStores';
 import { createStyleHook } from '@/hooks/useTheme';
 import { dismissOfflineBanner } from '@/stores/deals/feedStore';
@@ -28,13 +29,14 @@ function OfflineNotice(): ReactElement {
   const styles = useStyles();
   const stores = useStores();
   const { t } = useTranslation(['deals', 'common']);
+  const isNarrow = useIsNarrow();
   const feedAge = useFeedAge();
   const isRefreshing = useFeed((state) => state.isRefreshing);
 
   return (
     <View style={styles.banner}>
-      <Icon icon={CloudOff} color="warning" size={18} />
-      <View accessible role="alert" style={styles.texts}>
+      {!isNarrow && <Icon icon={CloudOff} color="warning" size={18} />}
+      <View accessible role="alert" style={[styles.texts, !isNarrow && styles.textsAfterIcon]}>
         <Text variant="subtitle" weight="semibold">
           {t('offline.title')}
         </Text>
@@ -73,6 +75,7 @@ const useStyles = createStyleHook(({ colors, scheme }) => ({
     backgroundColor: scheme === 'dark' ? colors.surfaceRaised : colors.surface,
     boxShadow: `0 10px 28px ${colors.shadow}`,
   },
-  texts: { flex: 1, paddingStart: SPACING.md, paddingVertical: SPACING.sm },
+  texts: { flex: 1, paddingVertical: SPACING.sm },
+  textsAfterIcon: { paddingStart: SPACING.md },
   retry: { maxWidth: '38%', paddingHorizontal: SPACING.sm },
 }));

@@ -76,7 +76,7 @@ export const es: Translation<typeof en> = {
   sort: {
     title: 'Ordenar',
     discount: {
-      ranked: 'Mayores rebajas reales',
+      ranked: 'Rebajas reales',
       hint: 'Frente al mínimo de los 30 días anteriores',
       remaining: 'En otras monedas',
     },
@@ -230,7 +230,7 @@ export const es: Translation<typeof en> = {
     endsInDays_many: 'Termina en {{count}} días',
   },
   saved: {
-    drops: 'Avisos de precio recientes',
+    drops: 'Avisos recientes',
     targets: 'Objetivos',
     favorites: 'Favoritos',
     emptyTitle: 'Aún no hay nada guardado',

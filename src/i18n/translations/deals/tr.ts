@@ -54,7 +54,7 @@ export const tr: Translation<typeof en> = {
     updatedDaysAgo_other: '{{count}} gün önce güncellendi',
   },
   offline: {
-    title: 'Fırsatlar çevrimdışı',
+    title: 'Çevrimdışı',
     noCache: 'Henüz indirilmedi',
     dismiss: 'Çevrimdışı uyarısını kapat',
     emptyTitle: 'Fırsatlar yüklenemedi',
@@ -75,7 +75,7 @@ export const tr: Translation<typeof en> = {
   sort: {
     title: 'Sırala',
     discount: {
-      ranked: 'En büyük gerçek indirimler',
+      ranked: 'Gerçek indirimler',
       hint: 'Önceki 30 günün en düşük fiyatına göre',
       remaining: 'Diğer para birimlerinde',
     },
@@ -165,7 +165,7 @@ export const tr: Translation<typeof en> = {
     reachedCount: 'Ulaşılan hedef: {{targetCount}}',
     distance: '{{amount}} kaldı',
     reachedOn: '{{date}} günü ulaşıldı',
-    field: 'Haber verilecek fiyat',
+    field: 'Alarm fiyatı',
     currentPrice: 'Şu anki fiyat {{price}}.',
     alreadyMet: 'Hedefe zaten ulaşıldı: şu anki fiyat {{price}}.',
     neverReached: 'Son bir yılda görülmedi',

@@ -73,7 +73,7 @@ export const es: Translation<typeof en> = {
     plan: 'Tu plan',
     minimumOnly: 'Solo el mínimo',
     totalInterest: 'Intereses, 3 meses',
-    interest: '{{amount}} de intereses',
+    interest: 'Interés: {{amount}}',
     interestUnknown: 'Intereses desconocidos',
     noApr:
       '{{names}}: intereses desconocidos, no se incluyen. Añade la TAE a la tarjeta para contarlos.',

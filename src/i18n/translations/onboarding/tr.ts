@@ -8,7 +8,7 @@ export const tr: Translation<typeof en> = {
       'Kartlar, krediler ve abonelikler tek takvimde. Banka girişi yok, rakamlarınız bu telefonda kalır.',
   },
   setup: {
-    title: 'Size göre ayarlayın',
+    title: 'Size özel',
     message:
       'Son ödeme tarihlerini kaydıran tatiller bölgenize göre belirlenir. Hepsini sonra değiştirebilirsiniz.',
   },

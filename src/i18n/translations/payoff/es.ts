@@ -9,7 +9,7 @@ export const es: Translation<typeof en> = {
   sooner: '{{duration}} antes',
   totalInterest: 'Intereses totales',
   interestSaved: 'Ahorro en intereses',
-  interest: '{{amount}} de intereses',
+  interest: 'Interés: {{amount}}',
   methods: {
     avalanche: {
       name: 'Avalancha',

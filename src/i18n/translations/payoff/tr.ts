@@ -55,7 +55,7 @@ export const tr: Translation<typeof en> = {
   monthly: {
     title: 'Ay ay',
     ends: 'Kapanan: {{names}}',
-    last: 'Son ödeme',
+    last: 'Kapanış ödemesi',
     minimum: 'Asgari',
     withExtra: 'Asgari + {{amount}}',
     summary: 'Bu ay {{interest}} faiz işler, geriye {{balance}} kalır.',

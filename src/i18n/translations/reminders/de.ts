@@ -73,7 +73,7 @@ export const de: Translation<typeof en> = {
     overdue: '{{amount}} seit {{date}} überfällig',
     renewal: 'Verlängert sich {{when}} für {{amount}}',
     checkStatement: 'Prüfe deine Abrechnung. Sie ist {{when}} fällig',
-    planEnd: 'Ratenplan endet {{when}} mit der letzten Rate von {{amount}}',
+    planEnd: 'Ratenkauf endet {{when}} mit der letzten Rate von {{amount}}',
     trialEnd: 'Testphase endet {{when}}, danach {{amount}}',
     expiry: '{{points}} Punkte verfallen {{when}}',
     autopay: 'wird abgebucht',

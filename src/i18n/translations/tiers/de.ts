@@ -25,7 +25,7 @@ export const de: Translation<typeof en> = {
   resources: {
     cards: 'Karten',
     subscriptions: 'Abos',
-    plans: 'Ratenpläne',
+    plans: 'Ratenkäufe',
     reminders: 'Erinnerungen',
   },
   usage: '{{used}} von {{limit}}',
@@ -53,7 +53,7 @@ export const de: Translation<typeof en> = {
   reached: {
     cards: 'Du hast dein Limit für Karten erreicht',
     subscriptions: 'Du hast dein Limit für Abos erreicht',
-    plans: 'Du hast dein Limit für Ratenpläne erreicht',
+    plans: 'Du hast dein Limit für Ratenkäufe erreicht',
     reminders: 'Du hast dein Limit für Erinnerungen erreicht',
     message: '{{name}} enthält {{limit}}. Wechsle den Tarif für mehr.',
   },

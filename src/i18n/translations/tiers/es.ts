@@ -25,7 +25,7 @@ export const es: Translation<typeof en> = {
   resources: {
     cards: 'Tarjetas',
     subscriptions: 'Suscripciones',
-    plans: 'Planes de pago',
+    plans: 'Pagos a plazos',
     reminders: 'Recordatorios',
   },
   usage: '{{used}} de {{limit}}',
@@ -52,13 +52,13 @@ export const es: Translation<typeof en> = {
   reached: {
     cards: 'Has llegado al límite de tarjetas',
     subscriptions: 'Has llegado al límite de suscripciones',
-    plans: 'Has llegado al límite de planes de pago',
+    plans: 'Has llegado al límite de pagos a plazos',
     reminders: 'Has llegado al límite de recordatorios',
     message: 'El plan {{name}} incluye {{limit}}. Mejóralo para añadir más.',
   },
   notes: {
     limits:
-      'Préstamos, líneas de crédito y recompensas no tienen límite, y los ejemplos no cuentan. Si tu plan termina, no se borra nada: los elementos más recientes que superen el límite quedan en solo lectura.',
+      'Préstamos, líneas de crédito y puntos no tienen límite, y los ejemplos no cuentan. Si tu plan termina, no se borra nada: los elementos más recientes que superen el límite quedan en solo lectura.',
     billing:
       'Los planes Pro y Max se renuevan hasta que los canceles en la tienda de tu teléfono. Una compra envía su recibo al servidor de Duemap, pero ninguna de tus cifras.',
   },

@@ -59,7 +59,7 @@ export const fr: Translation<typeof en> = {
   },
   notes: {
     limits:
-      'Prêts, lignes de crédit et récompenses sont illimités, et les exemples ne comptent pas. Si votre formule prend fin, rien n’est supprimé : les éléments les plus récents au-delà de la limite passent en lecture seule.',
+      'Prêts, réserves et programmes de fidélité sont illimités, et les exemples ne comptent pas. Si votre formule prend fin, rien n’est supprimé : les éléments les plus récents au-delà de la limite passent en lecture seule.',
     billing:
       'Les formules payantes se renouvellent jusqu’à résiliation dans la boutique de votre téléphone. Un achat envoie son reçu au serveur de Duemap, jamais vos chiffres.',
   },

@@ -58,7 +58,7 @@ export const tr: Translation<typeof en> = {
   },
   notes: {
     limits:
-      'Kredilerde, kredi limitlerinde ve ödüllerde sınır yoktur; örnekler sayılmaz. Paketiniz biterse hiçbir şey silinmez: sınırı aşan en yeni kalemler salt okunur olur.',
+      'Kredilerde, ek hesaplarda ve puanlarda sınır yoktur; örnekler sayılmaz. Paketiniz biterse hiçbir şey silinmez: sınırı aşan en yeni kalemler salt okunur olur.',
     billing:
       'Ücretli paketler, telefonunuzun mağazasından iptal edene kadar yenilenir. Satın alımda Duemap sunucusuna yalnızca makbuz gider, rakamlarınız gitmez.',
   },
