@@ -48,7 +48,7 @@ export function TransactionRow({
     <Row
       {...getEntryAppearance(transaction, categories)}
       title={title || label}
-      subtitle={joinLabels([title && label, account.name])}
+      subtitle={joinLabels([title && label, account.id !== viewedAccountId && account.name])}
       maxSubtitleLineCount={1}
       trailing={
         awaitsRate ? (
