@@ -39,6 +39,6 @@ export function usePurchaseForm(params: DecisionRoutes['WhichCard']): PurchaseFo
     amount: Number.isSafeInteger(amount) ? format.amountInput(amount) : '',
     currency: CURRENCIES.find((currency) => currency === params?.currency) ?? homeCurrency,
     categoryId: categories.find(({ id }) => id === params?.categoryId)?.id ?? null,
-    note: params?.note?.slice(0, MAX_NOTE_LENGTH) ?? '',
+    note: z.string().max(MAX_NOTE_LENGTH).catch('').parse(params?.note),
   });
 }
