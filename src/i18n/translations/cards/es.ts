@@ -119,7 +119,7 @@ export const es: Translation<typeof en> = {
     title: 'Pagos',
     empty: 'Los pagos que anotes aparecerán aquí.',
     showOlder: 'Ver anteriores',
-    account: 'Cuenta de cargo',
+    account: 'Cuenta',
     automatic: '{{date}} · Automático',
     kinds: {
       full: 'Pago completo',

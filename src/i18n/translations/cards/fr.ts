@@ -120,7 +120,7 @@ export const fr: Translation<typeof en> = {
     title: 'Paiements',
     empty: 'Les paiements que vous saisissez apparaissent ici.',
     showOlder: 'Voir les précédents',
-    account: 'Compte débité',
+    account: 'Compte',
     automatic: '{{date}} · Automatique',
     kinds: {
       full: 'Paiement complet',
