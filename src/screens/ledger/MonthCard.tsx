@@ -14,6 +14,9 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useFormat, useRates } from '@/hooks/useStores';
 import { createMonthlyTotalsQuery } from '@/stores/ledger/ledgerQueries';
 
+/** With larger totals, the three figures fit on one line of a narrow phone only without cents. */
+const MAX_EXACT_TOTAL = 9_999_99;
+
 interface MonthCardProps {
   month: YearMonth;
   filter: TransactionFilter;
@@ -27,6 +30,7 @@ export function MonthCard({ month, filter, onChangeMonth }: MonthCardProps): Rea
   const totals = useLiveQuery(useMemo(() => createMonthlyTotalsQuery(filter), [filter]));
   const { income, expense, savingsRate, missingCurrencies } = getCashFlow(totals ?? [], rates);
   const currency = rates.homeCurrency;
+  const hidesCents = Math.max(income, expense) > MAX_EXACT_TOTAL;
 
   return (
     <>
@@ -38,11 +42,12 @@ export function MonthCard({ month, filter, onChangeMonth }: MonthCardProps): Rea
               <Amount
                 amount={income}
                 currency={currency}
+                hidesCents={hidesCents}
                 color={income > 0 ? 'positive' : 'text'}
               />
             </Stat>
             <Stat label={t('month.spent')}>
-              <Amount amount={expense} currency={currency} />
+              <Amount amount={expense} currency={currency} hidesCents={hidesCents} />
             </Stat>
             <Stat label={t('month.saved')} align="flex-end">
               {savingsRate === null ? '—' : format.percent(savingsRate)}

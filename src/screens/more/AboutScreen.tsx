@@ -1,15 +1,17 @@
 import Constants from 'expo-constants';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { StackScreen } from '@/components/ui/HeaderScreens';
 import { Logo } from '@/components/ui/Logo';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Footnote, Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { groupBy } from '@/domain/collections';
 import libraries from './licenses.generated.json';
 
@@ -44,13 +46,18 @@ export function AboutScreen(): ReactElement {
       </Section>
       {openLicense !== null && (
         <Sheet title={openLicense} onClose={() => setOpenLicense(null)}>
-          <Footnote>
+          <Text color="textSecondary" style={styles.names}>
             {LIBRARIES_BY_LICENSE.get(openLicense)
               ?.map(({ name }) => name)
               .join('\n')}
-          </Footnote>
+          </Text>
         </Sheet>
       )}
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A right-to-left paragraph would move the @ of a package name to its end.
+  names: { paddingHorizontal: SPACING.xs, writingDirection: 'ltr' },
+});
