@@ -35,8 +35,9 @@ defineScene('insights', { seed: startDemo }, async ({ page, t, capture }) => {
   await capture('other');
   await page.getByRole('button', { name: t('actions.close') }).click();
   await tapChart(page.getByRole('img', { name: t('insights:cashFlow.income') }));
+  await capture('cash-flow-values');
   await tapChart(page.getByRole('img', { name: t('insights:netWorth.title') }));
-  await capture('values');
+  await capture('net-worth-value');
   await page.getByRole('button', { name: t('actions.hideAmounts') }).click();
   await capture('private', { isFullHeight: true });
 });

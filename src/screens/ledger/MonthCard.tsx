@@ -46,7 +46,7 @@ export function MonthCard({ month, filter, onChangeMonth }: MonthCardProps): Rea
                 color={income > 0 ? 'positive' : 'text'}
               />
             </Stat>
-            <Stat label={t('month.spent')}>
+            <Stat label={t('month.spent')} align="center">
               <Amount amount={expense} currency={currency} hidesCents={hidesCents} />
             </Stat>
             <Stat label={t('month.saved')} align="flex-end">
