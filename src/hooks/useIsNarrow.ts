@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 const MIN_REGULAR_WIDTH = 360;
 
 /** Returns true on a small phone or with large text, where a row has no room for its icon. */
-export function useIsNarrow(): boolean {
+export function useIsNarrow(minWidth = MIN_REGULAR_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width / fontScale < minWidth;
 }

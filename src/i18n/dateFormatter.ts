@@ -15,6 +15,11 @@ const LOCALES: Record<Language, Locale> = { en: enUS, tr, de, fr, es, ar };
 
 const NOON = 12;
 
+/** French and Spanish write month and weekday names in lowercase, except at the start of a heading. */
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export interface DateFormatter {
   /** `Jan 15` */
   monthDay(date: IsoDate): string;
@@ -22,14 +27,16 @@ export interface DateFormatter {
   date(date: IsoDate): string;
   /** `Fri, Jan 15` */
   shortWeekdayDate(date: IsoDate): string;
-  /** `Friday, Jan 15` */
+  /** `Friday, Jan 15`, capitalized */
   weekdayDate(date: IsoDate): string;
   /** `Fri` */
   shortWeekday(date: IsoDate): string;
   /** `F` */
   narrowWeekday(date: IsoDate): string;
-  /** `January 2027` */
+  /** `January 2027`, capitalized */
   monthYear(yearMonth: YearMonth): string;
+  /** `January 2027`, inside a sentence */
+  inlineMonthYear(yearMonth: YearMonth): string;
   /** `Jan 2027` */
   shortMonthYear(yearMonth: YearMonth): string;
   /** `January` */
@@ -48,8 +55,9 @@ export function createDateFormatter({
   const locale = LOCALES[language];
   const { dateOrder, uses12HourClock } = REGION_PROFILES[region];
   const isMonthFirst = language === 'en' && dateOrder === 'MDY';
-  // Arabic does not abbreviate month names.
+  // Arabic does not abbreviate month names, nor a weekday beside a date.
   const shortMonth = language === 'ar' ? 'MMMM' : 'MMM';
+  const shortWeekday = language === 'ar' ? 'EEEE' : 'EEE';
   const day = language === 'de' ? 'd.' : 'd';
   const monthDay = isMonthFirst ? `${shortMonth} d` : `${day} ${shortMonth}`;
 
@@ -73,14 +81,17 @@ export function createDateFormatter({
     return (yearMonth) => formatDate(`${yearMonth}-01`);
   }
 
+  const formatWeekdayDate = createDatePattern(joinWeekday('EEEE'));
+  const inlineMonthYear = createMonthPattern('LLLL y');
   return {
     monthDay: createDatePattern(monthDay),
     date: createDatePattern(`${monthDay}${isMonthFirst ? ',' : ''} y`),
-    shortWeekdayDate: createDatePattern(joinWeekday('EEE')),
-    weekdayDate: createDatePattern(joinWeekday('EEEE')),
+    shortWeekdayDate: createDatePattern(joinWeekday(shortWeekday)),
+    weekdayDate: (date) => capitalize(formatWeekdayDate(date)),
     shortWeekday: createDatePattern('ccc'),
     narrowWeekday: createDatePattern('ccccc'),
-    monthYear: createMonthPattern('LLLL y'),
+    monthYear: (yearMonth) => capitalize(inlineMonthYear(yearMonth)),
+    inlineMonthYear,
     shortMonthYear: createMonthPattern(`${shortMonth} y`),
     month: createMonthPattern('LLLL'),
     shortMonth: createMonthPattern(shortMonth),

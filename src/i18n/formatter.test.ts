@@ -34,6 +34,7 @@ describe('formatter', () => {
     ['en', 'GB', 'Friday, 15 Jan'],
     ['de', 'DE', 'Freitag, 15. Jan.'],
     ['tr', 'TR', '15 Oca Cuma'],
+    ['fr', 'FR', 'Vendredi 15 janv.'],
   ])('formats a date in %s-%s', (language, region, expected) => {
     expect(createFormatter(language, region).weekdayDate('2027-01-15')).toBe(expected);
   });

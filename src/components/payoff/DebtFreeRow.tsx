@@ -44,7 +44,7 @@ function ChosenPlanRow({ choice }: { choice: PayoffChoice }): ReactElement | nul
         title={
           monthCount === null
             ? t('home.never')
-            : t('home.title', { month: format.monthYear(getPlanMonth(today, monthCount)) })
+            : t('home.title', { month: format.inlineMonthYear(getPlanMonth(today, monthCount)) })
         }
         subtitle={joinLabels(details)}
         showsChevron

@@ -1,14 +1,15 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { PrivacyModeButton } from '@/components/notices/PrivacyModeButton';
 import { DebtFreeRow } from '@/components/payoff/DebtFreeRow';
 import { OverdueItems } from '@/components/schedule/OverdueItems';
 import { TabScreen } from '@/components/ui/HeaderScreens';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useFormat, useToday } from '@/hooks/useStores';
+import { capitalize } from '@/i18n/dateFormatter';
 import { CardsSection } from './CardsSection';
 import { DemoBanner } from './DemoBanner';
 import { NextDueSection } from './NextDueSection';
@@ -24,8 +25,7 @@ function HomeFrame({ children }: { children: ReactNode }): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_WEEKDAY;
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_FULL_WEEKDAY);
 
   const actions = (
     <>
@@ -39,7 +39,7 @@ function HomeFrame({ children }: { children: ReactNode }): ReactElement {
   );
   return (
     <TabScreen
-      title={isNarrow ? format.shortWeekdayDate(today) : format.weekdayDate(today)}
+      title={isNarrow ? capitalize(format.shortWeekdayDate(today)) : format.weekdayDate(today)}
       actions={actions}
     >
       {children}
