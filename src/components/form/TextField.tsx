@@ -1,6 +1,7 @@
 import { AMOUNT_MASK } from '@duemap/contracts';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { TextInput, type TextInputProps } from '@/components/ui/TextInput';
@@ -11,6 +12,8 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 
 interface TextFieldProps<Input extends FieldValues, Output>
   extends FieldProps<Input, Output, string>, Omit<TextInputProps, 'value' | 'ref'> {
+  /** Says so while the field is empty, in place of the placeholder and the unit. */
+  isOptional?: boolean;
   /** A unit after the value, such as `%`. */
   unit?: string;
   /** Masks the value until the field has the focus. */
@@ -22,14 +25,18 @@ export function TextField<Input extends FieldValues, Output>({
   name,
   label,
   hint,
+  isOptional = false,
   unit,
+  placeholder,
   isMasked = false,
   onChangeText,
   ...inputProps
 }: TextFieldProps<Input, Output>): ReactElement {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
   const [isFocused, setIsFocused] = useState(false);
+  const showsUnit = unit !== undefined && !(isOptional && value === '');
   const labelColor = isFocused ? 'accent' : 'text';
 
   function handleChangeText(text: string): void {
@@ -49,12 +56,13 @@ export function TextField<Input extends FieldValues, Output>({
           ref={ref}
           aria-label={label}
           align="end"
+          placeholder={isOptional ? t('fields.optional') : placeholder}
           value={isMasked && !isFocused && value !== '' ? AMOUNT_MASK : value}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
         />
-        {unit !== undefined && <Text color="textSecondary">{unit}</Text>}
+        {showsUnit && <Text color="textSecondary">{unit}</Text>}
       </View>
     </FieldFrame>
   );

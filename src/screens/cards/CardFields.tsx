@@ -31,7 +31,7 @@ export function CardIdentityFields({ form }: { form: CardForm }): ReactElement {
         control={control}
         name="last4"
         label={t('form.last4')}
-        placeholder={t('common:fields.optional')}
+        isOptional
         inputMode="numeric"
         maxLength={4}
       />
@@ -85,7 +85,7 @@ export function CardAmountFields({
           control={control}
           name="aprPercent"
           label={t('form.apr')}
-          placeholder={t('common:fields.optional')}
+          isOptional
           unit="%"
           inputMode="decimal"
         />

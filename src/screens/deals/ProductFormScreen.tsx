@@ -79,12 +79,7 @@ function ProductForm({ product }: { product: OwnProduct | undefined }): ReactEle
         <CurrencyField control={control} name="currency" isDisabled={product !== undefined} />
       </RowGroup>
       <RowGroup>
-        <TextField
-          control={control}
-          name="merchant"
-          label={t('form.merchant')}
-          placeholder={t('common:fields.optional')}
-        />
+        <TextField control={control} name="merchant" label={t('form.merchant')} isOptional />
         <SelectField
           control={control}
           name="category"
@@ -95,7 +90,7 @@ function ProductForm({ product }: { product: OwnProduct | undefined }): ReactEle
           control={control}
           name="url"
           label={t('form.url')}
-          placeholder={t('common:fields.optional')}
+          isOptional
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}

@@ -110,7 +110,7 @@ export function TransactionForm({
             control={control}
             name="note"
             label={t('entry.note')}
-            placeholder={t('common:fields.optional')}
+            isOptional
             maxLength={MAX_NOTE_LENGTH}
           />
         </RowGroup>

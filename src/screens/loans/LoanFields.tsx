@@ -80,7 +80,7 @@ export function TermFields({
         control={control}
         name="annualRatePercent"
         label={t('rate')}
-        placeholder={t('common:fields.optional')}
+        isOptional
         inputMode="decimal"
         unit="%"
       />
@@ -96,7 +96,7 @@ export function TermFields({
           name="paymentCount"
           label={t(isNew ? 'form.paymentCount' : 'paymentsLeft')}
           hint={t('form.paymentCountHint')}
-          placeholder={t('common:fields.optional')}
+          isOptional
           inputMode="numeric"
         />
       )}
@@ -143,9 +143,8 @@ export function PriorPaymentFields({ form, context, currency }: LoanFieldsProps)
           name="balance"
           label={t('form.balance')}
           currency={currency}
-          placeholder={
-            showsBalance ? format.amountInput(figures.balance) : t('common:fields.optional')
-          }
+          isOptional={!showsBalance}
+          placeholder={format.amountInput(figures?.balance ?? 0)}
         />
       </RowGroup>
     </Section>

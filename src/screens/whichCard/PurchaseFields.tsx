@@ -34,7 +34,7 @@ export function PurchaseFields({ form }: { form: PurchaseForm }): ReactElement {
         control={control}
         name="note"
         label={t('ledger:entry.note')}
-        placeholder={t('common:fields.optional')}
+        isOptional
         maxLength={MAX_NOTE_LENGTH}
       />
     </RowGroup>
