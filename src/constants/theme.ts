@@ -73,6 +73,9 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24 } as c
 
 export const RADII = { tile: 12, button: 16, group: 18, card: 24, sheet: 34, pill: 999 } as const;
 
+/** Slightly under a seventh, so that rounding never wraps the last of seven columns. */
+export const SEVENTH_WIDTH = '14.28%';
+
 export const TOUCH_TARGET = 44;
 
 export const SPRINGS = {

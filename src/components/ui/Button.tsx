@@ -1,7 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { getTint, RADII, SPACING, TOUCH_TARGET, type ColorName } from '@/constants/theme';
+import {
+  getTint,
+  RADII,
+  SPACING,
+  TOUCH_TARGET,
+  withOpacity,
+  type ColorName,
+} from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -43,7 +50,7 @@ export function Button({
   const color = LABEL_COLORS[variant];
   const backgroundColor = {
     primary: theme.colors.accent,
-    secondary: theme.colors.surfaceRaised,
+    secondary: withOpacity(theme.colors.text, 0.07),
     tinted: getTint(theme, 'accent'),
     destructive: getTint(theme, 'negative'),
     plain: undefined,
@@ -60,7 +67,10 @@ export function Button({
         isCompact && styles.compact,
         isDisabled && styles.disabled,
         { backgroundColor },
-        variant === 'secondary' && { borderWidth: 1, borderColor: theme.colors.border },
+        variant === 'secondary' && {
+          borderWidth: 1,
+          borderColor: withOpacity(theme.colors.text, 0.08),
+        },
         style,
       ]}
     >

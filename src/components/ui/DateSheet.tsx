@@ -5,7 +5,7 @@ import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RADII, TOUCH_TARGET } from '@/constants/theme';
+import { RADII, SEVENTH_WIDTH, TOUCH_TARGET } from '@/constants/theme';
 import {
   addDays,
   addMonths,
@@ -135,16 +135,13 @@ export function DateSheet(props: DateSheetProps): ReactElement {
   );
 }
 
-// Slightly under a seventh, so that rounding never wraps the last column.
-const COLUMN_WIDTH = '14.28%';
-
 const useStyles = createStyleHook(({ colors }) => ({
   month: { flex: 1 },
   // On a narrow phone the grid extends into the gutters, so that each day is a full touch target.
   grid: { width: '100%', minWidth: DAYS_PER_WEEK * TOUCH_TARGET, alignSelf: 'center' },
-  weekday: { width: COLUMN_WIDTH },
+  weekday: { width: SEVENTH_WIDTH },
   cell: {
-    width: COLUMN_WIDTH,
+    width: SEVENTH_WIDTH,
     height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

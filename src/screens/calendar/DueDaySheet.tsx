@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { WeekColumnsCard } from '@/components/schedule/WeekColumnsCard';
 import { Footnote } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { SEVENTH_WIDTH } from '@/constants/theme';
 import type { DueDayOption } from '@/domain/calendar/dueDayOptions';
 import { getHeatLevel } from '@/domain/calendar/heatLevel';
 import { useFormat, useSetting } from '@/hooks/useStores';
@@ -62,6 +63,5 @@ export function DueDaySheet({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  // Slightly under a seventh, so that rounding never wraps the last column.
-  column: { width: '14.28%' },
+  column: { width: SEVENTH_WIDTH },
 });

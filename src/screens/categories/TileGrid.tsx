@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { RADII, SEVENTH_WIDTH, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/useTheme';
 
 interface TileGridProps<Value> {
@@ -52,7 +52,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   tile: {
-    width: '14.28%',
+    width: SEVENTH_WIDTH,
     minWidth: TOUCH_TARGET,
     height: TOUCH_TARGET,
     alignItems: 'center',
