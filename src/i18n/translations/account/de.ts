@@ -43,8 +43,8 @@ export const de: Translation<typeof en> = {
     unsubscribed:
       'Du hast die E-Mails abbestellt. Bestätige einen neuen Code, um sie wieder zu bekommen.',
     resubscribe: 'Code senden',
-    withoutEmail: 'Erinnerungen noch ohne E-Mail: {{number}}',
-    addEmail: 'Für alle an',
+    withoutEmail: 'Erinnerungen ohne E-Mail: {{number}}',
+    addEmail: 'Alle aktivieren',
   },
   planNotice:
     'Auch dein bezahlter Tarif endet auf diesem Handy; „Käufe wiederherstellen“ holt ihn zurück.',

@@ -38,7 +38,7 @@ export const en = {
     pending: 'Emails may be out of date until your changes reach the server.',
     unsubscribed: 'You unsubscribed, so no emails are sent. Confirm a new code to start again.',
     resubscribe: 'Send code',
-    withoutEmail: 'Reminders that don’t send email yet: {{number}}',
+    withoutEmail: 'Reminders without email: {{number}}',
     addEmail: 'Email them all',
   },
   planNotice: 'Your paid plan leaves this phone too; Restore purchases brings it back.',

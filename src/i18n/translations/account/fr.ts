@@ -4,7 +4,7 @@ import type { en } from './en';
 export const fr: Translation<typeof en> = {
   title: 'Rappels par e-mail',
   address: {
-    heading: 'Vos rappels par e-mail',
+    heading: 'Vos rappels dans votre messagerie',
     message:
       'Connectez-vous avec un code à 6 chiffres, sans mot de passe. Tout le reste fonctionne sans compte.',
     label: 'E-mail',

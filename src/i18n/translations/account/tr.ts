@@ -42,7 +42,7 @@ export const tr: Translation<typeof en> = {
     unsubscribed:
       'Abonelikten çıktığınız için e-posta gönderilmiyor. Yeniden başlatmak için yeni bir kod onaylayın.',
     resubscribe: 'Kod gönder',
-    withoutEmail: 'Henüz e-posta göndermeyen hatırlatıcılar: {{number}}',
+    withoutEmail: 'E-postasız hatırlatıcılar: {{number}}',
     addEmail: 'Tümüne ekle',
   },
   planNotice:

@@ -171,7 +171,7 @@ export const de: Translation<typeof en> = {
     alreadyMet: 'Schon erreicht: Der Preis liegt jetzt bei {{price}}.',
     neverReached: 'Im letzten Jahr nicht gesehen',
     reached_one: 'An {{count}} Tag erreicht: {{date}}',
-    reached_other: 'An {{count}} Tagen erreicht, zuletzt am {{date}}',
+    reached_other: '{{count}} Tage erreicht, zuletzt {{date}}',
     drop: '{{percent}} günstiger',
     saved: 'Wunschpreis gespeichert',
     remove: 'Wunschpreis entfernen',

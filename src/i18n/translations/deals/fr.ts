@@ -176,12 +176,12 @@ export const fr: Translation<typeof en> = {
     alreadyMet: 'Déjà atteint : le prix actuel est de {{price}}.',
     neverReached: 'Jamais vu depuis un an',
     reached_one: 'Atteint {{count}} jour : le {{date}}',
-    reached_other: 'Atteint {{count}} jours, le dernier le {{date}}',
+    reached_other: 'Atteint {{count}} jours, dernier le {{date}}',
     drop: '{{percent}} de moins',
     saved: 'Prix cible enregistré',
     remove: 'Retirer le prix cible',
     removed: 'Prix cible retiré',
-    reached_many: 'Atteint {{count}} jours, le dernier le {{date}}',
+    reached_many: 'Atteint {{count}} jours, dernier le {{date}}',
     reachedToday: 'Atteint aujourd’hui',
   },
   own: {
@@ -233,7 +233,7 @@ export const fr: Translation<typeof en> = {
     endsInDays_many: 'Se termine dans {{count}} jours',
   },
   saved: {
-    drops: 'Alertes de prix récentes',
+    drops: 'Alertes récentes',
     targets: 'Prix cibles',
     favorites: 'Favoris',
     emptyTitle: 'Rien de suivi',

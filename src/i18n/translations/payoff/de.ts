@@ -40,7 +40,7 @@ export const de: Translation<typeof en> = {
   choice: {
     save: 'Diesem Plan folgen',
     saved: 'Dein Zieldatum steht jetzt auf der Startseite',
-    clear: 'Plan nicht mehr folgen',
+    clear: 'Dem Plan nicht mehr folgen',
     cleared: 'Plan von der Startseite entfernt',
   },
   chart: {

@@ -2,7 +2,7 @@ import type { Translation } from '@/i18n/translation';
 import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
-  title: 'Plan de remboursement',
+  title: 'Remboursement',
   debtFree: 'Sans dettes en',
   months_one: '{{count}} mois',
   months_other: '{{count}} mois',

@@ -4,7 +4,7 @@ import type { en } from './en';
 export const ar: Translation<typeof en> = {
   title: 'التذكيرات',
   off: 'متوقفة',
-  onTheDay: 'في اليوم نفسه',
+  onTheDay: 'اليوم نفسه',
   daysBefore_one: 'قبل يوم',
   daysBefore_two: 'قبل يومين',
   daysBefore_few: 'قبل {{count}} أيام',

@@ -4,7 +4,7 @@ import type { en } from './en';
 export const de: Translation<typeof en> = {
   title: 'Erinnerungen',
   off: 'Aus',
-  onTheDay: 'Am Tag selbst',
+  onTheDay: 'Selber Tag',
   daysBefore_one: '{{count}} Tag vorher',
   daysBefore_other: '{{count}} Tage vorher',
   everyDays_one: 'Täglich wiederholt',

@@ -1,7 +1,7 @@
 export const en = {
   title: 'Reminders',
   off: 'Off',
-  onTheDay: 'On the day',
+  onTheDay: 'Same day',
   daysBefore_one: '{{count}} day before',
   daysBefore_other: '{{count}} days before',
   everyDays_one: 'Repeats daily',

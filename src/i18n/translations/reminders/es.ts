@@ -4,7 +4,7 @@ import type { en } from './en';
 export const es: Translation<typeof en> = {
   title: 'Recordatorios',
   off: 'Desactivados',
-  onTheDay: 'El mismo día',
+  onTheDay: 'Ese día',
   daysBefore_one: '{{count}} día antes',
   daysBefore_other: '{{count}} días antes',
   everyDays_one: 'Se repite a diario',
