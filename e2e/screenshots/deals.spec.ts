@@ -160,10 +160,7 @@ defineScene(
     await page.evaluate(() => {
       window.duemap.server.getProducts = () => new Promise(() => {});
     });
-    await page
-      .getByRole('button', { name: t('actions.retry') })
-      .first()
-      .click();
+    await page.getByRole('button', { name: t('actions.retry') }).click();
     await capture('loading');
   },
 );

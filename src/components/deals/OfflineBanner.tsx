@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { RADII, SPACING, withOpacity } from '@/constants/theme';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useStores } from '@/hooks/useStores';
-import { createStyleHook } from '@/hooks/useTheme';
+import { createStyleHook, useTheme } from '@/hooks/useTheme';
 import { dismissOfflineBanner } from '@/stores/deals/feedStore';
 import { refreshFeed } from '@/stores/deals/refreshFeed';
 import { useFeed, useFeedAge, useIsDealsTabSelected } from './useFeed';
@@ -27,6 +27,7 @@ export function OfflineBanner(): ReactElement | null {
 
 function OfflineNotice(): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const stores = useStores();
   const { t } = useTranslation(['deals', 'common']);
   const isNarrow = useIsNarrow();
@@ -44,14 +45,21 @@ function OfflineNotice(): ReactElement {
           {feedAge ?? t('offline.noCache')}
         </Text>
       </View>
-      <Button
-        label={t('common:actions.retry')}
-        variant="plain"
-        isCompact
-        isBusy={isRefreshing}
-        onPress={() => void refreshFeed(stores)}
-        style={styles.retry}
-      />
+      {isRefreshing ? (
+        <ActivityIndicator
+          aria-label={t('feed.loading')}
+          color={colors.accent}
+          style={styles.retry}
+        />
+      ) : (
+        <Button
+          label={t('common:actions.retry')}
+          variant="plain"
+          isCompact
+          onPress={() => void refreshFeed(stores)}
+          style={styles.retry}
+        />
+      )}
       <IconButton
         icon={X}
         label={t('offline.dismiss')}

@@ -43,14 +43,17 @@ export function MissingFeedState(): ReactElement {
   const { t } = useTranslation(['deals', 'common']);
   const stores = useStores();
   const isUnreachable = useFeed((state) => state.hasFailed && !state.isRefreshing);
+  // The offline banner has its own Retry, and covers this one on a small screen.
+  const isBannerDismissed = useFeed((state) => state.offlineBanner === 'dismissed');
   if (!isUnreachable) return <ListSkeleton />;
+  const retry = { label: t('common:actions.retry'), onPress: () => void refreshFeed(stores) };
   return (
     <EmptyState
       icon={CloudOff}
       iconColor="warning"
       title={t('offline.emptyTitle')}
       message={t('offline.emptyMessage')}
-      action={{ label: t('common:actions.retry'), onPress: () => void refreshFeed(stores) }}
+      action={isBannerDismissed ? retry : undefined}
     />
   );
 }
