@@ -1,4 +1,4 @@
-import WalletCards from 'lucide-react-native/icons/wallet-cards';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DemoItemBanner } from '@/components/notices/ItemNotices';
@@ -65,7 +65,7 @@ function OfferDetail({ offer }: { offer: Offer }): ReactElement {
       {isActive && (
         <RowGroup>
           <Row
-            icon={WalletCards}
+            icon={WandSparkles}
             title={t('offers.whichCard')}
             subtitle={t('offers.whichCardHint')}
             showsChevron

@@ -72,7 +72,12 @@ export const ProductRow = memo(function ProductRow({ product }: { product: Produ
           )}
         </View>
         <View style={styles.details}>
-          <FeedText weight="medium" numberOfLines={2} style={styles.title} text={title} />
+          <FeedText
+            weight="medium"
+            numberOfLines={isNarrow ? 3 : 2}
+            style={styles.title}
+            text={title}
+          />
           <View style={styles.line}>
             <Text
               variant="subtitle"
@@ -83,7 +88,11 @@ export const ProductRow = memo(function ProductRow({ product }: { product: Produ
               {subtitle}
             </Text>
             {hasPriceHistory(product) && (
-              <Sparkline timeline={product.timeline} color={badge?.color ?? 'gray'} />
+              <Sparkline
+                timeline={product.timeline}
+                color={badge?.color ?? 'gray'}
+                width={isNarrow ? 40 : 64}
+              />
             )}
           </View>
           {target && (
@@ -136,10 +145,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     gap: SPACING.xs,
   },
   prices: {
+    flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',

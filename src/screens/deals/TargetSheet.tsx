@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,9 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { AmountField } from '@/components/form/TextField';
 import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SelectionMark } from '@/components/ui/SelectionMark';
 import { HStack } from '@/components/ui/Stack';
 import { parseAmountInput } from '@/domain/amountInput';
 import type { Product } from '@/domain/deals/product';
@@ -95,8 +94,8 @@ export function TargetSheet({ product, targetPrice, onClose }: TargetSheetProps)
             subtitle={describeReach(price)}
             trailing={
               <HStack>
-                {price === typedPrice && <Icon icon={Check} color="accent" />}
                 <Amount amount={price} currency={currency} />
+                <SelectionMark isSelected={price === typedPrice} />
               </HStack>
             }
             onPress={() =>

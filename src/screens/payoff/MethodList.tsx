@@ -1,10 +1,8 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SelectionMark } from '@/components/ui/SelectionMark';
 import { VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -41,10 +39,7 @@ export function MethodList({ plans, method, onChange }: MethodListProps): ReactE
         }}
         style={styles.row}
       >
-        <Icon
-          icon={isSelected ? CircleCheck : Circle}
-          color={isSelected ? 'accent' : 'textSecondary'}
-        />
+        <SelectionMark isSelected={isSelected} />
         <VStack gap="none" isFlexible>
           <Text weight="medium">{t(`methods.${name}.name`)}</Text>
           <Text variant="subtitle" color="textSecondary">

@@ -15,6 +15,7 @@ import { getPlanMonth } from '@/domain/payoff/payoffChoice';
 import type { NamedDebt } from '@/domain/payoff/payoffDebts';
 import type { PayoffMonth, PayoffPlan } from '@/domain/payoff/payoffPlan';
 import { useFormat, useSetting, useToday } from '@/hooks/useStores';
+import { capitalize } from '@/i18n/dateFormatter';
 import { joinNames } from '@/i18n/joinLabels';
 import { MonthSheet } from './MonthSheet';
 
@@ -44,7 +45,7 @@ export const MonthlyPayments = memo(function MonthlyPayments({
     return (
       <Row
         key={yearMonth}
-        title={format.month(yearMonth)}
+        title={capitalize(format.month(yearMonth))}
         subtitle={names.length > 0 ? t('monthly.ends', { names: joinNames(names) }) : undefined}
         subtitleColor="positive"
         trailing={

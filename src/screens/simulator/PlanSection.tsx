@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { HStack } from '@/components/ui/Stack';
+import { SPACING } from '@/constants/theme';
 import type { Card } from '@/domain/cards/card';
 import type { PlannedEntry } from '@/domain/decisions/simulation';
 import { useStores } from '@/hooks/useStores';
@@ -95,4 +96,4 @@ export function PlanSection({ cards, entries, onChange }: PlanSectionProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: SPACING.sm } });
