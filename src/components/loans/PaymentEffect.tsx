@@ -1,5 +1,8 @@
+import Flag from 'lucide-react-native/icons/flag';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
 import { Footnote } from '@/components/ui/Section';
 import {
   getPayoffAmount,
@@ -15,7 +18,7 @@ interface PaymentEffectProps {
   draft: LoanPaymentDraft;
 }
 
-/** Says what the typed payment would do to the loan. */
+/** Says what the typed payment would do to the loan, and highlights a saving. */
 export function PaymentEffect({ tracked, draft }: PaymentEffectProps): ReactElement {
   const { t } = useTranslation('loans');
   const format = useFormat();
@@ -24,23 +27,34 @@ export function PaymentEffect({ tracked, draft }: PaymentEffectProps): ReactElem
     return { amount: format.amount(amount, tracked.loan.currency) };
   }
 
-  function listSentences(): (string | false)[] {
-    const payoffAmount = getPayoffAmount(tracked, draft);
-    if (draft.amount > payoffAmount) {
-      return [t('errors.aboveBalance'), t('sheet.payoff', withAmount(payoffAmount))];
-    }
-    if (draft.amount === payoffAmount) return [t('sheet.ends')];
-    if (draft.amount === 0 && draft.isExtra) {
-      return [t('sheet.extraHint'), t('sheet.payoff', withAmount(payoffAmount))];
-    }
-    const effect = previewPayment(tracked, draft);
-    return [
-      effect.stillDueAmount > 0 && t('sheet.stillDue', withAmount(effect.stillDueAmount)),
-      draft.amount > 0 && t('sheet.balanceAfter', withAmount(effect.balance)),
-      effect.savedInterest > 0 && t('sheet.saves', withAmount(effect.savedInterest)),
-      effect.savedPaymentCount > 0 && t('sheet.fewer', { count: effect.savedPaymentCount }),
-    ];
+  const payoffAmount = getPayoffAmount(tracked, draft);
+  const payoffText = t('sheet.payoff', withAmount(payoffAmount));
+  if (draft.amount > payoffAmount) {
+    return <Footnote>{`${t('errors.aboveBalance')} ${payoffText}`}</Footnote>;
+  }
+  if (draft.amount === payoffAmount) {
+    return <Banner icon={Flag} color="positive" message={t('sheet.ends')} />;
+  }
+  if (draft.amount === 0 && draft.isExtra) {
+    return <Footnote>{`${t('sheet.extraHint')} ${payoffText}`}</Footnote>;
   }
 
-  return <Footnote>{listSentences().filter(Boolean).join(' ')}</Footnote>;
+  const { stillDueAmount, balance, savedInterest, savedPaymentCount } = previewPayment(
+    tracked,
+    draft,
+  );
+  const message = [
+    savedInterest > 0 && t('sheet.saves', withAmount(savedInterest)),
+    savedPaymentCount > 0 && t('sheet.fewer', { count: savedPaymentCount }),
+    stillDueAmount > 0 && t('sheet.stillDue', withAmount(stillDueAmount)),
+    draft.amount > 0 && t('sheet.balanceAfter', withAmount(balance)),
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+  return savedInterest > 0 || savedPaymentCount > 0 ? (
+    <Banner icon={TrendingDown} color="positive" message={message} />
+  ) : (
+    <Footnote>{message}</Footnote>
+  );
 }
