@@ -117,6 +117,16 @@ it('takes a paused subscription out of the yearly total', async () => {
   expect(screen.queryByText('$191.88')).toBeNull();
 });
 
+it('shows a yearly price per month, and does not repeat it per year', async () => {
+  const subscription = buildSubscriptionInput({ cycle: 'yearly', amount: 120_00 });
+  const services = await renderApp({ seed: (stores) => saveSubscription(stores, subscription) });
+
+  await openLink(services, 'subscription/subscription-1');
+
+  expect(screen.getByText('$10.00')).toBeOnTheScreen();
+  expect(screen.queryByText('Per year')).toBeNull();
+});
+
 it('shows the empty state after the last reward is deleted', async () => {
   const services = await renderApp({ seed: (stores) => saveReward(stores, buildRewardInput()) });
   await openLink(services, 'debts?segment=rewards');

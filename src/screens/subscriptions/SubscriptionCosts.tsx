@@ -13,16 +13,24 @@ interface SubscriptionCostsProps {
   price: Pick<Subscription, 'amount' | 'currency' | 'cycle'>;
 }
 
+/** What the price comes to in the periods other than its own cycle. */
 export function SubscriptionCosts({ price }: SubscriptionCostsProps): ReactElement {
   const { t } = useTranslation('debts');
   return (
     <StatRow>
-      <Stat label={t('totals.monthly')}>
-        <Amount amount={roundAmount(getMonthlyCost(price).amount)} currency={price.currency} />
-      </Stat>
-      <Stat label={t('totals.yearly')} align="flex-end">
-        <Amount {...getYearlyCost(price)} />
-      </Stat>
+      {price.cycle !== 'monthly' && (
+        <Stat label={t('totals.monthly')}>
+          <Amount amount={roundAmount(getMonthlyCost(price).amount)} currency={price.currency} />
+        </Stat>
+      )}
+      {price.cycle !== 'yearly' && (
+        <Stat
+          label={t('totals.yearly')}
+          align={price.cycle === 'monthly' ? 'flex-start' : 'flex-end'}
+        >
+          <Amount {...getYearlyCost(price)} />
+        </Stat>
+      )}
     </StatRow>
   );
 }
