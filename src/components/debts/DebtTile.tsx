@@ -56,6 +56,6 @@ export function DebtTile(props: DebtTileProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingVertical: SPACING.lg },
   name: { flex: 1 },
-  balanceLine: { rowGap: 0, marginTop: SPACING.xs },
+  balanceLine: { rowGap: 0, marginTop: SPACING.xs, marginBottom: 2 },
   balance: { flexShrink: 1 },
 });

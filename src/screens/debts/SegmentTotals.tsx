@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
 import { Amount } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
+import { HStack } from '@/components/ui/Stack';
 import { Stat, StatRow } from '@/components/ui/Stat';
 import { Text } from '@/components/ui/Text';
 import type { DebtSegment } from '@/constants/routes/loans';
@@ -36,13 +38,15 @@ function AmountTotals({ totals }: { totals: [LabeledTotal, LabeledTotal] }): Rea
   return (
     <>
       <Card>
-        <StatRow>
+        <HStack gap="md" align="flex-start" justify="space-between">
           {totals.map(({ label, total }, index) => (
-            <Stat key={index} label={label} align={index === 0 ? 'flex-start' : 'flex-end'}>
-              <Amount amount={total} currency={currency} variant={variant} />
-            </Stat>
+            <View key={index} style={styles.total}>
+              <Stat label={label} align={index === 0 ? 'flex-start' : 'flex-end'}>
+                <Amount amount={total} currency={currency} variant={variant} />
+              </Stat>
+            </View>
           ))}
-        </StatRow>
+        </HStack>
       </Card>
       <MissingRateBanner currencies={totals.flatMap((entry) => entry.missingCurrencies)} />
     </>
@@ -130,3 +134,6 @@ export function SegmentTotals({ segment }: { segment: DebtSegment }): ReactEleme
   if (segment === 'rewards') return <RewardTotals />;
   return <LoanTotals kind={segment} />;
 }
+
+// Long totals shrink side by side. Wrapped, they would sit in opposite corners.
+const styles = StyleSheet.create({ total: { flexShrink: 1 } });

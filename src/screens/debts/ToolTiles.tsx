@@ -43,10 +43,10 @@ export const ToolTiles = memo(function ToolTiles() {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '26%',
+    minWidth: '30%',
     gap: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADII.group,
   },
-  narrowTile: { alignItems: 'center', paddingHorizontal: 6 },
+  narrowTile: { minWidth: '26%', alignItems: 'center', paddingHorizontal: 6 },
 });
