@@ -41,7 +41,6 @@ function DatesPreview({ form, summary }: CardDateFieldsProps): ReactElement | nu
   return (
     <Banner
       icon={CalendarCheck}
-      color="accent"
       title={t('form.nextDue', { date: format.shortWeekdayDate(dueDate.date) })}
       message={[describeShift(dueDate), closingLine].filter(Boolean).join('\n')}
     />

@@ -41,11 +41,9 @@ export function LoanPreview({ form, context }: LoanPreviewProps): ReactElement |
   const { currency } = values;
   const interest = format.amount(projection.totalInterest, currency);
   const dateLines = [
-    t('preview.dates', {
-      next: format.shortWeekdayDate(nextInstallment.date),
-      last: format.date(endDate),
-    }),
+    t('preview.next', { date: format.shortWeekdayDate(nextInstallment.date) }),
     describeShift(nextInstallment),
+    t('preview.end', { date: format.date(endDate) }),
   ];
   const lastAmount = projection.rows.at(-1)?.paymentAmount ?? 0;
   const lines = [
@@ -59,7 +57,6 @@ export function LoanPreview({ form, context }: LoanPreviewProps): ReactElement |
   return (
     <Banner
       icon={CalendarCheck}
-      color="accent"
       title={t('preview.payments', {
         count: projection.rows.length,
         amount: format.amount(nextInstallment.remainingAmount, currency),

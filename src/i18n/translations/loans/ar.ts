@@ -85,9 +85,10 @@ export const ar: Translation<typeof en> = {
     payments_few: '{{count}} أقساط بقيمة {{amount}}',
     payments_many: '{{count}} قسطًا بقيمة {{amount}}',
     payments_other: '{{count}} قسط بقيمة {{amount}}',
-    dates: 'التالي {{next}}؛ وينتهي {{last}}',
     interest: '{{amount}} فائدة متبقية',
     last: 'القسط الأخير {{amount}}',
+    next: 'التالي {{date}}',
+    end: 'ينتهي {{date}}',
   },
   sheet: {
     mode: 'نوع الدفعة',
@@ -117,8 +118,8 @@ export const ar: Translation<typeof en> = {
     },
     editTitle: 'تعديل الشروط',
     placeholder: {
-      installment: 'قرض سيارة، عقار…',
-      line: 'سحب على المكشوف…',
+      installment: 'مثل: قرض سيارة',
+      line: 'مثل: سحب على المكشوف',
       plan: 'ما اشتريته',
     },
     preset: 'نوع الخطة',

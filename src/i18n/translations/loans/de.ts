@@ -16,7 +16,7 @@ export const de: Translation<typeof en> = {
     biweekly: '{{amount}} alle 2 Wochen',
     monthly: '{{amount}} pro Monat',
   },
-  due: 'Fällig am {{date}}',
+  due: 'Fällig {{date}}',
   wasDue: 'Fällig seit {{date}}',
   paidOffOn: 'Beendet am {{date}}',
   errors: {
@@ -83,9 +83,10 @@ export const de: Translation<typeof en> = {
   preview: {
     payments_one: '{{count}} Rate zu {{amount}}',
     payments_other: '{{count}} Raten zu {{amount}}',
-    dates: 'Nächste am {{next}}; Ende am {{last}}',
     interest: 'Noch {{amount}} Zinsen',
     last: 'Die letzte beträgt {{amount}}',
+    next: 'Nächste am {{date}}',
+    end: 'Ende am {{date}}',
   },
   sheet: {
     mode: 'Art der Zahlung',
@@ -111,8 +112,8 @@ export const de: Translation<typeof en> = {
     },
     editTitle: 'Konditionen ändern',
     placeholder: {
-      installment: 'Autokredit …',
-      line: 'Dispo, Rahmenkredit …',
+      installment: 'z. B. Autokredit',
+      line: 'z. B. Dispo',
       plan: 'Was du gekauft hast',
     },
     preset: 'Art des Ratenkaufs',

@@ -80,9 +80,10 @@ export const en = {
   preview: {
     payments_one: '{{count}} payment of {{amount}}',
     payments_other: '{{count}} payments of {{amount}}',
-    dates: 'Next due {{next}}; ends {{last}}',
     interest: '{{amount}} of interest to come',
     last: 'The last one is {{amount}}',
+    next: 'Next due {{date}}',
+    end: 'Ends {{date}}',
   },
   sheet: {
     mode: 'Kind of payment',
@@ -127,7 +128,7 @@ export const en = {
     partWayHint: 'The payments made give the balance. Type your lender’s figure if it differs.',
     paying: 'Paying',
     autopayHint: 'Logs each payment on its due date',
-    priorPayments: 'Payments before Duemap',
+    priorPayments: 'Paid before Duemap',
   },
   delete: {
     installment: 'Delete loan',

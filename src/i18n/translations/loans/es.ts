@@ -83,10 +83,11 @@ export const es: Translation<typeof en> = {
   preview: {
     payments_one: '{{count}} cuota de {{amount}}',
     payments_other: '{{count}} cuotas de {{amount}}',
-    dates: 'Próxima el {{next}}; acaba el {{last}}',
     interest: '{{amount}} de intereses por pagar',
     payments_many: '{{count}} cuotas de {{amount}}',
     last: 'La última es de {{amount}}',
+    next: 'Próxima el {{date}}',
+    end: 'Acaba el {{date}}',
   },
   sheet: {
     mode: 'Tipo de pago',
@@ -114,7 +115,7 @@ export const es: Translation<typeof en> = {
     editTitle: 'Editar condiciones',
     placeholder: {
       installment: 'Coche, hipoteca…',
-      line: 'Póliza de crédito…',
+      line: 'P. ej., póliza',
       plan: 'Lo que compraste',
     },
     preset: 'Tipo de plan',

@@ -83,10 +83,11 @@ export const fr: Translation<typeof en> = {
   preview: {
     payments_one: '{{count}} échéance de {{amount}}',
     payments_other: '{{count}} échéances de {{amount}}',
-    dates: 'Prochaine le {{next}} ; fin le {{last}}',
     interest: '{{amount}} d’intérêts à venir',
     payments_many: '{{count}} échéances de {{amount}}',
     last: 'La dernière est de {{amount}}',
+    next: 'Prochaine le {{date}}',
+    end: 'Fin le {{date}}',
   },
   sheet: {
     mode: 'Type de paiement',
@@ -113,8 +114,8 @@ export const fr: Translation<typeof en> = {
     },
     editTitle: 'Modifier les conditions',
     placeholder: {
-      installment: 'Prêt auto…',
-      line: 'Crédit renouvelable…',
+      installment: 'Ex. : prêt auto',
+      line: 'Ex. : découvert',
       plan: 'Votre achat',
     },
     preset: 'Type d’échéancier',
@@ -126,7 +127,7 @@ export const fr: Translation<typeof en> = {
     frequency: 'Fréquence',
     paymentCount: 'Nombre d’échéances',
     paymentCountHint: 'Saisissez-le pour calculer l’échéance.',
-    firstPayment: 'Premier paiement',
+    firstPayment: '1er paiement',
     nextDueDate: 'Prochaine date',
     partWay: 'Déjà en cours ?',
     partWayHint: 'Le solde découle des échéances payées. Saisissez celui du prêteur s’il diffère.',

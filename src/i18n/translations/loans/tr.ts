@@ -82,9 +82,10 @@ export const tr: Translation<typeof en> = {
   preview: {
     payments_one: '{{count}} taksit × {{amount}}',
     payments_other: '{{count}} taksit × {{amount}}',
-    dates: 'Sıradaki {{next}}; bitiş {{last}}',
     interest: 'Toplam {{amount}} faiz',
     last: 'Sonuncusu {{amount}}',
+    next: 'Sıradaki taksit {{date}}',
+    end: 'Bitiş {{date}}',
   },
   sheet: {
     mode: 'Ödeme türü',
@@ -111,7 +112,7 @@ export const tr: Translation<typeof en> = {
     editTitle: 'Koşulları düzenle',
     placeholder: {
       installment: 'Taşıt, konut…',
-      line: 'Kredili mevduat…',
+      line: 'Örn. kredili mevduat',
       plan: 'Ne aldınız?',
     },
     preset: 'Plan türü',
