@@ -71,7 +71,7 @@ export const ar: Translation<typeof en> = {
     daysOverdue_two: 'متأخر يومين',
     daysOverdue_few: 'متأخر {{count}} أيام',
     daysOverdue_many: 'متأخر {{count}} يومًا',
-    minimum: 'الحد الأدنى {{amount}}',
+    minimum: 'الأدنى {{amount}}',
     minimumOf: 'الحد الأدنى · الإجمالي {{amount}}',
     installmentOf: 'الدفعة {{number}} من {{total}}',
     installment: 'الدفعة {{number}}',

@@ -205,7 +205,7 @@ export const de: Translation<typeof en> = {
   },
   ease: {
     title: 'Teure Woche entlasten',
-    subtitle: 'Anderen Fälligkeitstag für eine Karte testen',
+    subtitle: 'Anderen Fälligkeitstag testen',
     before: 'Jetzt: am {{day}}.',
     after: 'Neu: am {{day}}.',
     unchanged: 'Deine teuerste Woche bleibt gleich.',

@@ -136,7 +136,7 @@ export const en = {
     total: 'Due this day',
   },
   cash: {
-    after: 'Projected cash after this day',
+    after: 'Projected cash afterward',
     afterShort: 'Projected cash {{amount}}',
     shortfall: 'Your cash may run {{amount}} short on {{date}}.',
     view: 'View',
@@ -227,8 +227,8 @@ export const en = {
     },
     cardWeek: {
       title: 'This card’s week',
-      lighter: 'This card lands in a week that is {{amount}} lighter.',
-      heavier: 'This card lands in a week that is {{amount}} heavier.',
+      lighter: 'This card’s week gets {{amount}} lighter.',
+      heavier: 'This card’s week gets {{amount}} heavier.',
     },
     daysNote: 'What this card’s week would cost on each due day.',
     compare: 'Compare all days',

@@ -204,7 +204,7 @@ export const tr: Translation<typeof en> = {
   },
   ease: {
     title: 'Yoğun haftayı hafiflet',
-    subtitle: 'Bir kart için başka ödeme günü deneyin',
+    subtitle: 'Başka bir ödeme günü deneyin',
     before: 'Şimdi: {{day}}. gün',
     after: 'Yeni: {{day}}. gün',
     unchanged: 'En yoğun haftanız değişmez.',

@@ -36,28 +36,28 @@ export const de: Translation<typeof en> = {
     installment: {
       title: 'Noch keine Kredite',
       message: 'Trag einen Auto-, Bau- oder Ratenkredit ein und sieh jede Rate und das Enddatum.',
-      action: 'Ersten Kredit anlegen',
+      action: 'Kredit hinzufügen',
     },
     line: {
       title: 'Noch keine Kreditlinien',
       message: 'Sieh, was du abgerufen hast, was noch frei ist und wann die nächste Rate kommt.',
-      action: 'Erste Kreditlinie anlegen',
+      action: 'Kreditlinie hinzufügen',
     },
     plan: {
       title: 'Noch keine Ratenkäufe',
       message: 'Etwas auf Raten gekauft? Für 4 Raten reichen Name und Preis.',
-      action: 'Ersten Ratenkauf anlegen',
+      action: 'Ratenkauf hinzufügen',
     },
     subscriptions: {
       title: 'Noch keine Abos',
       message:
         'Sieh, was sie im Monat kosten, und lass dich vor dem Ende einer Testphase erinnern.',
-      action: 'Erstes Abo anlegen',
+      action: 'Abo hinzufügen',
     },
     rewards: {
       title: 'Noch keine Prämien',
       message: 'Behalte Punkte und Meilen im Blick und löse sie ein, bevor sie verfallen.',
-      action: 'Erstes Programm anlegen',
+      action: 'Programm hinzufügen',
     },
   },
   shift: {

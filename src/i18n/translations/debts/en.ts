@@ -32,8 +32,7 @@ export const en = {
   empty: {
     installment: {
       title: 'No loans yet',
-      message:
-        'Add a car loan, a mortgage or a personal loan to see every payment and the day it ends.',
+      message: 'Add a car loan or a mortgage to see every payment and the day it ends.',
       action: 'Add a loan',
     },
     line: {
@@ -43,7 +42,7 @@ export const en = {
     },
     plan: {
       title: 'No payment plans yet',
-      message: 'Bought something in installments? A pay-in-4 needs only a name and a price.',
+      message: 'Paying in installments? A pay-in-4 needs only a name and a price.',
       action: 'Add a payment plan',
     },
     subscriptions: {

@@ -37,27 +37,27 @@ export const fr: Translation<typeof en> = {
       title: 'Aucun prêt',
       message:
         'Ajoutez un prêt auto, immobilier ou personnel pour voir chaque échéance et sa date de fin.',
-      action: 'Saisir un prêt',
+      action: 'Ajouter un prêt',
     },
     line: {
       title: 'Aucune réserve de crédit',
       message: 'Suivez le montant utilisé, le disponible et la prochaine échéance.',
-      action: 'Saisir une réserve',
+      action: 'Ajouter une réserve',
     },
     plan: {
       title: 'Aucun échéancier',
       message: 'Un achat en plusieurs fois ? Pour un 4 fois, un nom et un prix suffisent.',
-      action: 'Saisir un échéancier',
+      action: 'Ajouter un échéancier',
     },
     subscriptions: {
       title: 'Aucun abonnement',
       message: 'Voyez leur coût mensuel et recevez un rappel avant la fin d’un essai gratuit.',
-      action: 'Saisir un abonnement',
+      action: 'Ajouter un abonnement',
     },
     rewards: {
       title: 'Aucun programme de fidélité',
       message: 'Gardez ici vos points et miles, et utilisez-les avant leur expiration.',
-      action: 'Saisir un programme',
+      action: 'Ajouter un programme',
     },
   },
   shift: {

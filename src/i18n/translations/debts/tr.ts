@@ -37,27 +37,27 @@ export const tr: Translation<typeof en> = {
       title: 'Henüz kredi yok',
       message:
         'Her taksiti ve bitiş gününü görmek için taşıt, konut veya ihtiyaç kredinizi ekleyin.',
-      action: 'İlk krediyi ekle',
+      action: 'Kredi ekle',
     },
     line: {
       title: 'Henüz ek hesap yok',
       message: 'Kullandığınız tutarı, kalan limiti ve sıradaki ödemeyi izleyin.',
-      action: 'İlk ek hesabı ekle',
+      action: 'Ek hesap ekle',
     },
     plan: {
       title: 'Henüz taksit planı yok',
       message: 'Taksitle bir şey mi aldınız? 4 taksit için ad ve fiyat yeterli.',
-      action: 'İlk planı ekle',
+      action: 'Taksit planı ekle',
     },
     subscriptions: {
       title: 'Henüz abonelik yok',
       message: 'Aylık maliyeti görün, deneme süresi bitmeden hatırlatma alın.',
-      action: 'İlk aboneliği ekle',
+      action: 'Abonelik ekle',
     },
     rewards: {
       title: 'Henüz puan yok',
       message: 'Puan ve millerinizi burada tutun, silinmeden kullanın.',
-      action: 'İlk programı ekle',
+      action: 'Program ekle',
     },
   },
   shift: {

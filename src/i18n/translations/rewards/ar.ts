@@ -15,7 +15,7 @@ export const ar: Translation<typeof en> = {
   form: {
     newTitle: 'برنامج مكافآت جديد',
     editTitle: 'تعديل البرنامج',
-    placeholder: 'طيران، فندق، متجر…',
+    placeholder: 'مثل: أميال الطيران',
     expiryHint: 'أضف تاريخًا لتصلك رسالة تذكير قبل انتهائها.',
   },
   errors: {

@@ -15,7 +15,7 @@ export const ar: Translation<typeof en> = {
   form: {
     newTitle: 'اشتراك جديد',
     editTitle: 'تعديل الاشتراك',
-    placeholder: 'موسيقى، نادٍ رياضي…',
+    placeholder: 'مثل: نادٍ رياضي',
     trial: 'تجربة مجانية',
     trialHint: 'يُخصم أول مبلغ يوم انتهاء التجربة.',
   },
