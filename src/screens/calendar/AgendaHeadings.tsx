@@ -69,7 +69,7 @@ export function AgendaDayHeading({ day, cashBalance }: AgendaDayHeadingProps): R
 }
 
 const styles = StyleSheet.create({
-  month: { paddingTop: SPACING.xl, paddingHorizontal: SPACING.xs },
+  month: { rowGap: 0, paddingTop: SPACING.xl, paddingHorizontal: SPACING.xs },
   day: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.xs },
   heat: { alignSelf: 'stretch', width: 6, marginVertical: 2, borderRadius: 3 },
 });

@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { DayTile, type DayMarks } from '@/components/schedule/DayTile';
 import { Card } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { HStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useFormat, useSetting } from '@/hooks/useStores';
+import { createStyleHook } from '@/hooks/useTheme';
 
 const SAMPLE_AMOUNT = 240_00;
 const FREE_DAY: DayMarks = { dayOfMonth: 15, status: 'free', heatLevel: 0 };
 
 export function LegendSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['calendar', 'common']);
+  const styles = useStyles();
   const totalText = useFormat().compactAmount(SAMPLE_AMOUNT, useSetting('homeCurrency'));
   const dueDay: DayMarks = { ...FREE_DAY, status: 'confirmed', heatLevel: 2, totalText };
   const samples: [string, DayMarks][] = [
@@ -37,6 +39,7 @@ export function LegendSheet({ onClose }: { onClose: () => void }): ReactElement 
         {samples.map(([label, marks]) => (
           <HStack key={label} gap="lg">
             <View aria-hidden style={styles.tile}>
+              {marks.status === 'free' && <View style={styles.outline} />}
               <DayTile marks={marks} />
             </View>
             <Text style={styles.label}>{label}</Text>
@@ -47,8 +50,15 @@ export function LegendSheet({ onClose }: { onClose: () => void }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
   samples: { gap: SPACING.sm },
   tile: { width: TOUCH_TARGET },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADII.tile,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   label: { flex: 1 },
-});
+}));

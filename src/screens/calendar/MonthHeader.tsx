@@ -70,7 +70,7 @@ export const MonthHeader = memo(function MonthHeader({
 });
 
 const styles = StyleSheet.create({
-  header: { paddingStart: SPACING.md, paddingEnd: SPACING.xs, paddingBottom: SPACING.xs },
+  header: { paddingStart: SPACING.md, paddingEnd: SPACING.xs, paddingBottom: SPACING.sm },
   title: {
     flex: 1,
     minHeight: TOUCH_TARGET,
@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   monthName: { flexShrink: 1 },
-  totals: { marginTop: -2, pointerEvents: 'none' },
+  totals: { marginTop: -SPACING.xs, pointerEvents: 'none' },
 });

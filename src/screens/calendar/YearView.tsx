@@ -133,6 +133,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: SPACING.md },
   header: { paddingStart: 6 },
   // Slightly under a third, so that rounding never wraps the last column.
-  month: { width: '33.3%', gap: SPACING.xs, paddingHorizontal: 6, paddingTop: 6 },
-  footer: { paddingHorizontal: 6, paddingBottom: SPACING.xs },
+  month: { width: '33.3%', gap: SPACING.xs, paddingHorizontal: 6, paddingTop: SPACING.sm },
+  footer: { paddingHorizontal: 6, paddingVertical: SPACING.xs },
 });
