@@ -33,6 +33,12 @@ describe('the offline banner', () => {
     expect(screen.queryByText('Deals are offline')).toBeNull();
   });
 
+  it('holds the only Retry when there is no cache', async () => {
+    await openDeals('deals', goOffline);
+
+    expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
+  });
+
   it('returns after a dismissal only on Deals', async () => {
     const services = await renderApp({ seed: (stores) => publishKettlePrices(stores, 100) });
     services.server.failure = 'timeout';
