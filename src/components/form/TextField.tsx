@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.xs,
   },
-  label: { maxWidth: '55%', marginEnd: 6 },
+  label: { maxWidth: '55%', marginEnd: 6, paddingVertical: SPACING.sm },
 });

@@ -10,6 +10,7 @@ import {
   withOpacity,
   type ColorName,
 } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import type { LabeledAction } from './Section';
@@ -17,7 +18,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Beyond this many characters, the action moves under the message and leaves it the full width. */
-const MAX_SIDE_BY_SIDE_LENGTH = 72;
+const MAX_SIDE_BY_SIDE_LENGTHS = { narrow: 56, regular: 72 };
 
 interface BannerProps {
   message: string;
@@ -36,7 +37,8 @@ export function Banner({
 }: BannerProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
-  const isStacked = action && message.length + action.label.length > MAX_SIDE_BY_SIDE_LENGTH;
+  const maxLength = MAX_SIDE_BY_SIDE_LENGTHS[useIsNarrow() ? 'narrow' : 'regular'];
+  const isStacked = action && message.length + action.label.length > maxLength;
   return (
     <View style={[styles.banner, { borderColor: withOpacity(theme.colors[color], 0.3) }]}>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: getTint(theme, color) }]} />

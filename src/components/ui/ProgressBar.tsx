@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RADII, type ColorName } from '@/constants/theme';
+import { RADII, withOpacity, type ColorName } from '@/constants/theme';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
 
 interface ProgressBarProps {
@@ -32,6 +32,10 @@ export function ProgressBar({ ratio, label, color = 'accent' }: ProgressBarProps
 const BAR_HEIGHT = 6;
 
 const useStyles = createStyleHook(({ colors }) => ({
-  track: { height: BAR_HEIGHT, borderRadius: RADII.pill, backgroundColor: colors.border },
+  track: {
+    height: BAR_HEIGHT,
+    borderRadius: RADII.pill,
+    backgroundColor: withOpacity(colors.text, 0.1),
+  },
   fill: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: RADII.pill },
 }));
