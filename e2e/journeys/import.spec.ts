@@ -22,10 +22,11 @@ test('a statement becomes insights, and a category opens its transactions', asyn
   await expect(page.getByText('You kept $1,800.00 of $3,000.00.')).toBeVisible();
 
   const cashFlow = page.getByRole('img', { name: /January: income/ });
-  await cashFlow.hover({ position: { x: 20, y: 80 } });
-  await page.mouse.down();
-  for (const x of [80, 160, 250]) await cashFlow.hover({ position: { x, y: 80 } });
   await expect(cashFlow.getByText('$1,200.00')).toBeVisible();
+  await cashFlow.hover({ position: { x: 250, y: 150 } });
+  await page.mouse.down();
+  for (const x of [160, 80, 20]) await cashFlow.hover({ position: { x, y: 150 } });
+  await expect(cashFlow.getByText('August 2026')).toBeVisible();
   await page.mouse.up();
 
   const housingSlice = { position: { x: 130, y: 70 } };

@@ -12,7 +12,7 @@ async function openInsights(page: Page, t: Scene['t']) {
 
 async function tapChart(chart: Locator) {
   await chart.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await chart.click({ position: { x: 120, y: 60 } });
+  await chart.click({ position: { x: 120, y: 110 } });
 }
 
 async function seedOneMonth(stores: TestStores) {

@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { createAmountScale, listAmountTicks } from './amountScale';
 import { BandAxis } from './ChartAxes';
 import { ChartFrame, DEFAULT_CHART_HEIGHT } from './ChartFrame';
+import { ChartHeader } from './ChartHeader';
 import type { SeriesStyle } from './ChartLegend';
 import { EmptyChart } from './EmptyChart';
 
@@ -32,6 +33,7 @@ interface BarChartProps {
   height?: number;
 }
 
+/** Shows the amounts of the touched group above the bars, and otherwise those of the last group. */
 export function BarChart({
   series,
   groups,
@@ -47,13 +49,12 @@ export function BarChart({
     return <EmptyChart icon={ChartColumn} message={emptyMessage} />;
 
   const yScale = createAmountScale([0, ...amounts], height);
-  const getCenterRatio = (groupIndex: number): number => (groupIndex + 0.5) / groups.length;
 
   function renderGroup(group: BarGroup, groupIndex: number, width: number): ReactElement[] {
     const availableWidth = ((width / groups.length) * BAND_FILL_RATIO) / series.length;
     const barWidth = Math.min(MAX_BAR_WIDTH, availableWidth - BAR_GAP / 2);
     const groupWidth = series.length * (barWidth + BAR_GAP) - BAR_GAP;
-    const groupStart = getCenterRatio(groupIndex) * width - groupWidth / 2;
+    const groupStart = ((groupIndex + 0.5) / groups.length) * width - groupWidth / 2;
     return series.map(({ color }, seriesIndex) => {
       const amount = group.amounts[seriesIndex] ?? 0;
       const barHeight = Math.max(MIN_BAR_HEIGHT, Math.abs(yScale(amount) - yScale(0)));
@@ -75,18 +76,13 @@ export function BarChart({
     <ChartFrame
       summary={summary}
       height={height}
-      series={series}
       amountTicks={listAmountTicks(yScale, currency, format)}
       xAxis={<BandAxis labels={groups.map((group) => group.axisLabel)} />}
       findX={(ratio) => Math.min(groups.length - 1, Math.floor(ratio * groups.length))}
-      getTooltip={(groupIndex) => ({
-        ratio: getCenterRatio(groupIndex),
-        title: groups[groupIndex]?.title ?? '',
-        values: series.map(({ label }, seriesIndex) => ({
-          label,
-          text: format.amount(groups[groupIndex]?.amounts[seriesIndex] ?? 0, currency),
-        })),
-      })}
+      renderHeader={(selectedIndex) => {
+        const group = groups[selectedIndex ?? groups.length - 1];
+        return group && <ChartHeader {...group} series={series} currency={currency} />;
+      }}
       renderMarks={(width, selectedIndex) =>
         groups.map((group, index) => (
           <G key={index} opacity={selectedIndex === null || selectedIndex === index ? 1 : 0.3}>

@@ -6,7 +6,6 @@ import { SPACING } from '@/constants/theme';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
 import type { AmountTick } from './amountScale';
 import { AmountAxis } from './ChartAxes';
-import { ChartLegend, type SeriesStyle } from './ChartLegend';
 import { ChartTooltip, type Tooltip } from './ChartTooltip';
 import { useScrubbing } from './useScrubbing';
 
@@ -17,26 +16,28 @@ interface ChartFrameProps {
   height: number;
   amountTicks: readonly AmountTick[];
   xAxis: ReactNode;
-  /** Named in a legend when there are several. */
-  series: readonly SeriesStyle[];
+  legend?: ReactNode;
   /** Views over the plot, positioned with `start`. */
   annotation?: ReactNode;
   findX: (ratio: number) => number;
-  getTooltip: (x: number) => Tooltip;
+  getTooltip?: (x: number) => Tooltip;
+  /** Shows values above the plot, for marks that a tooltip would cover. */
+  renderHeader?: (selectedX: number | null) => ReactNode;
   /** Draws SVG marks from left to right. The frame mirrors them in a right-to-left layout. */
   renderMarks: (width: number, selectedX: number | null) => ReactNode;
 }
 
-/** The grid, axes, legend and scrubbing that every chart of amounts over time shares. */
+/** The grid, axes and scrubbing that every chart of amounts over time shares. */
 export function ChartFrame({
   summary,
   height,
   amountTicks,
   xAxis,
-  series,
+  legend,
   annotation,
   findX,
   getTooltip,
+  renderHeader,
   renderMarks,
 }: ChartFrameProps): ReactElement {
   const styles = useStyles();
@@ -49,6 +50,7 @@ export function ChartFrame({
 
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart}>
+      {renderHeader?.(selectedX)}
       <View style={styles.row}>
         <View style={styles.plotColumn}>
           <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -62,14 +64,14 @@ export function ChartFrame({
                 </Svg>
               </View>
               {annotation}
-              {selectedX !== null && <ChartTooltip {...getTooltip(selectedX)} />}
+              {selectedX !== null && getTooltip && <ChartTooltip {...getTooltip(selectedX)} />}
             </View>
           </GestureDetector>
           {xAxis}
         </View>
         <AmountAxis ticks={amountTicks} />
       </View>
-      {series.length > 1 && <ChartLegend series={series} />}
+      {legend}
     </View>
   );
 }

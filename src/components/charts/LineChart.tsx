@@ -11,6 +11,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { createAmountScale, listAmountTicks, PLOT_INSET } from './amountScale';
 import { PointAxis } from './ChartAxes';
 import { ChartFrame, DEFAULT_CHART_HEIGHT } from './ChartFrame';
+import { ChartLegend } from './ChartLegend';
 import { EmptyChart } from './EmptyChart';
 import { DASH_PATTERN, Dot, getPlotOffset, SeriesLine, type LineSeries } from './LineMarks';
 import { findNearestValue, findPointAt, listXTicks } from './linePoints';
@@ -145,7 +146,7 @@ function LinePlot({
     <ChartFrame
       summary={summary}
       height={height}
-      series={series}
+      legend={series.length > 1 && <ChartLegend series={series} />}
       amountTicks={listAmountTicks(yScale, currency, format)}
       xAxis={<PointAxis ticks={xTicks.map((x) => ({ ratio: xScale(x), label: formatX(x) }))} />}
       annotation={renderReferenceLabel()}
