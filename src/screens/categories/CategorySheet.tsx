@@ -14,6 +14,7 @@ import { getItemColor, ITEM_COLORS } from '@/constants/theme';
 import { CATEGORY_ICON_NAMES, type Category, type CategoryKind } from '@/domain/ledger/categories';
 import { createCategorySchema } from '@/domain/ledger/categoryForm';
 import { useFormId } from '@/hooks/useFormId';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useCategoryName } from '@/hooks/useLedger';
 import { useStores } from '@/hooks/useStores';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -35,6 +36,7 @@ export function CategorySheet({
 }: CategorySheetProps): ReactElement {
   const { t } = useTranslation(['ledger', 'common']);
   const stores = useStores();
+  const isNarrow = useIsNarrow();
   const getCategoryName = useCategoryName();
   const id = useFormId(category?.id);
   const siblings = useCategoryOptions(kind).filter(({ value }) => value !== id);
@@ -66,6 +68,8 @@ export function CategorySheet({
         label={t('categories.color')}
         values={ITEM_COLORS}
         value={color}
+        // Seven touch targets do not fit in one narrow row, and the last would wrap alone.
+        tileWidth={isNarrow ? '25%' : undefined}
         onChange={(name) => setValue('colorIndex', ITEM_COLORS.indexOf(name))}
         getTileLabel={(name) => t(`categories.colors.${name}`)}
         renderTile={(name) => <Icon icon={Circle} color={name} size={26} isFilled />}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SEVENTH_WIDTH, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/useTheme';
@@ -8,6 +8,7 @@ interface TileGridProps<Value> {
   label: string;
   values: readonly Value[];
   value: string;
+  tileWidth?: DimensionValue;
   onChange: (value: Value) => void;
   /** Names a tile for screen readers. */
   getTileLabel: (value: Value) => string;
@@ -18,6 +19,7 @@ export function TileGrid<Value extends string>({
   label,
   values,
   value,
+  tileWidth = SEVENTH_WIDTH,
   onChange,
   getTileLabel,
   renderTile,
@@ -32,7 +34,7 @@ export function TileGrid<Value extends string>({
           aria-label={getTileLabel(tileValue)}
           aria-checked={tileValue === value}
           onPress={() => onChange(tileValue)}
-          style={[styles.tile, tileValue === value && styles.selected]}
+          style={[styles.tile, { width: tileWidth }, tileValue === value && styles.selected]}
         >
           {renderTile(tileValue)}
         </Touchable>
@@ -45,6 +47,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'center',
     padding: SPACING.xs,
     borderRadius: RADII.group,
     borderWidth: 1,
@@ -52,7 +55,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   tile: {
-    width: SEVENTH_WIDTH,
     minWidth: TOUCH_TARGET,
     height: TOUCH_TARGET,
     alignItems: 'center',
