@@ -1,5 +1,6 @@
+import { advanceToDate, type TestStores } from '@test/createTestStores';
 import { addCard } from '@test/fixtures/cards';
-import { addAccount, addGoal, addTransaction } from '@test/fixtures/ledger';
+import { addAccount, addGoal, addTransaction, CHECKING_ID } from '@test/fixtures/ledger';
 import { adjustBalance } from '@/stores/ledger/accountActions';
 import { startDemo } from '@/stores/demo/demoActions';
 import type { Stores } from '@/stores/createStores';
@@ -30,6 +31,13 @@ async function seedExtremes(stores: Stores) {
     dueDate: '2026-12-01',
   });
   await addGoal(stores, { currency, initialAmount: 1200_00 });
+}
+
+async function seedAutopayWithoutRate(stores: TestStores) {
+  await addAccount(stores, { currency: stores.settings.getState().homeCurrency });
+  await addCard(stores, { currency: 'GBP', autopay: 'full', paymentAccountId: CHECKING_ID });
+  await advanceToDate(stores, '2027-01-16');
+  stores.services.server.failure = 'unreachable';
 }
 
 function click(
@@ -140,6 +148,13 @@ defineScene('ledger-extremes', { seed: seedExtremes }, async (scene) => {
   await page.getByRole('button', { name: t('actions.delete'), exact: true }).click();
   await page.getByRole('tab', { name: t('tabs.ledger') }).waitFor();
   await capture('after-delete');
+});
+
+defineScene('ledger-no-rate', { seed: seedAutopayWithoutRate }, async (scene) => {
+  await click(scene, scene.t('tabs.ledger'), 'tab');
+  await scene.capture('list');
+  await click(scene, scene.t('ledger:list.awaitsRate'));
+  await scene.capture('payment');
 });
 
 defineScene(

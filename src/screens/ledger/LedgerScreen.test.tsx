@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import type { TestStores } from '@test/createTestStores';
+import { advanceToDate, type TestStores } from '@test/createTestStores';
 import { addCard } from '@test/fixtures/cards';
 import { addAccount, addGoal, addTransaction, CHECKING_ID } from '@test/fixtures/ledger';
 import { fillField, flushUpdates, openLink, press, renderApp } from '@test/renderApp';
@@ -175,6 +175,22 @@ it('adjusts the balance of the selected account', async () => {
   await press('Save');
 
   expect(await findAccount('$940.00')).toHaveTextContent(/Checking/);
+});
+
+it('leads from an autopay without an exchange rate to its debited amount', async () => {
+  await openLedger(async (stores) => {
+    await addCard(stores, { currency: 'EUR', autopay: 'full', paymentAccountId: CHECKING_ID });
+    await advanceToDate(stores, '2027-01-16');
+  });
+  await press(/No rate yet/);
+  await press('Add rate');
+  await press(/Euro/);
+
+  await fillField('1 EUR equals', '1.1');
+  await press('Save');
+  await press('Back');
+
+  expect(await findRow('Summit Visa')).toHaveTextContent(/\$1,375\.00/);
 });
 
 it('posts a recurring bill that starts today', async () => {

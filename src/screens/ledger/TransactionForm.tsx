@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { EntryCategoryField } from '@/components/ledger/EntryCategoryField';
 import { EntryKindControl } from '@/components/ledger/EntryKindControl';
 import { UndoableDeleteButton } from '@/components/ledger/UndoableDeleteButton';
 import { useLeaveForm } from '@/components/ledger/useLeaveForm';
+import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Footnote } from '@/components/ui/Section';
 import type { Account } from '@/domain/ledger/accounts';
@@ -21,6 +23,7 @@ import {
   MAX_NOTE_LENGTH,
   type EntryFormValues,
 } from '@/domain/ledger/entryForm';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormId } from '@/hooks/useFormId';
 import { useSetting, useStores, useToday } from '@/hooks/useStores';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -36,6 +39,7 @@ interface TransactionFormProps {
   transactionId?: string;
   /** The card or loan that the edited transaction paid. */
   paidDebtId?: string;
+  awaitsRate?: boolean;
   accounts: readonly Account[];
   initialValues: EntryFormValues;
 }
@@ -43,11 +47,13 @@ interface TransactionFormProps {
 export function TransactionForm({
   transactionId,
   paidDebtId,
+  awaitsRate = false,
   accounts,
   initialValues,
 }: TransactionFormProps): ReactElement {
   const { t } = useTranslation(['ledger', 'common']);
   const stores = useStores();
+  const navigation = useAppNavigation();
   const today = useToday();
   const id = useFormId(transactionId);
   const isNew = transactionId === undefined;
@@ -90,6 +96,18 @@ export function TransactionForm({
         onSubmit={submitTransaction}
         actions={!isNew && deleteButton}
       >
+        {awaitsRate && (
+          <Banner
+            color="warning"
+            icon={TriangleAlert}
+            message={t('entry.awaitsRate')}
+            // A new rate sets the stored amount, which would leave this form's values stale.
+            action={{
+              label: t('common:missingRate.action'),
+              onPress: () => navigation.replace('Rates'),
+            }}
+          />
+        )}
         {!isPayment && <EntryKindControl />}
         <EntryAmountField autoFocus={isNew} />
         <EntryCategoryField />

@@ -14,6 +14,7 @@ import {
   LAST_USED_ACCOUNT_QUERY,
 } from '@/stores/ledger/ledgerQueries';
 import { BalanceEntryScreen } from './BalanceEntryScreen';
+import { isAwaitingRate } from './isAwaitingRate';
 import { TransactionForm } from './TransactionForm';
 
 export function TransactionFormScreen({ route }: RootScreenProps<'TransactionForm'>): ReactElement {
@@ -64,6 +65,7 @@ function StoredTransaction({ transactionId }: { transactionId: string }): ReactE
     <TransactionForm
       transactionId={transactionId}
       paidDebtId={paidDebtId}
+      awaitsRate={isAwaitingRate(transaction)}
       accounts={accounts.filter(({ isDemo }) => isDemo === transaction.isDemo)}
       initialValues={{ ...values, destinationId: paidDebtId ?? values.destinationId }}
     />

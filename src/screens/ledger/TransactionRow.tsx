@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import type { Transaction } from '@/domain/ledger/transactions';
 import { useCategoryName, useLedger } from '@/hooks/useLedger';
 import { joinLabels } from '@/i18n/joinLabels';
+import { isAwaitingRate } from './isAwaitingRate';
 
 interface TransactionRowProps {
   transaction: Transaction;
@@ -41,8 +42,6 @@ export function TransactionRow({
   const money = isIncoming
     ? { amount: toAmount, currency: destination.currency }
     : { amount, currency: account.currency };
-  // An autopay from an account in another currency has no amount until a rate is known.
-  const awaitsRate = transaction.paymentId !== null && money.amount === 0;
 
   return (
     <Row
@@ -51,7 +50,7 @@ export function TransactionRow({
       subtitle={joinLabels([title && label, account.id !== viewedAccountId && account.name])}
       maxSubtitleLineCount={1}
       trailing={
-        awaitsRate ? (
+        !isIncoming && isAwaitingRate(transaction) ? (
           <Badge label={t('list.awaitsRate')} color="warning" />
         ) : (
           <EntryAmount

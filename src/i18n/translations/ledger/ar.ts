@@ -133,6 +133,7 @@ export const ar: Translation<typeof en> = {
     saved: 'تم حفظ المعاملة',
     deleted: 'تم حذف المعاملة',
     countAsIncome: 'احتسابه دخلًا',
+    awaitsRate: 'أدخل المبلغ الذي خصمه البنك أو أضف سعر صرف.',
   },
   categories: {
     title: 'الفئات',

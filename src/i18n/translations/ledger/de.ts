@@ -135,6 +135,7 @@ export const de: Translation<typeof en> = {
     saved: 'Buchung gespeichert',
     deleted: 'Buchung gelöscht',
     countAsIncome: 'Als Einnahme zählen',
+    awaitsRate: 'Gib den abgebuchten Betrag oder einen Kurs ein.',
   },
   categories: {
     title: 'Kategorien',

@@ -131,6 +131,7 @@ export const en = {
     saved: 'Transaction saved',
     deleted: 'Transaction deleted',
     countAsIncome: 'Count as income',
+    awaitsRate: 'Enter what your bank debited, or add an exchange rate.',
   },
   categories: {
     title: 'Categories',

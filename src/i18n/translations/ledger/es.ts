@@ -133,6 +133,7 @@ export const es: Translation<typeof en> = {
     saved: 'Movimiento guardado',
     deleted: 'Movimiento eliminado',
     countAsIncome: 'Contar como ingreso',
+    awaitsRate: 'Escribe el importe cobrado o un tipo de cambio.',
   },
   categories: {
     title: 'Categorías',

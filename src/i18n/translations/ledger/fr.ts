@@ -134,6 +134,7 @@ export const fr: Translation<typeof en> = {
     saved: 'Opération enregistrée',
     deleted: 'Opération supprimée',
     countAsIncome: 'Compter comme revenu',
+    awaitsRate: 'Saisissez le montant débité ou un taux de change.',
   },
   categories: {
     title: 'Catégories',

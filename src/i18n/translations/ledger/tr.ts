@@ -134,6 +134,7 @@ export const tr: Translation<typeof en> = {
     saved: 'İşlem kaydedildi',
     deleted: 'İşlem silindi',
     countAsIncome: 'Gelir olarak say',
+    awaitsRate: 'Bankanızın çektiği tutarı ya da bir kur girin.',
   },
   categories: {
     title: 'Kategoriler',

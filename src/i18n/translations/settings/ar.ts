@@ -32,14 +32,14 @@ export const ar: Translation<typeof en> = {
   demoStarted: 'تمت إضافة البيانات التجريبية',
   rates: {
     title: 'أسعار الصرف',
-    note: 'تُستخدم الأسعار للإجماليات فقط. يُعتمد الأحدث، سواء أدخلته أنت أو جاء من Duemap.',
+    note: 'تُستخدم الأسعار للإجماليات وللدفعات من حساب بعملة أخرى. يُعتمد الأحدث، سواء أدخلته أنت أو جاء من Duemap.',
     missing: 'لا يوجد سعر بعد',
     manual: 'أدخلته أنت · {{date}}',
-    feed: 'سعر Duemap\u200f · {{date}}',
+    feed: 'سعر Duemap‏ · {{date}}',
     field: '1 {{currency}} يساوي',
     invalid: 'أدخل سعرًا أكبر من صفر، مثل 1.08',
     remove: 'حذف السعر الذي أدخلته',
-    equation: '\u20661 {{currency}} = {{rate}} {{homeCurrency}}\u2069',
+    equation: '⁦1 {{currency}} = {{rate}} {{homeCurrency}}⁩',
   },
   about: {
     title: 'حول Duemap',

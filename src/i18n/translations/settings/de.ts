@@ -26,13 +26,13 @@ export const de: Translation<typeof en> = {
   reminders: 'Erinnerungen',
   email: {
     title: 'E-Mail-Erinnerungen',
-    signedOut: 'Dafür anmelden',
+    signedOut: 'Anmeldung nötig',
   },
   tryDemo: 'Demo ausprobieren',
   demoStarted: 'Beispieldaten hinzugefügt',
   rates: {
     title: 'Wechselkurse',
-    note: 'Kurse gelten nur für Summen. Es zählt der neueste, ob von dir oder von Duemap.',
+    note: 'Kurse gelten für Summen und für Zahlungen von einem Konto in anderer Währung. Es zählt der neueste, ob von dir oder von Duemap.',
     missing: 'Noch kein Kurs',
     manual: 'Von dir · {{date}}',
     feed: 'Duemap-Kurs · {{date}}',

@@ -29,7 +29,7 @@ export const en = {
   demoStarted: 'Sample data added',
   rates: {
     title: 'Exchange rates',
-    note: 'Rates are used only for totals. The newest one counts, whether it is yours or from the Duemap feed.',
+    note: 'Rates convert totals, and payments from an account in another currency. The newest one counts, whether it is yours or from the Duemap feed.',
     missing: 'No rate yet',
     manual: 'Entered by you · {{date}}',
     feed: 'Duemap feed · {{date}}',

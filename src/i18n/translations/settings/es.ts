@@ -32,7 +32,7 @@ export const es: Translation<typeof en> = {
   demoStarted: 'Datos de ejemplo añadidos',
   rates: {
     title: 'Tipos de cambio',
-    note: 'Los tipos solo se usan en los totales. Vale el más reciente, sea tuyo o de Duemap.',
+    note: 'Los tipos se usan en los totales y en los pagos desde una cuenta en otra moneda. Vale el más reciente, sea tuyo o de Duemap.',
     missing: 'Aún sin tipo',
     manual: 'Introducido por ti · {{date}}',
     feed: 'Tipo de Duemap · {{date}}',

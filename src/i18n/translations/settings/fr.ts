@@ -32,7 +32,7 @@ export const fr: Translation<typeof en> = {
   demoStarted: 'Données d’exemple ajoutées',
   rates: {
     title: 'Taux de change',
-    note: 'Les taux ne servent qu’aux totaux. Le plus récent s’applique, qu’il vienne de vous ou de Duemap.',
+    note: 'Les taux servent aux totaux et aux paiements depuis un compte dans une autre devise. Le plus récent s’applique, qu’il vienne de vous ou de Duemap.',
     missing: 'Pas encore de taux',
     manual: 'Saisi par vous · {{date}}',
     feed: 'Taux Duemap · {{date}}',

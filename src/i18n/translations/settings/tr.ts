@@ -32,7 +32,7 @@ export const tr: Translation<typeof en> = {
   demoStarted: 'Örnek veriler eklendi',
   rates: {
     title: 'Döviz kurları',
-    note: 'Kurlar yalnızca toplamlarda kullanılır. Sizin girdiğiniz ya da Duemap’ten gelen en yeni kur geçerlidir.',
+    note: 'Kurlar toplamlarda ve başka para birimindeki bir hesaptan yapılan ödemelerde kullanılır. Sizin girdiğiniz ya da Duemap’ten gelen en yeni kur geçerlidir.',
     missing: 'Henüz kur yok',
     manual: 'Siz girdiniz · {{date}}',
     feed: 'Duemap kuru · {{date}}',
