@@ -5,6 +5,7 @@ import { GoalCard } from '@/components/ledger/GoalCard';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
+import { VStack } from '@/components/ui/Stack';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLedger } from '@/hooks/useLedger';
 
@@ -18,10 +19,13 @@ export function GoalsSection(): ReactElement {
 
   return (
     <Section title={t('goals.title')} action={goals.length > 0 ? seeAll : undefined}>
-      {goals.slice(0, MAX_GOAL_COUNT).map((goal) => (
-        <GoalCard key={goal.id} goal={goal} />
-      ))}
-      {goals.length === 0 && (
+      {goals.length > 0 ? (
+        <VStack gap="md">
+          {goals.slice(0, MAX_GOAL_COUNT).map((goal) => (
+            <GoalCard key={goal.id} goal={goal} />
+          ))}
+        </VStack>
+      ) : (
         <RowGroup>
           <Row
             icon={Target}

@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DemoItemBanner } from '@/components/notices/ItemNotices';
 import { Amount } from '@/components/ui/Amount';
@@ -8,7 +8,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { HStack, VStack } from '@/components/ui/Stack';
-import { Stat, StatRow } from '@/components/ui/Stat';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import type { Account } from '@/domain/ledger/accounts';
@@ -88,24 +87,24 @@ export function ImportSummary({
           </Text>
         </VStack>
         {selectedRows.length > 0 && (
-          <StatRow>
-            <Stat label={t('columns.credit')}>
+          <VStack>
+            <TotalRow label={t('columns.credit')}>
               <Amount
                 amount={sumBy(selectedRows, ({ amount }) => Math.max(0, amount))}
                 currency={currency}
                 color="positive"
               />
-            </Stat>
-            <Stat label={t('columns.debit')}>
+            </TotalRow>
+            <TotalRow label={t('columns.debit')}>
               <Amount
                 amount={sumBy(selectedRows, ({ amount }) => Math.max(0, -amount))}
                 currency={currency}
               />
-            </Stat>
-            <Stat label={t('summary.balanceAfter')} align="flex-end">
+            </TotalRow>
+            <TotalRow label={t('summary.balanceAfter')}>
               <Amount amount={balance} currency={currency} />
-            </Stat>
-          </StatRow>
+            </TotalRow>
+          </VStack>
         )}
         {skippedCount + rejectedRows.length > 0 && (
           <HStack wraps>
@@ -147,5 +146,14 @@ export function ImportSummary({
         </RowGroup>
       )}
     </>
+  );
+}
+
+function TotalRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <HStack accessible justify="space-between" wraps>
+      <Text color="textSecondary">{label}</Text>
+      {children}
+    </HStack>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SelectRow } from '@/components/ui/SelectRow';
+import { VStack } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { assignColumn, guessNotation } from '@/domain/statements/guessMapping';
 import {
@@ -16,6 +17,7 @@ import {
   type StatementMapping,
 } from '@/domain/statements/statement';
 import { useSetting } from '@/hooks/useStores';
+import { useTheme } from '@/hooks/useTheme';
 
 const EDITABLE_ROLES = [
   'date',
@@ -47,6 +49,7 @@ export function MappingSection({
 }: MappingSectionProps): ReactElement {
   const { t } = useTranslation(['statementImport', 'common']);
   const privacyMode = useSetting('privacyMode');
+  const { isRightToLeft } = useTheme();
   const [showsAllRoles, setShowsAllRoles] = useState(false);
   const [chosenNotation, setChosenNotation] = useState<Partial<StatementMapping>>({});
   const { columns } = mapping;
@@ -61,14 +64,16 @@ export function MappingSection({
     const options = Array.from({ length }, (_, index) => {
       const row = statement.rows.find((candidate) => getCell(candidate, index) !== '');
       const sample = row ? getCell(row, index).slice(0, SAMPLE_LENGTH) : '';
+      // Without the isolate, a right-to-left layout shows "-40.00" as "40.00-".
+      const subtitle = sample && isRightToLeft ? `\u2068${sample}\u2069` : sample;
       return {
         value: index,
         label: statement.headers[index] || t('columns.numbered', { number: index + 1 }),
-        subtitle: privacyMode && /[\d٠-٩]/.test(sample) ? AMOUNT_MASK : sample,
+        subtitle: privacyMode && /[\d٠-٩]/.test(sample) ? AMOUNT_MASK : subtitle,
       };
     });
     return [...options, { value: null, label: t('common:fields.none') }];
-  }, [statement, privacyMode, t]);
+  }, [statement, privacyMode, isRightToLeft, t]);
 
   const hasAmounts = [columns.amount, columns.debit, columns.credit].some(Number.isInteger);
   const visibleRoles = EDITABLE_ROLES.filter(
@@ -96,47 +101,49 @@ export function MappingSection({
 
   return (
     <Section title={t('mapping.title')} action={isCsv ? toggleRoles : undefined}>
-      {isCsv && (
-        <RowGroup>
-          {visibleRoles.map((role) => (
-            <SelectRow<number | null>
-              key={role}
-              title={t(`columns.${role}`)}
-              options={columnOptions}
-              value={columns[role] ?? null}
-              onChange={(index) => onChange(assignColumn(statement, mapping, role, index))}
-            />
-          ))}
-        </RowGroup>
-      )}
-      <RowGroup>
-        {statement.format !== 'ofx' && (
-          <SelectRow
-            title={t('mapping.dateOrder')}
-            {...(isDateOrderAssumed && assumedProps)}
-            options={DATE_ORDERS.map((value) => ({ value, label: t(`dateOrders.${value}`) }))}
-            value={mapping.dateOrder}
-            onChange={(dateOrder) => chooseNotation({ dateOrder })}
-          />
+      <VStack gap="md">
+        {isCsv && (
+          <RowGroup>
+            {visibleRoles.map((role) => (
+              <SelectRow<number | null>
+                key={role}
+                title={t(`columns.${role}`)}
+                options={columnOptions}
+                value={columns[role] ?? null}
+                onChange={(index) => onChange(assignColumn(statement, mapping, role, index))}
+              />
+            ))}
+          </RowGroup>
         )}
-        <SelectRow
-          title={t('mapping.decimalSeparator')}
-          {...(isSeparatorAssumed && assumedProps)}
-          options={DECIMAL_SEPARATORS.map((value) => ({
-            value,
-            label: t(value === '.' ? 'mapping.point' : 'mapping.comma'),
-            subtitle: NUMBER_EXAMPLES[value],
-          }))}
-          value={mapping.decimalSeparator}
-          onChange={(decimalSeparator) => chooseNotation({ decimalSeparator })}
-        />
-        <SwitchRow
-          title={t(isCard ? 'mapping.positivePurchases' : 'mapping.positiveSpending')}
-          subtitle={t('mapping.invertHint')}
-          isOn={mapping.invertsSigns}
-          onChange={(invertsSigns) => onChange({ ...mapping, invertsSigns })}
-        />
-      </RowGroup>
+        <RowGroup>
+          {statement.format !== 'ofx' && (
+            <SelectRow
+              title={t('mapping.dateOrder')}
+              {...(isDateOrderAssumed && assumedProps)}
+              options={DATE_ORDERS.map((value) => ({ value, label: t(`dateOrders.${value}`) }))}
+              value={mapping.dateOrder}
+              onChange={(dateOrder) => chooseNotation({ dateOrder })}
+            />
+          )}
+          <SelectRow
+            title={t('mapping.decimalSeparator')}
+            {...(isSeparatorAssumed && assumedProps)}
+            options={DECIMAL_SEPARATORS.map((value) => ({
+              value,
+              label: t(value === '.' ? 'mapping.point' : 'mapping.comma'),
+              subtitle: NUMBER_EXAMPLES[value],
+            }))}
+            value={mapping.decimalSeparator}
+            onChange={(decimalSeparator) => chooseNotation({ decimalSeparator })}
+          />
+          <SwitchRow
+            title={t(isCard ? 'mapping.positivePurchases' : 'mapping.positiveSpending')}
+            subtitle={t('mapping.invertHint')}
+            isOn={mapping.invertsSigns}
+            onChange={(invertsSigns) => onChange({ ...mapping, invertsSigns })}
+          />
+        </RowGroup>
+      </VStack>
     </Section>
   );
 }
