@@ -35,18 +35,26 @@ const TABS = [
 
 interface TabButtonProps {
   tab: (typeof TABS)[number];
+  routeKey: string | undefined;
   isSelected: boolean;
-  onSelect: (name: string) => void;
+  navigation: BottomTabBarProps['navigation'];
 }
 
-const TabButton = memo(function TabButton({ tab, isSelected, onSelect }: TabButtonProps) {
+const TabButton = memo(function TabButton({
+  tab,
+  routeKey,
+  isSelected,
+  navigation,
+}: TabButtonProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const color = isSelected ? 'accent' : 'textSecondary';
 
   function selectTab(): void {
     playSelectionHaptic();
-    onSelect(tab.name);
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(tab.name);
   }
 
   return (
@@ -93,8 +101,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <TabButton
               key={tab.name}
               tab={tab}
+              routeKey={state.routes[index]?.key}
               isSelected={index === state.index}
-              onSelect={navigation.navigate}
+              navigation={navigation}
             />
           ))}
         </View>

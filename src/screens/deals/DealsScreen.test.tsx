@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import type { TestServices } from '@test/createTestServices';
 import type { TestStores } from '@test/createTestStores';
 import {
@@ -63,6 +64,15 @@ describe('the Deals tab', () => {
     await press('Retry');
 
     expect(screen.getByText('Kettle')).toBeOnTheScreen();
+  });
+
+  it('scrolls to the top when its tab is pressed again', async () => {
+    await openDeals('deals');
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await press('Deals', 'tab');
+
+    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 })));
   });
 
   it('narrows the products as the user types', async () => {
