@@ -1,17 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import {
-  Children,
-  useContext,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { Children, useContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
+import { useIsFirstFrame } from '@/hooks/useIsFirstFrame';
 import { createStyleHook } from '@/hooks/useTheme';
 import { Glow, type GlowStrength } from './Glow';
 
@@ -50,7 +43,7 @@ export function Screen({
   const contentPadding = useContentPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   // The first frame answers the tap with the top of the screen. The rest follows without blocking.
-  const isFirstFrame = useDeferredValue(false, true);
+  const isFirstFrame = useIsFirstFrame();
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>

@@ -10,11 +10,13 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING, SPRINGS } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useIsFirstFrame } from '@/hooks/useIsFirstFrame';
 import { createStyleHook } from '@/hooks/useTheme';
 import { IconButton } from './IconButton';
 import { SheetCountContext } from './SheetHost';
 import { Text } from './Text';
 
+const INITIAL_SCRIM_OPACITY = 0.3;
 const ENTRY_OFFSET = 360;
 const DISMISS_OFFSET = 110;
 const SHEET_SPRING = { ...SPRINGS.entry, overshootClamping: true };
@@ -48,9 +50,35 @@ export function Sheet(props: SheetProps): ReactElement {
   return (
     <Portal>
       <NavigationContext value={navigation}>
-        <SheetPanel {...props} />
+        <SheetOverlay {...props} />
       </NavigationContext>
     </Portal>
+  );
+}
+
+/** The scrim answers the tap in the first frame, and the panel slides in once it has rendered. */
+function SheetOverlay(props: SheetProps): ReactElement {
+  const styles = useStyles();
+  const isFirstFrame = useIsFirstFrame();
+  const opacity = useSharedValue(INITIAL_SCRIM_OPACITY);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const { title, onClose } = props;
+
+  useEffect(() => opacity.set(withSpring(1, SHEET_SPRING)), [opacity]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
+        <Pressable tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      {!isFirstFrame && <SheetPanel {...props} />}
+    </View>
   );
 }
 
@@ -60,7 +88,6 @@ function SheetPanel({ title, onClose, children, footer }: SheetProps): ReactElem
   const { t } = useTranslation();
   const offset = useSharedValue(ENTRY_OFFSET);
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / ENTRY_OFFSET }));
 
   useEffect(() => offset.set(withSpring(0, SHEET_SPRING)), [offset]);
 
@@ -74,41 +101,30 @@ function SheetPanel({ title, onClose, children, footer }: SheetProps): ReactElem
     });
 
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      onAccessibilityEscape={onClose}
-      style={StyleSheet.absoluteFill}
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the panel already pads.
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.frame, { paddingTop: insets.top + SPACING.xl }]}
     >
-      <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
-        <Pressable tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
-      </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        // The keyboard covers the bottom inset, which the panel already pads.
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.frame, { paddingTop: insets.top + SPACING.xl }]}
+      <Animated.View
+        style={[styles.panel, { paddingBottom: insets.bottom + SPACING.lg }, panelStyle]}
       >
-        <Animated.View
-          style={[styles.panel, { paddingBottom: insets.bottom + SPACING.lg }, panelStyle]}
-        >
-          <GestureDetector gesture={dragGesture}>
-            <View style={styles.header}>
-              <View style={styles.handle} />
-              <Text role="heading" variant="title" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon={X} label={t('actions.close')} variant="outline" onPress={onClose} />
-            </View>
-          </GestureDetector>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </View>
+        <GestureDetector gesture={dragGesture}>
+          <View style={styles.header}>
+            <View style={styles.handle} />
+            <Text role="heading" variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('actions.close')} variant="outline" onPress={onClose} />
+          </View>
+        </GestureDetector>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,5 +1,5 @@
 import Gauge from 'lucide-react-native/icons/gauge';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PrivacyModeButton } from '@/components/notices/PrivacyModeButton';
 import { PermissionBanner } from '@/components/reminders/PermissionBanner';
@@ -8,6 +8,7 @@ import { StackScreen } from '@/components/ui/HeaderScreens';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { countDaysLeft } from '@/domain/budgets/budgets';
+import { useIsFirstFrame } from '@/hooks/useIsFirstFrame';
 import { useToday } from '@/hooks/useStores';
 import { BudgetRow } from './BudgetRow';
 import { BudgetSheet } from './BudgetSheet';
@@ -31,7 +32,7 @@ export function BudgetsScreen(): ReactElement {
 function BudgetList({ budgeted, unbudgeted }: BudgetOverview): ReactElement {
   const { t } = useTranslation('budgets');
   const today = useToday();
-  const isFirstFrame = useDeferredValue(false, true);
+  const isFirstFrame = useIsFirstFrame();
   const [editedId, setEditedId] = useState<string | null>(null);
   const [isSuggesting, setIsSuggesting] = useState(false);
   const budgets = budgeted.map(({ budget }) => budget);
