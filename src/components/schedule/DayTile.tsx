@@ -149,8 +149,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   badge: {
     position: 'absolute',
-    top: -6,
-    start: -5,
+    top: -8,
+    start: -7,
     width: 19,
     height: 19,
     alignItems: 'center',
