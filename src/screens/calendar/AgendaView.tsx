@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { MissingRateBanner } from '@/components/notices/MissingRateBanner';
 import { DueItemRow } from '@/components/schedule/DueItemRow';
+import { ListCell } from '@/components/ui/ListCell';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { useContentPadding } from '@/components/ui/Screen';
 import { VStack } from '@/components/ui/Stack';
@@ -49,6 +50,7 @@ export function AgendaView(props: CalendarViewProps): ReactElement {
   return (
     <FlashList
       data={rows}
+      CellRendererComponent={ListCell}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}

@@ -127,6 +127,18 @@ it('shows a yearly price per month, and does not repeat it per year', async () =
   expect(screen.queryByText('Per year')).toBeNull();
 });
 
+it('ignores a late layout event from a row of the previous segment', async () => {
+  const services = await renderApp({ seed: (stores) => saveReward(stores, buildRewardInput()) });
+  await openLink(services, 'debts?segment=rewards');
+  let cell = screen.getByText('Skyway Miles').parent;
+  while (cell && !cell.props.onLayout) cell = cell.parent;
+  const onLayout = cell?.props.onLayout;
+
+  await press('Loans', 'radio');
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 350, height: 70 } } })).not.toThrow();
+});
+
 it('shows the empty state after the last reward is deleted', async () => {
   const services = await renderApp({ seed: (stores) => saveReward(stores, buildRewardInput()) });
   await openLink(services, 'debts?segment=rewards');

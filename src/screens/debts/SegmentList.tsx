@@ -3,6 +3,7 @@ import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CardTile } from '@/components/cards/CardTile';
+import { ListCell } from '@/components/ui/ListCell';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { useContentPadding } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/Section';
@@ -73,6 +74,7 @@ export const SegmentList = memo(function SegmentList({ segment }: { segment: Deb
     <FlashList
       ref={listRef}
       data={rows}
+      CellRendererComponent={ListCell}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}

@@ -7,6 +7,7 @@ import { KIND_APPEARANCES } from '@/components/schedule/kindAppearance';
 import { Amount } from '@/components/ui/Amount';
 import { Card } from '@/components/ui/Card';
 import { NotFoundScreen, StackScreen } from '@/components/ui/HeaderScreens';
+import { ListCell } from '@/components/ui/ListCell';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { useContentPadding } from '@/components/ui/Screen';
 import { Footnote } from '@/components/ui/Section';
@@ -86,6 +87,7 @@ export function LoanScheduleScreen({ route }: RootScreenProps<'LoanSchedule'>): 
       <FlashList
         data={installments}
         keyExtractor={({ index }) => String(index)}
+        CellRendererComponent={ListCell}
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === installments.length - 1}>
             <InstallmentRow summary={summary} installment={item} />
