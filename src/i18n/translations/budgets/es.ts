@@ -4,7 +4,7 @@ import type { en } from './en';
 export const es: Translation<typeof en> = {
   title: 'Presupuestos',
   emptyTitle: 'Aún no hay presupuestos',
-  emptyMessage: 'Elige una categoría o parte de tus últimos tres meses.',
+  emptyMessage: 'Elige una categoría o empieza con tus últimos tres meses.',
   unbudgeted: 'Sin presupuesto',
   saved: 'Presupuesto guardado',
   removed: 'Presupuesto eliminado',
@@ -36,7 +36,7 @@ export const es: Translation<typeof en> = {
     action: 'Sugerir',
     title: 'Presupuestos sugeridos',
     explanation: 'Tu media de los últimos tres meses completos, redondeada al alza.',
-    mean: 'Media de {{amount}}',
+    mean: 'Media {{amount}}',
     replaces: 'Sustituye a {{amount}}',
     apply: 'Aplicar',
     emptyTitle: 'Aún falta historial',

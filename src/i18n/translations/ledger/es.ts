@@ -191,7 +191,7 @@ export const es: Translation<typeof en> = {
     title: 'Recurrentes',
     add: 'Añadir recurrente',
     new: 'Nuevo recurrente',
-    edit: 'Movimiento recurrente',
+    edit: 'Editar recurrente',
     deleted: 'Eliminado. Los movimientos pasados se conservan.',
     emptyTitle: 'Aún no hay movimientos recurrentes',
     emptyMessage:

@@ -85,7 +85,7 @@ export const es: Translation<typeof en> = {
     resetSettings: 'Restablecer ajustes',
   },
   page: {
-    title: 'Qué se guarda y dónde',
+    title: 'Dónde va cada dato',
     device: {
       title: 'Solo en este teléfono',
       text: 'Tus tarjetas, préstamos, suscripciones, puntos, cuentas, movimientos, presupuestos, metas y productos propios. Duemap no tiene acceso bancario, anuncios ni analítica, y excluye estos datos de la copia en la nube del teléfono.',

@@ -69,7 +69,7 @@ export const es: Translation<typeof en> = {
     otherCurrency:
       'El archivo tiene importes en {{codes}}, pero la cuenta está en {{currency}}. No se convertirán.',
     newCount_many: '{{count}} movimientos nuevos',
-    duplicates: 'Duplicados omitidos: {{total}}',
+    duplicates: 'Duplicadas omitidas: {{total}}',
     rejected: 'Rechazadas: {{total}}',
   },
   columns: {
@@ -104,7 +104,7 @@ export const es: Translation<typeof en> = {
   rows: {
     tabs: {
       preview: 'Vista previa',
-      duplicates: 'Duplicados · {{total}}',
+      duplicates: 'Duplicadas · {{total}}',
       rejected: 'Rechazadas · {{total}}',
     },
     titles: {

@@ -139,11 +139,11 @@ export const fr: Translation<typeof en> = {
   },
   history: {
     title: 'Imports précédents',
-    undoFile: 'Annuler l’import de {{name}}',
-    confirmTitle: 'Annuler cet import ?',
+    undoFile: 'Supprimer l’import de {{name}}',
+    confirmTitle: 'Supprimer cet import ?',
     confirmMessage:
       'Tout ce que {{name}} a ajouté sera supprimé, y compris les opérations modifiées depuis.',
-    confirm: 'Annuler l’import',
+    confirm: 'Supprimer l’import',
     undone: 'Import annulé',
   },
   rowCount_many: '{{count}} lignes',
