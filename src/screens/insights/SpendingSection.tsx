@@ -1,7 +1,7 @@
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyChart } from '@/components/charts/EmptyChart';
 import { getCategoryAppearance } from '@/components/ledger/categoryAppearance';
 import { Amount } from '@/components/ui/Amount';
@@ -78,7 +78,9 @@ export function SpendingSection({
   return (
     <Section title={t('spending.title')}>
       <Card style={styles.card}>
-        <MonthSwitcher month={month} maxMonth={maxMonth} onChange={onMonthChange} />
+        <View style={styles.switcher}>
+          <MonthSwitcher month={month} maxMonth={maxMonth} onChange={onMonthChange} />
+        </View>
         {slices.length > 0 && <SpendingDonut slices={makeColorsDistinct(slices)} />}
         {sums && slices.length === 0 && (
           <>
@@ -113,4 +115,8 @@ export function SpendingSection({
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: SPACING.sm, gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.sm, gap: SPACING.sm },
+  // The arrows, not their touch targets, line up with the card's content.
+  switcher: { marginHorizontal: -14 },
+});
