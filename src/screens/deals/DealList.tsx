@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useFeedAge } from '@/components/deals/useFeed';
+import { ListCell } from '@/components/ui/ListCell';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { useContentPadding } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/Section';
@@ -116,6 +117,7 @@ export function DealList({ sections, header, emptyState, order }: DealListProps)
       ref={listRef}
       data={entries}
       renderItem={renderEntry}
+      CellRendererComponent={ListCell}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
       ListHeaderComponent={<VStack>{header}</VStack>}

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { useReminderUsage } from '@/components/reminders/useReminderUsage';
+import { ListCell } from '@/components/ui/ListCell';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { useContentPadding } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/Section';
@@ -27,6 +28,7 @@ export const ItemList = memo(function ItemList(): ReactElement {
   return (
     <FlashList
       data={targets}
+      CellRendererComponent={ListCell}
       keyExtractor={({ target }) => target.targetId}
       contentContainerStyle={contentPadding}
       showsVerticalScrollIndicator={false}

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReminderUsage } from '@/components/reminders/useReminderUsage';
+import { ListCell } from '@/components/ui/ListCell';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { useContentPadding } from '@/components/ui/Screen';
 import { Footnote, SectionHeader } from '@/components/ui/Section';
@@ -42,6 +43,7 @@ export const UpcomingList = memo(function UpcomingList(): ReactElement {
   return (
     <FlashList
       data={entries}
+      CellRendererComponent={ListCell}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       contentContainerStyle={contentPadding}

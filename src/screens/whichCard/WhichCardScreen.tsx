@@ -9,6 +9,7 @@ import { NoCardsState } from '@/components/cards/NoCardsState';
 import { DemoItemBanner } from '@/components/notices/ItemNotices';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/HeaderScreens';
+import { ListCell } from '@/components/ui/ListCell';
 import { useContentPadding } from '@/components/ui/Screen';
 import { Footnote } from '@/components/ui/Section';
 import { VStack } from '@/components/ui/Stack';
@@ -83,6 +84,7 @@ function RankingList({ route, navigation }: RootScreenProps<'WhichCard'>): React
   return (
     <FlashList
       data={ranked}
+      CellRendererComponent={ListCell}
       keyExtractor={({ summary }) => summary.card.id}
       renderItem={({ item, index }) => (
         <VStack gap="md" style={styles.spaced}>
