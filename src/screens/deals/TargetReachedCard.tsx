@@ -26,6 +26,7 @@ export const TargetReachedCard = memo(function TargetReachedCard() {
 
   return (
     <View style={styles.card}>
+      <View style={styles.tint} />
       {products.length === 1 ? (
         <Row
           icon={BellRing}
@@ -53,6 +54,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADII.group,
     borderWidth: 1,
     borderColor: withOpacity(colors.positive, 0.3),
-    backgroundColor: withOpacity(colors.positive, 0.05),
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
   },
+  tint: { position: 'absolute', inset: 0, backgroundColor: withOpacity(colors.positive, 0.05) },
 }));

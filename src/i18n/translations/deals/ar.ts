@@ -238,7 +238,7 @@ export const ar: Translation<typeof en> = {
     whichCard: 'أي بطاقة أستخدم؟',
     whichCardHint: 'تظهر العروض المحفوظة بجانب بطاقاتك',
     emptyTitle: 'لا توجد عروض الآن',
-    emptyMessage: 'منطقتك: {{region}}. اسحب للأسفل للتحديث أو غيّرها من المزيد.',
+    emptyMessage: 'اسحب للأسفل للتحديث أو غيّر منطقتك ({{region}}) من المزيد.',
   },
   saved: {
     drops: 'أحدث تنبيهات الأسعار',

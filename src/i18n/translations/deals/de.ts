@@ -224,7 +224,7 @@ export const de: Translation<typeof en> = {
     whichCardHint: 'Gemerkte Angebote stehen bei deinen Karten',
     emptyTitle: 'Gerade keine Angebote',
     emptyMessage:
-      'Deine Region: {{region}}. Zieh zum Aktualisieren nach unten oder ändere sie unter Mehr.',
+      'Zieh zum Aktualisieren nach unten oder ändere deine Region ({{region}}) unter Mehr.',
   },
   saved: {
     drops: 'Letzte Preisalarme',

@@ -217,7 +217,7 @@ export const en = {
     whichCard: 'Which card should I use?',
     whichCardHint: 'Saved offers show next to your cards',
     emptyTitle: 'No offers right now',
-    emptyMessage: 'Your region is {{region}}. Pull down to check again, or change it under More.',
+    emptyMessage: 'Pull down to check again, or change your region ({{region}}) under More.',
   },
   saved: {
     drops: 'Recent price alerts',

@@ -226,7 +226,7 @@ export const es: Translation<typeof en> = {
     whichCard: '¿Qué tarjeta uso?',
     whichCardHint: 'Las ofertas guardadas salen junto a tus tarjetas',
     emptyTitle: 'Ahora no hay ofertas',
-    emptyMessage: 'Tu región: {{region}}. Desliza hacia abajo para actualizar o cámbiala en Más.',
+    emptyMessage: 'Desliza hacia abajo para actualizar o cambia tu región ({{region}}) en Más.',
     endsInDays_many: 'Termina en {{count}} días',
   },
   saved: {

@@ -229,7 +229,7 @@ export const fr: Translation<typeof en> = {
     whichCard: 'Quelle carte utiliser ?',
     whichCardHint: 'Les offres suivies s’affichent avec vos cartes',
     emptyTitle: 'Aucune offre pour l’instant',
-    emptyMessage: 'Votre région : {{region}}. Tirez pour actualiser, ou changez-la dans Plus.',
+    emptyMessage: 'Tirez pour actualiser, ou changez de région ({{region}}) dans Plus.',
     endsInDays_many: 'Se termine dans {{count}} jours',
   },
   saved: {

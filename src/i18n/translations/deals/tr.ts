@@ -223,7 +223,7 @@ export const tr: Translation<typeof en> = {
     whichCardHint: 'Kayıtlı kampanyalar kartlarınızın yanında görünür',
     emptyTitle: 'Şu anda kampanya yok',
     emptyMessage:
-      'Bölgeniz: {{region}}. Yenilemek için aşağı çekin ya da bölgeyi Diğer sekmesinden değiştirin.',
+      'Yenilemek için aşağı çekin ya da bölgenizi ({{region}}) Diğer sekmesinden değiştirin.',
   },
   saved: {
     drops: 'Son fiyat bildirimleri',
