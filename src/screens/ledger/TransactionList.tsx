@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { ListCell } from '@/components/ui/ListCell';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { useContentPadding } from '@/components/ui/Screen';
 import { SectionHeader, type LabeledAction } from '@/components/ui/Section';
@@ -113,6 +114,7 @@ export function TransactionList({
     <FlashList
       ref={listRef}
       data={pages?.entries}
+      CellRendererComponent={ListCell}
       drawDistance={DRAW_DISTANCE}
       keyExtractor={({ transaction }) => transaction.id}
       getItemType={({ isFirstOfDay }) => (isFirstOfDay ? 'dayStart' : 'row')}

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipBar } from '@/components/ui/Chip';
+import { ListCell } from '@/components/ui/ListCell';
 import { RowGroupItem } from '@/components/ui/RowGroup';
 import { useContentPadding } from '@/components/ui/Screen';
 import { Footnote, SectionHeader } from '@/components/ui/Section';
@@ -98,6 +99,7 @@ export function ReviewList({
   return (
     <FlashList
       data={items}
+      CellRendererComponent={ListCell}
       extraData={forcedIndexes}
       getItemType={(item) => ('reason' in item ? 'rejected' : 'planned')}
       renderItem={({ item, index }) => (
