@@ -18,6 +18,7 @@ import type { Budget } from '@/domain/budgets/budgets';
 import type { BudgetSuggestion } from '@/domain/budgets/suggestions';
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useCategoryName, useLedger } from '@/hooks/useLedger';
 import { useFormat } from '@/hooks/useStores';
 import { useBudgetSuggestions } from './useBudgetSuggestions';
@@ -33,6 +34,7 @@ interface SuggestSheetProps {
 export function SuggestSheet({ budgets, onClose }: SuggestSheetProps): ReactElement | null {
   const { t } = useTranslation('budgets');
   const format = useFormat();
+  const isNarrow = useIsNarrow();
   const navigation = useAppNavigation();
   const getCategoryName = useCategoryName();
   const { categories } = useLedger();
@@ -62,7 +64,7 @@ export function SuggestSheet({ budgets, onClose }: SuggestSheetProps): ReactElem
         key={categoryId}
         role="checkbox"
         aria-checked={isChosen}
-        {...getCategoryAppearance(categories.find(({ id }) => id === categoryId))}
+        {...(!isNarrow && getCategoryAppearance(categories.find(({ id }) => id === categoryId)))}
         title={getCategoryName(categoryId)}
         subtitle={
           budget

@@ -104,7 +104,6 @@ export function SpendingSection({
                 title={getCategoryName(categoryId)}
                 subtitle={format.percent(ratio, 1)}
                 trailing={<Amount amount={amount} currency={rates.homeCurrency} />}
-                showsChevron
                 onPress={() => openCategory(categoryId)}
               />
             ))}
