@@ -26,6 +26,8 @@ export function TargetRow({ product, targetPrice }: TargetRowProps): ReactElemen
   const isNarrow = useIsNarrow();
   const isMet = isTargetMet(product, targetPrice);
   const icon = isMet ? BellRing : Bell;
+  // On a narrow screen, the target and its distance do not fit side by side.
+  const isPriceInTitle = isNarrow && targetPrice !== null && !isMet;
 
   function describeTarget(): string {
     if (targetPrice === null) return t('target.hint');
@@ -43,9 +45,16 @@ export function TargetRow({ product, targetPrice }: TargetRowProps): ReactElemen
       <Row
         icon={isNarrow ? undefined : icon}
         iconColor={isMet ? 'positive' : 'info'}
-        title={t('target.title')}
+        title={
+          isPriceInTitle
+            ? t('target.label', { price: format.amount(targetPrice, currency) })
+            : t('target.title')
+        }
         subtitle={describeTarget()}
-        trailing={targetPrice !== null && <Amount amount={targetPrice} currency={currency} />}
+        trailing={
+          targetPrice !== null &&
+          !isPriceInTitle && <Amount amount={targetPrice} currency={currency} />
+        }
         showsChevron
         onPress={() => setIsOpen(true)}
       />

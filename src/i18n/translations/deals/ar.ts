@@ -4,7 +4,7 @@ import type { en } from './en';
 export const ar: Translation<typeof en> = {
   drops: {
     target: {
-      title: 'تم بلوغ السعر المستهدف',
+      title: 'تحقق الهدف',
       notification: 'سعر {{title}} الآن {{price}}. سعرك المستهدف {{comparedPrice}}.',
     },
     favorite: {
@@ -100,7 +100,7 @@ export const ar: Translation<typeof en> = {
     removed: 'أُزيلت النجمة',
   },
   lows: {
-    days: 'الأدنى في {{windowDays}} يومًا',
+    days: 'أدنى {{windowDays}} يومًا',
     yearly: 'الأدنى في عام',
     now: 'الآن',
     tracked_one: 'يوم واحد من التتبع',
