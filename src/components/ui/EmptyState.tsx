@@ -31,7 +31,7 @@ export function EmptyState({
       <Text color="textSecondary" isCentered style={styles.message}>
         {message}
       </Text>
-      {action && <Button {...action} isCompact style={styles.spaced} />}
+      {action && <Button {...action} isCompact style={styles.button} />}
     </View>
   );
 }
@@ -39,5 +39,6 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: 6, paddingVertical: 32, paddingHorizontal: SPACING.sm },
   spaced: { marginTop: SPACING.md },
+  button: { marginTop: SPACING.md, paddingHorizontal: SPACING.xl },
   message: { maxWidth: 300 },
 });
