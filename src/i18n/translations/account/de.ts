@@ -22,7 +22,7 @@ export const de: Translation<typeof en> = {
     message: 'Gib den Code ein, der an {{email}} ging. Er gilt {{minutes}} Minuten.',
     label: '6-stelliger Code',
     verify: 'Anmelden',
-    resend: 'Neuen Code senden',
+    resend: 'Neuer Code',
     resent: 'Ein neuer Code ist unterwegs',
     changeAddress: 'Adresse ändern',
   },
@@ -44,7 +44,7 @@ export const de: Translation<typeof en> = {
       'Du hast die E-Mails abbestellt. Bestätige einen neuen Code, um sie wieder zu bekommen.',
     resubscribe: 'Code senden',
     withoutEmail: 'Erinnerungen ohne E-Mail: {{number}}',
-    addEmail: 'Alle aktivieren',
+    addEmail: 'Aktivieren',
   },
   planNotice:
     'Auch dein bezahlter Tarif endet auf diesem Handy; „Käufe wiederherstellen“ holt ihn zurück.',

@@ -36,7 +36,7 @@ export const de: Translation<typeof en> = {
     saved: 'Gemerkt',
   },
   sample: 'Beispiel',
-  delisted: 'Nicht mehr gelistet',
+  delisted: 'Ausgelistet',
   categories: {
     electronics: 'Elektronik',
     kitchen: 'Küche',
@@ -232,7 +232,7 @@ export const de: Translation<typeof en> = {
     favorites: 'Favoriten',
     emptyTitle: 'Noch nichts gemerkt',
     emptyMessage:
-      'Merke ein Produkt, um ab 5 % Preissenkung Bescheid zu bekommen, oder setze einen Wunschpreis.',
+      'Merke ein Produkt für einen Alarm ab 5 % Preissenkung oder setze einen Wunschpreis.',
     browse: 'Produkte ansehen',
   },
   serverAlerts: {

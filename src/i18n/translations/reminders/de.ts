@@ -4,7 +4,7 @@ import type { en } from './en';
 export const de: Translation<typeof en> = {
   title: 'Erinnerungen',
   off: 'Aus',
-  onTheDay: 'Selber Tag',
+  onTheDay: 'Am Tag',
   daysBefore_one: '{{count}} Tag vorher',
   daysBefore_other: '{{count}} Tage vorher',
   everyDays_one: 'Täglich wiederholt',
@@ -100,7 +100,7 @@ export const de: Translation<typeof en> = {
     items: 'Nach Eintrag',
   },
   email: {
-    signedOut: 'Anmelden und auch per E-Mail erhalten',
+    signedOut: 'Melde dich dafür an',
     stalled: 'Bitte prüfen',
   },
   notSent: 'Kein Versand',
