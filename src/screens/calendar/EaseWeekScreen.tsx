@@ -14,6 +14,7 @@ import { sumDays } from '@/domain/calendar/periodSummary';
 import type { CardRecord } from '@/domain/cards/card';
 import { useCardLimitUsage } from '@/hooks/useCardSummaries';
 import { useStores } from '@/hooks/useStores';
+import { useTheme } from '@/hooks/useTheme';
 import { DueDayConfirmSheet } from './DueDayConfirmSheet';
 import { DueDayPreview } from './DueDayPreview';
 import { DueDayStepper } from './DueDayStepper';
@@ -28,6 +29,7 @@ interface DueDayPlannerProps {
 
 function DueDayPlanner({ records, record, onChangeCard }: DueDayPlannerProps): ReactElement {
   const { t } = useTranslation('calendar');
+  const { colors } = useTheme();
   const { card } = record;
   const cards = records.map((otherRecord) => otherRecord.card);
   const isReadOnly = useCardLimitUsage().readOnlyIds.has(card.id);
@@ -77,7 +79,7 @@ function DueDayPlanner({ records, record, onChangeCard }: DueDayPlannerProps): R
         />
       </Card>
       {dueDay !== card.dueDay && (
-        <Card tint="accent">
+        <Card style={{ borderColor: colors.accent }}>
           <DueDayPreview
             title={t('ease.after', { day: dueDay })}
             cardId={card.id}
