@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADII.group,
   },
-  narrowTile: { minWidth: '26%', alignItems: 'center', paddingHorizontal: 6 },
+  narrowTile: { alignItems: 'center', paddingHorizontal: 6 },
 });

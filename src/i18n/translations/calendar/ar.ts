@@ -176,8 +176,8 @@ export const ar: Translation<typeof en> = {
   },
   empty: {
     title: 'شهرك في لمحة',
-    message: 'أضف بطاقة أو قرضًا أو اشتراكًا لتظهر مواعيده هنا.',
-    action: 'إضافة بطاقة',
+    message: 'أضف بطاقة أو قرضًا أو اشتراكًا لتظهر مواعيده.',
+    action: 'أضف بطاقة',
     filteredTitle: 'لا نتائج',
     filteredMessage: 'عوامل التصفية تخفي كل الدفعات.',
   },

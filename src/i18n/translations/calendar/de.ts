@@ -140,8 +140,8 @@ export const de: Translation<typeof en> = {
     total: 'An diesem Tag fällig',
   },
   cash: {
-    after: 'Erwartetes Guthaben danach',
-    afterShort: 'Erwartetes Guthaben {{amount}}',
+    after: 'Guthaben danach (ca.)',
+    afterShort: 'Guthaben ca. {{amount}}',
     shortfall: 'Am {{date}} fehlen dir voraussichtlich {{amount}}.',
     view: 'Ansehen',
     belowZero: 'Guthaben fällt unter null',
@@ -204,7 +204,7 @@ export const de: Translation<typeof en> = {
     eventTitle: '{{name}} fällig',
   },
   ease: {
-    title: 'Teure Woche entlasten',
+    title: 'Woche entlasten',
     subtitle: 'Anderen Fälligkeitstag testen',
     before: 'Jetzt: am {{day}}.',
     after: 'Neu: am {{day}}.',

@@ -203,7 +203,7 @@ export const tr: Translation<typeof en> = {
     eventTitle: '{{name}} ödemesi',
   },
   ease: {
-    title: 'Yoğun haftayı hafiflet',
+    title: 'Haftayı hafiflet',
     subtitle: 'Başka bir ödeme günü deneyin',
     before: 'Şimdi: {{day}}. gün',
     after: 'Yeni: {{day}}. gün',

@@ -9,7 +9,7 @@ export const de: Translation<typeof en> = {
   totalBalance: 'Gesamtsaldo',
   empty: {
     title: 'Noch keine Karten',
-    message: 'Füge eine Karte hinzu und sieh, was wann fällig ist. Ganz ohne Bank-Login.',
+    message: 'Füge eine Karte hinzu und sieh, was wann fällig ist. Ohne Bank-Login.',
     action: 'Karte hinzufügen',
   },
   tile: {
