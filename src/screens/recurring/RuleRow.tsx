@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { hasRuleEnded, type RecurringRule } from '@/domain/ledger/recurring';
 import { getFrequency } from '@/domain/ledger/recurringForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLedger } from '@/hooks/useLedger';
 import { useFormat } from '@/hooks/useStores';
 import { joinLabels } from '@/i18n/joinLabels';
@@ -14,6 +15,7 @@ export function RuleRow({ rule }: { rule: RecurringRule }): ReactElement {
   const { t } = useTranslation('ledger');
   const navigation = useAppNavigation();
   const format = useFormat();
+  const isNarrow = useIsNarrow();
   const { accounts, categories } = useLedger();
   const account = accounts.find(({ id }) => id === rule.accountId);
   const frequency = getFrequency(rule);
@@ -24,7 +26,7 @@ export function RuleRow({ rule }: { rule: RecurringRule }): ReactElement {
 
   return (
     <Row
-      {...getEntryAppearance(rule, categories)}
+      {...(!isNarrow && getEntryAppearance(rule, categories))}
       title={rule.note}
       subtitle={joinLabels([!hasRuleEnded(rule) && format.monthDay(rule.nextDate), interval])}
       trailing={

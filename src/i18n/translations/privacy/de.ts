@@ -41,7 +41,7 @@ export const de: Translation<typeof en> = {
     title: 'Sicherung wiederherstellen',
     subtitle: 'Du siehst vorher den Inhalt',
     reading: 'Datei wird gelesen…',
-    sheetTitle: 'Sicherung vom {{date}}',
+    sheetTitle: 'Stand vom {{date}}',
     tables: {
       cards: 'Karten',
       loans: 'Kredite und Ratenkäufe',

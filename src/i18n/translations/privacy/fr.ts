@@ -41,7 +41,7 @@ export const fr: Translation<typeof en> = {
     title: 'Restaurer une sauvegarde',
     subtitle: 'Vous verrez d’abord son contenu',
     reading: 'Lecture du fichier…',
-    sheetTitle: 'Sauvegarde du {{date}}',
+    sheetTitle: 'Copie du {{date}}',
     tables: {
       cards: 'Cartes',
       loans: 'Prêts, crédits et échéanciers',
