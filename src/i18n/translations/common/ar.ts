@@ -83,7 +83,7 @@ export const ar: Translation<typeof en> = {
     FR: 'فرنسا',
     ES: 'إسبانيا',
     TR: 'تركيا',
-    AE: 'الإمارات العربية المتحدة',
+    AE: 'الإمارات',
   },
   missingRate: {
     message: 'الإجماليات لا تشمل {{currencies}}: لا يوجد سعر صرف بعد.',
