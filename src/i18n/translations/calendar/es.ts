@@ -142,7 +142,7 @@ export const es: Translation<typeof en> = {
     total: 'A pagar este día',
   },
   cash: {
-    after: 'Saldo previsto tras este día',
+    after: 'Saldo previsto después',
     afterShort: 'Saldo previsto {{amount}}',
     shortfall: 'Podrían faltarte {{amount}} el {{date}}.',
     view: 'Ver',
@@ -207,7 +207,7 @@ export const es: Translation<typeof en> = {
   },
   ease: {
     title: 'Aliviar una semana',
-    subtitle: 'Prueba otro día de pago para una tarjeta',
+    subtitle: 'Prueba otro día de pago',
     before: 'Ahora: día {{day}}',
     after: 'Nuevo: día {{day}}',
     unchanged: 'Tu semana más cargada no cambia.',

@@ -36,7 +36,7 @@ export const de: Translation<typeof en> = {
     statementDay: 'Abrechnungstag',
     dueDay: 'Fälligkeitstag',
     futureOnly: 'Neue Tage gelten ab der nächsten Abrechnung.',
-    paying: 'Bezahlen',
+    paying: 'Zahlung',
     autopayHint: 'Duemap trägt die Zahlung bei Fälligkeit ein, überweist aber nie Geld.',
     nextDue: 'Fällig am {{date}}',
     nextStatement: 'Nächste Abrechnung: {{date}}',
