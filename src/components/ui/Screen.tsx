@@ -1,5 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { Children, useContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  startTransition,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +28,7 @@ export function useContentPadding(): ViewStyle {
 }
 
 /** About what fills the top half of a phone. */
-const FIRST_FRAME_CHILD_COUNT = 2;
+const TOP_CHILD_COUNT = 2;
 
 export interface ScreenProps {
   children: ReactNode;
@@ -31,24 +40,19 @@ export interface ScreenProps {
   isScrollable?: boolean;
 }
 
-export function Screen({
+function ScreenBody({
   children,
-  header,
   footer,
-  glow = 'weak',
   isScrollable = true,
-}: ScreenProps): ReactElement {
+}: Omit<ScreenProps, 'header' | 'glow'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const contentPadding = useContentPadding();
   const [footerHeight, setFooterHeight] = useState(0);
-  // The first frame answers the tap with the top of the screen. The rest follows without blocking.
   const isFirstFrame = useIsFirstFrame();
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <Glow strength={glow} />
-      {header}
+    <>
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + SPACING.xl}
@@ -56,10 +60,10 @@ export function Screen({
           showsVerticalScrollIndicator={false}
           contentContainerStyle={[styles.content, contentPadding]}
         >
-          {Children.toArray(children).slice(0, isFirstFrame ? FIRST_FRAME_CHILD_COUNT : undefined)}
+          {Children.toArray(children).slice(0, isFirstFrame ? TOP_CHILD_COUNT : undefined)}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={styles.list}>{!isFirstFrame && children}</View>
+        <View style={styles.list}>{children}</View>
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -71,6 +75,26 @@ export function Screen({
           </View>
         </KeyboardStickyView>
       ) : null}
+    </>
+  );
+}
+
+/**
+ * Paints the header first, which starts the navigator's transition. The top of the body follows, and
+ * then the rest, without blocking input.
+ */
+export function Screen({ header, glow = 'weak', ...bodyProps }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [isBodyMounted, setIsBodyMounted] = useState(false);
+  // Not `useIsFirstFrame`: inside its deferred render, the body's own first frame would be skipped.
+  useEffect(() => startTransition(() => setIsBodyMounted(true)), []);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <Glow strength={glow} />
+      {header}
+      {isBodyMounted && <ScreenBody {...bodyProps} />}
     </View>
   );
 }

@@ -8,7 +8,6 @@ import { StackScreen } from '@/components/ui/HeaderScreens';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { countDaysLeft } from '@/domain/budgets/budgets';
-import { useIsFirstFrame } from '@/hooks/useIsFirstFrame';
 import { useToday } from '@/hooks/useStores';
 import { BudgetRow } from './BudgetRow';
 import { BudgetSheet } from './BudgetSheet';
@@ -16,8 +15,6 @@ import { BudgetSummary } from './BudgetSummary';
 import { SuggestSheet } from './SuggestSheet';
 import { UnbudgetedSection } from './UnbudgetedSection';
 import { useBudgetOverview, type BudgetOverview } from './useBudgetOverview';
-
-const FIRST_FRAME_ROW_COUNT = 2;
 
 export function BudgetsScreen(): ReactElement {
   const { t } = useTranslation('budgets');
@@ -32,7 +29,6 @@ export function BudgetsScreen(): ReactElement {
 function BudgetList({ budgeted, unbudgeted }: BudgetOverview): ReactElement {
   const { t } = useTranslation('budgets');
   const today = useToday();
-  const isFirstFrame = useIsFirstFrame();
   const [editedId, setEditedId] = useState<string | null>(null);
   const [isSuggesting, setIsSuggesting] = useState(false);
   const budgets = budgeted.map(({ budget }) => budget);
@@ -57,20 +53,18 @@ function BudgetList({ budgeted, unbudgeted }: BudgetOverview): ReactElement {
             footnote={t('paceHint')}
           >
             <RowGroup>
-              {budgeted
-                .slice(0, isFirstFrame ? FIRST_FRAME_ROW_COUNT : undefined)
-                .map((progress) => (
-                  <BudgetRow
-                    key={progress.budget.categoryId}
-                    progress={progress}
-                    onSelect={setEditedId}
-                  />
-                ))}
+              {budgeted.map((progress) => (
+                <BudgetRow
+                  key={progress.budget.categoryId}
+                  progress={progress}
+                  onSelect={setEditedId}
+                />
+              ))}
             </RowGroup>
           </Section>
         </>
       )}
-      {!isFirstFrame && unbudgeted.length > 0 && (
+      {unbudgeted.length > 0 && (
         <UnbudgetedSection unbudgeted={unbudgeted} onSelect={setEditedId} />
       )}
       {editedId !== null && (

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCategoryAppearance } from '@/components/ledger/categoryAppearance';
 import { StackScreen } from '@/components/ui/HeaderScreens';
@@ -12,8 +12,6 @@ import { useCategoryName, useLedger } from '@/hooks/useLedger';
 import { CategorySheet } from './CategorySheet';
 import { DeleteCategorySheet } from './DeleteCategorySheet';
 
-const FIRST_FRAME_ROW_COUNT = 3;
-
 type OpenSheet = { task: 'edit'; category?: Category } | { task: 'delete'; category: Category };
 
 export function CategoriesScreen(): ReactElement {
@@ -22,7 +20,6 @@ export function CategoriesScreen(): ReactElement {
   const [kind, setKind] = useState<CategoryKind>('expense');
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const categories = useLedger().categories.filter((category) => category.kind === kind);
-  const rowCount = useDeferredValue(categories.length, FIRST_FRAME_ROW_COUNT);
 
   return (
     <StackScreen
@@ -42,7 +39,7 @@ export function CategoriesScreen(): ReactElement {
         onChange={setKind}
       />
       <RowGroup>
-        {categories.slice(0, rowCount).map((category) => (
+        {categories.map((category) => (
           <Row
             key={category.id}
             {...getCategoryAppearance(category)}
