@@ -82,6 +82,7 @@ export function createDateFormatter({
   }
 
   const formatWeekdayDate = createDatePattern(joinWeekday('EEEE'));
+  const formatNarrowWeekday = createDatePattern('ccccc');
   const inlineMonthYear = createMonthPattern('LLLL y');
   return {
     monthDay: createDatePattern(monthDay),
@@ -89,7 +90,7 @@ export function createDateFormatter({
     shortWeekdayDate: createDatePattern(joinWeekday(shortWeekday)),
     weekdayDate: (date) => capitalize(formatWeekdayDate(date)),
     shortWeekday: createDatePattern('ccc'),
-    narrowWeekday: createDatePattern('ccccc'),
+    narrowWeekday: (date) => capitalize(formatNarrowWeekday(date)),
     monthYear: (yearMonth) => capitalize(inlineMonthYear(yearMonth)),
     inlineMonthYear,
     shortMonthYear: createMonthPattern(`${shortMonth} y`),

@@ -53,7 +53,7 @@ export function Banner({
             onPress={() => action.onPress()}
             style={[styles.action, !isStacked && styles.sideAction]}
           >
-            <Text variant="subtitle" weight="semibold" color={color} isCentered>
+            <Text variant="subtitle" weight="semibold" color={color} isCentered={!isStacked}>
               {action.label}
             </Text>
           </Touchable>

@@ -17,7 +17,7 @@ export function SubscriptionHero({ subscription }: { subscription: Subscription 
   const { t } = useTranslation('subscriptions');
   const stores = useStores();
   const status = getSubscriptionStatus(subscription, useToday());
-  const { run } = useAction();
+  const { run, isRunning } = useAction();
   const { id, name, amount, currency, cycle, isPaused } = subscription;
 
   async function togglePause(): Promise<void> {
@@ -39,6 +39,7 @@ export function SubscriptionHero({ subscription }: { subscription: Subscription 
           label: t(isPaused ? 'resume' : 'pause'),
           icon: isPaused ? Play : Pause,
           variant: isPaused ? 'primary' : 'secondary',
+          isBusy: isRunning,
           onPress: () => void run(togglePause),
         },
       ]}
