@@ -30,6 +30,7 @@ export function TextField<Input extends FieldValues, Output>({
   placeholder,
   isMasked = false,
   onChangeText,
+  style,
   ...inputProps
 }: TextFieldProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
@@ -61,6 +62,7 @@ export function TextField<Input extends FieldValues, Output>({
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
+          style={[styles.input, style]}
         />
         {showsUnit && <Text color="textSecondary">{unit}</Text>}
       </View>
@@ -101,5 +103,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.xs,
   },
-  label: { maxWidth: '55%', marginEnd: 6, paddingVertical: SPACING.sm },
+  input: { minWidth: '40%' },
+  label: { flexShrink: 1, maxWidth: '55%', marginEnd: 6, paddingVertical: SPACING.sm },
 });

@@ -158,7 +158,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.switchTrack,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   footer: { paddingTop: SPACING.md, paddingHorizontal: SPACING.gutter },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
 }));

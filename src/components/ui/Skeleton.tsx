@@ -6,7 +6,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { RADII } from '@/constants/theme';
+import { RADII, withOpacity } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 const PULSE_DURATION_MS = 800;
@@ -40,6 +40,6 @@ interface SkeletonBlockProps {
 }
 
 export function SkeletonBlock({ width, height = 12 }: SkeletonBlockProps): ReactElement {
-  const backgroundColor = useTheme().colors.border;
+  const backgroundColor = withOpacity(useTheme().colors.text, 0.1);
   return <View style={{ width, height, backgroundColor, borderRadius: RADII.button }} />;
 }
