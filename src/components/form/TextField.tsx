@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.xs,
   },
-  input: { minWidth: '40%' },
+  input: { minWidth: '30%' },
   label: { flexShrink: 1, maxWidth: '55%', marginEnd: 6, paddingVertical: SPACING.sm },
 });
