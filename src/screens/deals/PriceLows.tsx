@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { HStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -8,6 +8,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import type { Product } from '@/domain/deals/product';
 import { getWindowLow } from '@/domain/prices/priceLow';
 import { PRICE_WINDOWS, YEAR_WINDOW_DAYS } from '@/domain/prices/priceTimeline';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useFormat } from '@/hooks/useStores';
 import { createStyleHook } from '@/hooks/useTheme';
 import { joinLabels } from '@/i18n/joinLabels';
@@ -22,10 +23,10 @@ export function PriceLows({ product }: { product: Product }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('deals');
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow(SINGLE_ROW_LIMITS.minWidth);
   const fitsSingleRow =
     trackedDayCount >= YEAR_WINDOW_DAYS &&
-    width / fontScale >= SINGLE_ROW_LIMITS.minWidth &&
+    !isNarrow &&
     formatLowName(t, 30).length <= SINGLE_ROW_LIMITS.maxLabelLength &&
     format.amount(price, currency).length <= SINGLE_ROW_LIMITS.maxAmountLength;
 

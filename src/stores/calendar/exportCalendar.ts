@@ -16,6 +16,7 @@ import {
 import { isEnding, type DueItem } from '@/domain/schedule';
 import { UserError } from '@/domain/userError';
 import { getFormatter } from '@/i18n/formatter';
+import { joinLabels } from '@/i18n/joinLabels';
 import type { Stores } from '@/stores/createStores';
 import { getDueItemLink } from '@/stores/schedule/dueItemLink';
 import { getSchedule } from '@/stores/schedule/schedule';
@@ -56,12 +57,11 @@ function createDueEvent(stores: Stores, item: DueItem): IcsEvent {
   const settings = stores.settings.getState();
   const amount = getOutstandingAmount(item, settings.calendarAmountMode);
   const showsAmount = !settings.privacyMode && amount > 0;
-  const titleParts = [
+  const title = joinLabels([
     t('calendar:export.eventTitle', { name: item.name }),
     showsAmount && getFormatter(settings).amount(amount, item.currency),
     showsAmount && item.isEstimate && t('calendar:item.estimate'),
-  ];
-  const title = titleParts.filter(Boolean).join(' · ');
+  ]);
   return { ...createEvent(stores, item, title), url: getDueItemLink(item) };
 }
 
